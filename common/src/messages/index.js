@@ -1,0 +1,17 @@
+import * as accounts from './accounts.js';
+import * as general from './general.js';
+import * as mail from './mail.js';
+
+const AREAS = [general, accounts, mail];
+
+/** English text for each schema message, keyed without the `validation.` prefix. */
+export const validationMessages = Object.assign(
+  {},
+  ...AREAS.map(area => area.validation),
+);
+
+/** English text for each API error code. */
+export const errorMessages = Object.assign(
+  {},
+  ...AREAS.map(area => area.errors),
+);

@@ -1,0 +1,81 @@
+import {array, mixed, object} from 'yup';
+import {MAX_EMAIL_ADDRESS_LENGTH} from '../limits/accounts.js';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_BODY_HTML_LENGTH,
+  MAX_RECIPIENT_COUNT,
+  MAX_SUBJECT_LENGTH,
+} from '../limits/mail.js';
+import {
+  createIdField,
+  createLowercaseField,
+  createSingleLineField,
+  createStringField,
+  createTimeField,
+  isEmailAddress,
+} from './fields.js';
+
+function createRecipientFields(addressField) {
+  const listField = array(addressField)
+    .max(MAX_RECIPIENT_COUNT, 'validation.tooManyRecipients')
+    .default([]);
+  return {to: listField, cc: listField, bcc: listField};
+}
+
+function countRecipients({to, cc, bcc}) {
+  return [to, cc, bcc].filter(Array.isArray).flat().length;
+}
+
+function isStringMap(value) {
+  return (
+    typeof value === 'object' &&
+    Object.values(value).every(entry => typeof entry === 'string')
+  );
+}
+
+const partialAddressField = createSingleLineField()
+  .defined()
+  .max(MAX_EMAIL_ADDRESS_LENGTH, 'validation.recipientInvalid');
+
+/** Accepts incomplete addresses, because a draft is saved while it is being typed. */
+export const draftSchema = object({
+  fromAddress: createLowercaseField().nullable(),
+  ...createRecipientFields(partialAddressField),
+  displayNames: mixed(isStringMap).default(() => ({})),
+  subject: createSingleLineField()
+    .max(MAX_SUBJECT_LENGTH, 'validation.subjectTooLong')
+    .default(''),
+  bodyHtml: createStringField(html => html.replace(/\0/g, ''))
+    .max(MAX_BODY_HTML_LENGTH, 'validation.bodyTooLong')
+    .default(''),
+  replyToMessageId: createIdField().nullable().default(null),
+  forwardMessageId: createIdField().nullable().default(null),
+  attachmentIds: array(createIdField().required('validation.invalid'))
+    .max(MAX_ATTACHMENT_COUNT, 'validation.tooManyAttachments')
+    .default([]),
+});
+
+const recipientFields = createRecipientFields(
+  createLowercaseField().test(
+    'address',
+    'validation.recipientInvalid',
+    isEmailAddress,
+  ),
+);
+
+export const sendMessageSchema = draftSchema.shape({
+  ...recipientFields,
+  to: recipientFields.to
+    .test(
+      'minTotal',
+      'validation.recipientRequired',
+      (_, {parent}) => countRecipients(parent) > 0,
+    )
+    .test(
+      'maxTotal',
+      'validation.tooManyRecipients',
+      (_, {parent}) => countRecipients(parent) <= MAX_RECIPIENT_COUNT,
+    ),
+  draftId: createIdField().nullable(),
+  sendAt: createTimeField().nullable(),
+});
