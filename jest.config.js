@@ -1,0 +1,34 @@
+const preset = require('@react-native/jest-preset/jest-preset');
+
+const PACKAGES_TO_TRANSFORM = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {...preset.haste, defaultPlatform: platform},
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/src/**/*.test.{js,jsx}'],
+    transform: {'\\.jsx$': 'babel-jest'},
+    transformIgnorePatterns: [
+      `node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`,
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.js'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+};

@@ -1,0 +1,42 @@
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {viewDocument} from '@react-native-documents/viewer';
+
+/** A picked URI is temporary: Android revokes its `content://` grant and iOS deletes the file. */
+async function copyToCache(document) {
+  const name = document.name ?? 'file';
+  const [copy] = await keepLocalCopy({
+    files: [{uri: document.uri, fileName: name}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`Cannot copy ${document.uri}: ${copy.copyError}`);
+  }
+  return {
+    uri: copy.localUri,
+    name,
+    mime: document.type ?? 'application/octet-stream',
+    size: document.size ?? 0,
+  };
+}
+
+export const documentPicker = {
+  /** Returns `[{uri, name, mime, size}]`, or `[]` when the user cancels. */
+  async pickDocuments() {
+    try {
+      const documents = await pick({allowMultiSelection: true});
+      return await Promise.all(documents.map(copyToCache));
+    } catch (error) {
+      if (error.code === errorCodes.OPERATION_CANCELED) {
+        return [];
+      }
+      throw error;
+    }
+  },
+};
+
+export const documentViewer = {
+  /** Rejects when no installed app can open `mime`. */
+  async openFile({uri, name, mime}) {
+    await viewDocument({uri, mimeType: mime, headerTitle: name});
+  },
+};

@@ -1,0 +1,65 @@
+import * as FileSystem from '@dr.pogodin/react-native-fs';
+import {nanoid} from '@reduxjs/toolkit';
+import {postFormData} from './postFormData';
+
+const DOWNLOAD_DIRECTORY = `${FileSystem.CachesDirectoryPath}/downloads`;
+const PROGRESS_INTERVAL_MS = 250;
+// File systems allow 255 bytes, and one character takes up to four.
+const MAX_FILE_NAME_LENGTH = 63;
+
+/** The sender chooses `name`, so it must not escape its directory. Truncation keeps the extension. */
+function sanitizeFileName(name) {
+  const characters = Array.from(name.replace(/[/\\:*?"<>|%#]/g, '_'));
+  const truncatedName = characters.slice(-MAX_FILE_NAME_LENGTH).join('');
+  return truncatedName.replace(/^\.+/, '') || 'file';
+}
+
+/** Each transfer resolves with the HTTP `status`, and rejects on a network failure or abort. */
+export const fileTransfer = {
+  /**
+   * React Native's networking reads `file.uri` natively. The uploader in
+   * react-native-fs is unsuitable: on Android it ignores `stopUpload` and
+   * corrupts requests whose file name is not ASCII.
+   */
+  uploadFile({file, ...options}) {
+    const formData = new FormData();
+    formData.append('file', {uri: file.uri, name: file.name, type: file.mime});
+    return postFormData(formData, options);
+  },
+
+  async downloadFile({url, headers, name, onProgress, signal}) {
+    const directory = `${DOWNLOAD_DIRECTORY}/${nanoid()}`;
+    const path = `${directory}/${sanitizeFileName(name)}`;
+    await FileSystem.mkdir(directory);
+    if (signal.aborted) {
+      throw new Error(`Download of ${url} was aborted`);
+    }
+
+    const {statusCode} = await new Promise((resolve, reject) => {
+      const {jobId, promise} = FileSystem.downloadFile({
+        fromUrl: url,
+        toFile: path,
+        headers,
+        cacheable: false,
+        progressInterval: PROGRESS_INTERVAL_MS,
+        // iOS reports progress only when `begin` is set.
+        begin: () => onProgress(0),
+        progress: ({bytesWritten, contentLength}) =>
+          onProgress(contentLength > 0 ? bytesWritten / contentLength : 0),
+      });
+      promise.then(resolve, reject);
+      // On iOS a stopped download that could be resumed never settles `promise`.
+      signal.addEventListener('abort', () => {
+        FileSystem.stopDownload(jobId);
+        reject(new Error(`Download of ${url} was aborted`));
+      });
+    });
+    return {status: statusCode, uri: `file://${encodeURI(path)}`};
+  },
+
+  async clearDownloads() {
+    if (await FileSystem.exists(DOWNLOAD_DIRECTORY)) {
+      await FileSystem.unlink(DOWNLOAD_DIRECTORY);
+    }
+  },
+};

@@ -1,0 +1,31 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import BootSplash from 'react-native-bootsplash';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {WebView} from 'react-native-webview';
+import DateTimePicker from './DateTimePicker';
+import {device} from './device';
+import {documentPicker, documentViewer} from './documents';
+import {fileTransfer} from './fileTransfer';
+import {imagePicker} from './imagePicker';
+import {keychain} from './keychain';
+import RichTextEditor from './RichTextEditor';
+import {share} from './share';
+
+/** Every device service that the app uses. Components read it with `usePlatform()`. */
+export const platform = {
+  clipboard: {setString: text => Clipboard.setString(text)},
+  device,
+  documentPicker,
+  documentViewer,
+  fileTransfer,
+  imagePicker,
+  keychain,
+  share,
+  splashScreen: {hide: () => BootSplash.hide({fade: true})},
+  storage: createAsyncStorage('firmpost'),
+  DateTimePicker,
+  RichTextEditor,
+  SafeAreaProvider,
+  WebView,
+};

@@ -1,0 +1,20 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {preferencesSlice, restorePreferences} from './preferencesSlice';
+import {restoreSession, sessionSlice} from './sessionSlice';
+
+/** `dependencies` (`{platform, sessionStorage, queryClient}`) is the third argument of every thunk. */
+export function createStore(dependencies) {
+  return configureStore({
+    reducer: combineSlices(sessionSlice, preferencesSlice),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({thunk: {extraArgument: dependencies}}),
+  });
+}
+
+/** Restores the session last, because the first screen renders as soon as it is known. */
+export function restoreState() {
+  return async dispatch => {
+    await dispatch(restorePreferences());
+    await dispatch(restoreSession());
+  };
+}
