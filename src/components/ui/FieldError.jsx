@@ -1,0 +1,22 @@
+import styled from 'styled-components/native';
+import Icon from './Icon';
+import Stack from './Stack';
+import Text from './Text';
+
+export default function FieldError({message, style}) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Stack horizontal gap="xs" align="flex-start" style={style}>
+      <Icon name="alert-circle-outline" size={17} color="danger" />
+      <Message role="alert" aria-live="polite" variant="caption" color="danger">
+        {message}
+      </Message>
+    </Stack>
+  );
+}
+
+const Message = styled(Text)`
+  flex: 1;
+`;

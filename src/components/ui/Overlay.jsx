@@ -1,0 +1,73 @@
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import styled, {useTheme} from 'styled-components/native';
+
+const POSITIONS = {
+  bottom: {
+    justify: 'flex-end',
+    animationIn: 'slideInUp',
+    animationOut: 'slideOutDown',
+  },
+  center: {justify: 'center', animationIn: 'fadeIn', animationOut: 'fadeOut'},
+};
+
+// react-native-modal reads a duration of 0 as its default of one second.
+const INSTANT_DURATION_MS = 1;
+
+/**
+ * The modal layer under sheets and dialogs, and the only importer of react-native-modal.
+ * iOS presents one modal at a time, so the next one opens from `onHidden`.
+ */
+export default function Overlay({
+  isVisible,
+  position,
+  onClose,
+  onHidden,
+  children,
+}) {
+  const theme = useTheme();
+  const frame = useSafeAreaFrame();
+  const duration = useReducedMotion()
+    ? INSTANT_DURATION_MS
+    : theme.motionDurationMs;
+  const {justify, animationIn, animationOut} = POSITIONS[position];
+
+  return (
+    <FullScreenModal
+      isVisible={isVisible}
+      animationIn={animationIn}
+      animationOut={animationOut}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropColor={theme.colors.backdrop}
+      backdropOpacity={0.55}
+      deviceHeight={frame.height}
+      deviceWidth={frame.width}
+      navigationBarTranslucent
+      statusBarTranslucent
+      onBackButtonPress={onClose}
+      onBackdropPress={onClose}
+      onModalHide={() => onHidden?.()}>
+      <Content
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        $justify={justify}>
+        {children}
+      </Content>
+    </FullScreenModal>
+  );
+}
+
+const FullScreenModal = styled(Modal)`
+  margin: 0;
+`;
+
+const Content = styled(KeyboardAvoidingView)`
+  flex: 1;
+  justify-content: ${({$justify}) => $justify};
+  pointer-events: box-none;
+`;
