@@ -8,12 +8,9 @@ const DEBUG_API_URL = Platform.select({
 
 /** Returns FIRMPOST_API_URL, which Babel inlines at build time. Only debug builds have a default. */
 export function getApiUrl() {
-  const configuredUrl = process.env.FIRMPOST_API_URL;
-  if (configuredUrl) {
-    return configuredUrl.replace(/\/$/, '');
+  const apiUrl = process.env.FIRMPOST_API_URL || DEBUG_API_URL;
+  if (!__DEV__ && !apiUrl.startsWith('https://')) {
+    throw new Error('FIRMPOST_API_URL must be an https URL in a release build');
   }
-  if (__DEV__) {
-    return DEBUG_API_URL;
-  }
-  throw new Error('FIRMPOST_API_URL was not set when this release was built');
+  return apiUrl.replace(/\/$/, '');
 }

@@ -35,7 +35,7 @@ export const fileTransfer = {
       throw new Error(`Download of ${url} was aborted`);
     }
 
-    const {statusCode} = await new Promise((resolve, reject) => {
+    const {statusCode, body} = await new Promise((resolve, reject) => {
       const {jobId, promise} = FileSystem.downloadFile({
         fromUrl: url,
         toFile: path,
@@ -54,7 +54,7 @@ export const fileTransfer = {
         reject(new Error(`Download of ${url} was aborted`));
       });
     });
-    return {status: statusCode, uri: `file://${encodeURI(path)}`};
+    return {status: statusCode, body, uri: `file://${encodeURI(path)}`};
   },
 
   async clearDownloads() {
