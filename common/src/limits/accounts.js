@@ -38,3 +38,18 @@ export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 /** Counted from the last refresh, so only an abandoned device is signed out. */
 export const SESSION_IDLE_LIFETIME_MS = 90 * DAY_MS;
+
+/** RFC 1035 allows 253, less room for the DKIM record's `<selector>._domainkey.` prefix. */
+export const MAX_DOMAIN_NAME_LENGTH = 180;
+
+/** Each connected domain costs a key pair and recurring DNS queries. */
+export const MAX_DOMAIN_COUNT = 10;
+
+/** The team is listed on one screen, and every mailbox adds to the account's sending quota. */
+export const MAX_MAILBOX_COUNT = 100;
+
+/** Leaves two days for retries within the promise to purge in 30. */
+export const DELETION_GRACE_DAY_COUNT = 28;
+
+/** About two pages. */
+export const MAX_FEATURE_REQUEST_LENGTH = 5000;

@@ -1,6 +1,13 @@
 import {object} from 'yup';
 import {MAX_LOCAL_PART_LENGTH} from '../limits/accounts.js';
-import {createLowercaseField, createNameField} from './fields.js';
+import {
+  createChoiceField,
+  createIdField,
+  createLowercaseField,
+  createNameField,
+} from './fields.js';
+
+export const ROLES = ['member', 'admin'];
 
 export const localPartField = createLowercaseField()
   .required('validation.localPartRequired')
@@ -15,4 +22,15 @@ export const localPartField = createLowercaseField()
 export const mailboxSchema = object({
   localPart: localPartField,
   displayName: createNameField('validation.displayNameRequired'),
+  role: createChoiceField(ROLES).default('member'),
+});
+
+export const roleChangeSchema = object({
+  role: createChoiceField(ROLES).required('validation.required'),
+});
+
+/** Without `transferToMailboxId` the mail is deleted, and `confirmAddress` must be the mailbox's address. */
+export const mailboxRemovalSchema = object({
+  transferToMailboxId: createIdField().nullable(),
+  confirmAddress: createLowercaseField(),
 });
