@@ -5,18 +5,21 @@ const PREFERENCES_KEY = 'preferences';
 /** Settings that belong to the device and survive a sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: {appearance: 'system'},
+  initialState: {appearance: 'system', recoveryPromptSkippedBy: null},
   reducers: {
     preferencesChanged: (state, {payload}) => ({...state, ...payload}),
   },
   selectors: {
     selectAppearance: preferences => preferences.appearance,
+    selectIsRecoveryPromptSkipped: (preferences, userId) =>
+      preferences.recoveryPromptSkippedBy === userId,
   },
 });
 
 const {preferencesChanged} = preferencesSlice.actions;
 
-export const {selectAppearance} = preferencesSlice.selectors;
+export const {selectAppearance, selectIsRecoveryPromptSkipped} =
+  preferencesSlice.selectors;
 
 /** Keeps the defaults when the stored preferences are missing or unreadable. */
 export function restorePreferences() {

@@ -1,0 +1,44 @@
+import {
+  errorMessages,
+  validationMessages,
+} from '@firmpost/common/messages/index';
+import {createInstance} from 'i18next';
+import app from './en/app.json';
+import auth from './en/auth.json';
+import business from './en/business.json';
+import common from './en/common.json';
+import compose from './en/compose.json';
+import domains from './en/domains.json';
+import mail from './en/mail.json';
+import onboarding from './en/onboarding.json';
+import settings from './en/settings.json';
+import spam from './en/spam.json';
+import team from './en/team.json';
+
+const translation = {
+  app,
+  auth,
+  business,
+  common,
+  compose,
+  domains,
+  errors: errorMessages,
+  mail,
+  onboarding,
+  settings,
+  spam,
+  team,
+  validation: validationMessages,
+};
+
+const i18n = createInstance();
+
+// Hermes has no Intl.PluralRules. i18next then applies the English rule, so another language needs a polyfill.
+i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: {en: {translation}},
+  interpolation: {escapeValue: false},
+});
+
+export default i18n;

@@ -1,0 +1,133 @@
+import {useNavigation} from '@react-navigation/native';
+import {DELETION_GRACE_DAY_COUNT} from '@firmpost/common/limits/accounts';
+import {loginSchema} from '@firmpost/common/schemas/auth';
+import {isEmailAddress} from '@firmpost/common/schemas/fields';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import styled from 'styled-components/native';
+import Button from '../../components/ui/Button';
+import EmailField from '../../components/ui/EmailField';
+import FormError from '../../components/ui/FormError';
+import Notice from '../../components/ui/Notice';
+import PasswordField from '../../components/ui/PasswordField';
+import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
+import Text from '../../components/ui/Text';
+import TextButton from '../../components/ui/TextButton';
+import {useRequestMagicLink, useSignInWithPassword} from '../../hooks/useAuth';
+import {useForm} from '../../hooks/useForm';
+import {useNextField} from '../../hooks/useNextField';
+import {selectSessionEndReason} from '../../store/sessionSlice';
+import {getColor, getRadius, getSpacing} from '../../theme';
+import {showErrorToast} from '../../utils/toast';
+import WelcomeHero from './WelcomeHero';
+
+export default function WelcomeScreen({navigation}) {
+  const {t} = useTranslation();
+  const endReason = useSelector(selectSessionEndReason);
+  const signIn = useSignInWithPassword();
+  const [passwordRef, nextToPassword] = useNextField();
+  const form = useForm({
+    initialValues: {email: '', password: ''},
+    schema: loginSchema,
+    onSubmit: credentials => signIn.mutateAsync(credentials),
+  });
+
+  function handleForgotPassword() {
+    navigation.navigate('ForgotPassword', {email: form.values.email});
+  }
+
+  return (
+    <Screen layout="plain" background="surface" isHeaderScrollable>
+      <WelcomeHero />
+      <Panel gap="md">
+        {['expired', 'deleted'].includes(endReason) && (
+          <Notice
+            tone="info"
+            icon="information-outline"
+            message={t(`auth.welcome.${endReason}`, {
+              count: DELETION_GRACE_DAY_COUNT,
+            })}
+          />
+        )}
+        <EmailField
+          {...form.getTextFieldProps('email')}
+          {...nextToPassword}
+          label={t('auth.email')}
+          autoComplete="username"
+          background="background"
+        />
+        <PasswordField
+          {...form.getTextFieldProps('password')}
+          ref={passwordRef}
+          label={t('auth.password')}
+          labelAction={
+            <TextButton
+              label={t('auth.welcome.forgot')}
+              onPress={handleForgotPassword}
+            />
+          }
+          background="background"
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+        <FormError message={form.formError} />
+        <SignInButton
+          label={t('auth.welcome.signIn')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        <MagicLinkButton form={form} />
+        <Stack horizontal wrap justify="center">
+          <Text variant="detail" color="textSecondary">
+            {t('auth.welcome.newHere')}{' '}
+          </Text>
+          <TextButton
+            label={t('auth.welcome.signUp')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        </Stack>
+      </Panel>
+    </Screen>
+  );
+}
+
+function MagicLinkButton({form}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const requestLink = useRequestMagicLink();
+
+  function handlePress() {
+    const email = form.values.email.trim();
+    if (!isEmailAddress(email)) {
+      form.setFieldTouched('email');
+      return;
+    }
+    requestLink.mutate(email, {
+      onSuccess: () => navigation.navigate('SignInCode', {email}),
+      onError: error => showErrorToast(error),
+    });
+  }
+
+  return (
+    <Button
+      label={t('auth.welcome.sendLink')}
+      variant="secondary"
+      icon="email-fast-outline"
+      isLoading={requestLink.isPending}
+      onPress={handlePress}
+    />
+  );
+}
+
+const Panel = styled(Stack)`
+  margin-top: -${getRadius('sheet')};
+  padding: ${getSpacing('xl')} ${getSpacing('lg')} 0;
+  border-top-left-radius: ${getRadius('sheet')};
+  border-top-right-radius: ${getRadius('sheet')};
+  background-color: ${getColor('surface')};
+`;
+
+const SignInButton = styled(Button)`
+  margin-top: ${getSpacing('sm')};
+`;

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import CopyButton from '../../components/CopyButton';
+import ProfileButton from '../../components/ProfileButton';
+import RecoveryEmailNotice from '../../components/RecoveryEmailNotice';
+import RootHeader from '../../components/ui/RootHeader';
+import Row from '../../components/ui/Row';
+import RowGroup from '../../components/ui/RowGroup';
+import Screen from '../../components/ui/Screen';
+import {useProfile} from '../../hooks/useAccount';
+import DomainRow from './DomainRow';
+import TeamRow from './TeamRow';
+
+export default function BusinessScreen({navigation}) {
+  const {t} = useTranslation();
+  const {user, account, domain, mailbox} = useProfile().data;
+  const isAdmin = user.role === 'admin';
+
+  return (
+    <Screen
+      layout="cards"
+      header={
+        <RootHeader
+          title={account.name}
+          subtitle={domain.name}
+          actions={<ProfileButton />}
+        />
+      }>
+      <RecoveryEmailNotice />
+      <RowGroup title={t('business.yourMail')}>
+        <Row
+          icon="email-outline"
+          title={t('business.address')}
+          subtitle={mailbox.address}
+          trailing={
+            <CopyButton
+              label={t('business.copyAddress')}
+              text={mailbox.address}
+            />
+          }
+        />
+      </RowGroup>
+      <RowGroup title={t('business.yourCompany')}>
+        {isAdmin && <TeamRow />}
+        {isAdmin && <DomainRow />}
+        <Row
+          icon="cog-outline"
+          title={t('settings.title')}
+          subtitle={t('business.settingsHint')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

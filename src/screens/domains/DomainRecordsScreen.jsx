@@ -1,0 +1,115 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import DomainStatusTag from '../../components/DomainStatusTag';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Header from '../../components/ui/Header';
+import QueryContent from '../../components/ui/QueryContent';
+import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
+import {useProfile} from '../../hooks/useAccount';
+import {useDomains, useVerifyDomain} from '../../hooks/useDomains';
+import {showErrorToast, showToast} from '../../utils/toast';
+import DomainDetails from './DomainDetails';
+
+/** Shows the domain `domainId`, or the one that the account's addresses use. */
+export default function DomainRecordsScreen({route}) {
+  const {t} = useTranslation();
+  const {user, domain} = useProfile().data;
+
+  if (user.role !== 'admin') {
+    return (
+      <Screen header={<Header title={domain.name} />}>
+        <EmptyState
+          icon="shield-account-outline"
+          title={t('domains.records.adminOnlyTitle')}
+          message={t('domains.records.adminOnly', {domain: domain.name})}
+        />
+      </Screen>
+    );
+  }
+  return <DomainSetup domainId={route.params?.domainId ?? domain.id} />;
+}
+
+function DomainSetup({domainId}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOnboarding = !useProfile().data.mailbox;
+  const domainsQuery = useDomains();
+  const domain = domainsQuery.data?.find(({id}) => id === domainId);
+
+  // During onboarding, the step before this one was typing the domain.
+  function handleBack() {
+    if (!isOnboarding) {
+      navigation.goBack();
+    } else if (domain) {
+      navigation.navigate('RenameDomain', {domainId, currentName: domain.name});
+    }
+  }
+
+  return (
+    <Screen
+      layout="cards"
+      header={
+        <Header
+          title={domain?.name ?? t('domains.title')}
+          actions={domain && <DomainStatusTag status={domain.status} />}
+          onBack={handleBack}
+        />
+      }
+      footer={
+        domain?.source === 'connected' && (
+          <VerifyButtons domain={domain} isOnboarding={isOnboarding} />
+        )
+      }>
+      <QueryContent query={domainsQuery} errorTitle={t('domains.loadFailed')}>
+        {domains =>
+          domain && <DomainDetails domain={domain} domains={domains} />
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function VerifyButtons({domain, isOnboarding}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const verifyDomain = useVerifyDomain();
+
+  function showResult({records}) {
+    const isComplete = records.every(record => record.ok || !record.isRequired);
+    showToast(
+      isComplete
+        ? t('domains.records.verified', {domain: domain.name})
+        : t('domains.records.notVerified'),
+    );
+  }
+
+  return (
+    <Stack horizontal gap="sm">
+      {isOnboarding && (
+        <Stack fill>
+          <Button
+            label={t('domains.records.finishLater')}
+            variant="secondary"
+            onPress={() => navigation.navigate('CreateMailbox')}
+          />
+        </Stack>
+      )}
+      <Stack fill>
+        <Button
+          label={
+            domain.status === 'active'
+              ? t('domains.records.verifyAgain')
+              : t('domains.records.verify')
+          }
+          variant={domain.status === 'active' ? 'secondary' : 'primary'}
+          isLoading={verifyDomain.isPending}
+          onPress={() =>
+            verifyDomain.mutateAsync(domain.id).then(showResult, showErrorToast)
+          }
+        />
+      </Stack>
+    </Stack>
+  );
+}

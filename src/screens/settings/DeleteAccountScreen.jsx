@@ -1,0 +1,54 @@
+import {DELETION_GRACE_DAY_COUNT} from '@firmpost/common/limits/accounts';
+import {passwordConfirmationSchema} from '@firmpost/common/schemas/accounts';
+import {useTranslation} from 'react-i18next';
+import FormScreen from '../../components/FormScreen';
+import Card from '../../components/ui/Card';
+import IconTile from '../../components/ui/IconTile';
+import PasswordField from '../../components/ui/PasswordField';
+import Text from '../../components/ui/Text';
+import {useProfile, useRequestDeletion} from '../../hooks/useAccount';
+import {useForm} from '../../hooks/useForm';
+
+export default function DeleteAccountScreen() {
+  const {t} = useTranslation();
+  const {user, account, mailbox} = useProfile().data;
+  const requestDeletion = useRequestDeletion();
+  const form = useForm({
+    initialValues: {password: ''},
+    schema: passwordConfirmationSchema,
+    onSubmit: values => requestDeletion.mutateAsync(values),
+  });
+  const textKey = `settings.deletion.${user.role}`;
+
+  return (
+    <FormScreen
+      form={form}
+      isGuarded={false}
+      title={t('settings.deletion.title')}
+      submitLabel={t(`${textKey}.submit`)}
+      submitVariant="danger">
+      <Card gap="sm">
+        <IconTile icon="alert-outline" tone="danger" />
+        <Text role="heading" variant="barTitle">
+          {t(`${textKey}.title`, {
+            businessName: account.name,
+            address: mailbox.address,
+          })}
+        </Text>
+        <Text variant="row" color="textSecondary">
+          {t(`${textKey}.message`)}
+        </Text>
+        <Text variant="row" color="textSecondary">
+          {t('settings.deletion.gracePeriod', {
+            count: DELETION_GRACE_DAY_COUNT,
+          })}
+        </Text>
+      </Card>
+      <PasswordField
+        {...form.getTextFieldProps('password')}
+        label={t('settings.recoveryEmail.password')}
+        returnKeyType="done"
+      />
+    </FormScreen>
+  );
+}

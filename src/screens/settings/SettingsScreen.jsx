@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import RecoveryEmailNotice from '../../components/RecoveryEmailNotice';
+import SignOutDialog from '../../components/SignOutDialog';
+import Avatar from '../../components/ui/Avatar';
+import Header from '../../components/ui/Header';
+import Row from '../../components/ui/Row';
+import RowGroup from '../../components/ui/RowGroup';
+import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
+import {usePlatform} from '../../context/PlatformContext';
+import {useProfile} from '../../hooks/useAccount';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import AppearanceRow from './AppearanceRow';
+
+export default function SettingsScreen({navigation}) {
+  const {t} = useTranslation();
+  const {device} = usePlatform();
+  const {user, mailbox} = useProfile().data;
+  const signOutDialog = useDisclosure();
+
+  return (
+    <Screen
+      layout="cards"
+      header={<Header title={t('settings.title')} />}
+      overlay={<SignOutDialog {...signOutDialog.modalProps} />}>
+      <RecoveryEmailNotice />
+      <RowGroup>
+        <Row
+          label={t('settings.profile.title')}
+          leading={
+            <Avatar address={mailbox.address} name={mailbox.displayName} />
+          }
+          title={mailbox.displayName}
+          subtitle={mailbox.address}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </RowGroup>
+      <RowGroup title={t('settings.preferences')}>
+        <AppearanceRow />
+        <Row
+          icon="shield-alert-outline"
+          title={t('settings.spam')}
+          onPress={() => navigation.navigate('SpamSettings')}
+        />
+      </RowGroup>
+      <RowGroup title={t('settings.security')}>
+        <Row
+          icon="lifebuoy"
+          title={t('settings.recoveryEmail.title')}
+          subtitle={user.recoveryEmail ?? t('settings.recoveryEmail.none')}
+          onPress={() => navigation.navigate('RecoveryEmail')}
+        />
+        <Row
+          icon="lock-outline"
+          title={t('settings.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <Row
+          icon="cellphone-link"
+          title={t('settings.devices.title')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </RowGroup>
+      <RowGroup title={t('settings.account')}>
+        <Row
+          icon="lightbulb-outline"
+          title={t('settings.featureRequest.title')}
+          onPress={() => navigation.navigate('FeatureRequest')}
+        />
+        <Row
+          icon="logout"
+          title={t('auth.signOut.action')}
+          hasChevron={false}
+          onPress={signOutDialog.open}
+        />
+        <Row
+          icon="trash-can-outline"
+          tone="danger"
+          title={t('settings.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('settings.version', {version: device.getAppVersion()})}
+      </Text>
+    </Screen>
+  );
+}
