@@ -1,0 +1,79 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import {MEBIBYTE, MINUTE_MS} from '@firmpost/common/units';
+import createFastify, {LogController} from 'fastify';
+import {sql} from 'kysely';
+import {NotFoundError} from '../errors.js';
+import {PUBLIC_ROUTE} from './access.js';
+import {registerAuthHook} from './authHook.js';
+import {handleError} from './errorHandler.js';
+import {attachSocketServer} from './socketServer.js';
+
+/** Fits the longest mail body. Files are streamed as multipart instead. */
+const MAX_JSON_BODY_BYTES = 2 * MEBIBYTE;
+/** Fits a 25 MB upload at 250 kbit/s. */
+const REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;
+const IDLE_CONNECTION_TIMEOUT_MS = 3 * MINUTE_MS;
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+// The route's pattern is logged instead of the URL, which can hold codes and search terms.
+async function logResponse(request, reply) {
+  request.log.info(
+    {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      userId: request.caller?.userId,
+    },
+    'Request completed',
+  );
+}
+
+/** Returns a Fastify instance whose `routes` lists each route as `{method, url, access}`. */
+export async function createHttpServer(context, modules) {
+  const {config, db, logger} = context;
+  const app = createFastify({
+    loggerInstance: logger,
+    logController: new LogController({disableRequestLogging: true}),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    frameworkErrors: handleError,
+  });
+
+  await app.register(helmet);
+  await app.register(cors, {
+    origin: config.allowedOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  });
+  app.decorate('routes', []);
+  app.addHook('onRoute', route => {
+    app.routes.push({
+      method: route.method,
+      url: route.url,
+      access: route.config?.access ?? 'session',
+    });
+  });
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
+  app.addHook('onResponse', logResponse);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(request => {
+    throw new NotFoundError('Route for method', request.method);
+  });
+  registerAuthHook(app, context);
+  attachSocketServer(app, context);
+
+  app.get('/health', PUBLIC_ROUTE, async () => {
+    await sql`select 1`.execute(db);
+    return {status: 'ok'};
+  });
+  for (const {registerRoutes} of modules) {
+    await app.register(async scope => registerRoutes?.(scope, context));
+  }
+  return app;
+}

@@ -1,0 +1,98 @@
+import {EventEmitter} from 'node:events';
+import {parseCronItems, run} from 'graphile-worker';
+import {createWorkerLogger} from './createWorkerLogger.js';
+import {openWorkerLock, unlockAbandonedJobs} from './workerLock.js';
+
+const CONCURRENT_JOB_COUNT = 6;
+/** Future jobs are found by polling, so this is how late one can start. */
+const POLL_INTERVAL_MS = 250;
+const RECOVERY_INTERVAL_MS = 1000;
+
+function createTaskList(context, modules, signal) {
+  const handlers = modules.flatMap(({jobs = {}}) => Object.entries(jobs));
+  return Object.fromEntries(
+    handlers.map(([jobName, handleJob]) => [
+      jobName,
+      async (payload, {job}) => {
+        await handleJob(context, payload, {signal, attemptCount: job.attempts});
+      },
+    ]),
+  );
+}
+
+function createCronItems(modules) {
+  const schedules = modules.flatMap(({cronSchedules = {}}) =>
+    Object.entries(cronSchedules),
+  );
+  return parseCronItems(schedules.map(([task, match]) => ({task, match})));
+}
+
+async function startWorkerPool(context, pool, modules) {
+  const lock = await openWorkerLock(context.config.databaseUrl);
+  const events = new EventEmitter();
+  let isRunning = true;
+  events.once('pool:create', ({workerPool}) => lock.acquire(workerPool.id));
+  events.once('stop', () => {
+    isRunning = false;
+  });
+
+  const runner = await run({
+    pgPool: pool,
+    events,
+    logger: createWorkerLogger(context.logger),
+    concurrency: CONCURRENT_JOB_COUNT,
+    pollInterval: POLL_INTERVAL_MS,
+    noHandleSignals: true,
+    taskList: createTaskList(context, modules, lock.signal),
+    parsedCronItems: createCronItems(modules),
+  }).catch(async error => {
+    await lock.release();
+    throw error;
+  });
+  const completion = Promise.allSettled([runner.promise]).then(lock.release);
+
+  return {
+    isHealthy: () => isRunning && !lock.signal.aborted,
+    stop: () => Promise.allSettled([isRunning && runner.stop(), completion]),
+  };
+}
+
+/**
+ * Runs the modules' jobs as `handleJob(context, payload, {signal, attemptCount})`. A job that throws
+ * is retried. Once `signal` aborts, another process may be running the same job, so a handler checks
+ * it before any step that cannot be repeated.
+ */
+export function createJobRunner(context, pool, modules) {
+  const pendingStops = [];
+  let workerPool;
+  let recoveryTimer;
+  let activeRecovery;
+
+  async function recoverJobs() {
+    try {
+      if (!workerPool.isHealthy()) {
+        pendingStops.push(workerPool.stop());
+        workerPool = await startWorkerPool(context, pool, modules);
+      }
+      await unlockAbandonedJobs(context.db);
+    } catch (error) {
+      context.logger.warn({err: error}, 'Job recovery failed');
+    }
+    activeRecovery = undefined;
+  }
+
+  return {
+    async start() {
+      workerPool = await startWorkerPool(context, pool, modules);
+      recoveryTimer = setInterval(() => {
+        activeRecovery ??= recoverJobs();
+      }, RECOVERY_INTERVAL_MS);
+    },
+
+    async stop() {
+      clearInterval(recoveryTimer);
+      await activeRecovery;
+      await Promise.all([...pendingStops, workerPool.stop()]);
+    },
+  };
+}

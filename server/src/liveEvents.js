@@ -1,0 +1,37 @@
+import {runAfterCommit} from './db/runInTransaction.js';
+
+export function getRoomName(recordType, id) {
+  return `${recordType}:${id}`;
+}
+
+// Deferred, so that a client never refetches before the change is visible.
+function emitChange(context, roomName, change) {
+  runAfterCommit(context, () =>
+    context.socketServer.to(roomName).emit('change', change),
+  );
+}
+
+export function emitToMailbox(context, mailboxId, change) {
+  emitChange(context, getRoomName('mailbox', mailboxId), change);
+}
+
+export function emitToAccount(context, accountId, change) {
+  emitChange(context, getRoomName('account', accountId), change);
+}
+
+/** Subscribes the sockets that connected before the user's mailbox existed. */
+export function subscribeUserToMailbox(context, userId, mailboxId) {
+  runAfterCommit(context, () =>
+    context.socketServer
+      .in(getRoomName('user', userId))
+      .socketsJoin(getRoomName('mailbox', mailboxId)),
+  );
+}
+
+export function disconnectSession(context, sessionId) {
+  runAfterCommit(context, () =>
+    context.socketServer
+      .in(getRoomName('session', sessionId))
+      .disconnectSockets(true),
+  );
+}

@@ -1,0 +1,17 @@
+import {readdir} from 'node:fs/promises';
+
+const MODULES_URL = new URL('modules/', import.meta.url);
+
+/**
+ * Imports each `modules/<name>/index.js`. Besides its public operations, an index may export
+ * `registerRoutes(app, context)`, `jobs` (handlers by name) and `cronSchedules` (by job name).
+ */
+export async function loadModules() {
+  const paths = await readdir(MODULES_URL, {recursive: true});
+  const indexPaths = paths
+    .filter(path => /^\w+[/\\]index\.js$/.test(path))
+    .sort();
+  return Promise.all(
+    indexPaths.map(path => import(new URL(path, MODULES_URL))),
+  );
+}

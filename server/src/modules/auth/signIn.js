@@ -1,0 +1,122 @@
+import {runInTransaction} from '../../db/runInTransaction.js';
+import {UnauthorizedError} from '../../errors.js';
+import {enqueueJob} from '../../jobs/enqueueJob.js';
+import {splitAddress} from '../../mime/addresses.js';
+import {
+  findUserByRecoveryEmail,
+  getUser,
+  hashPassword,
+  updatePasswordHash,
+  verifyPassword,
+} from '../accounts/index.js';
+import {findReceivingAddress} from '../mailboxes/index.js';
+import {sendSystemMail} from '../systemMail/index.js';
+import {
+  BASE32_CODE_FORMAT,
+  CODE_JOB_OPTIONS,
+  consumeCode,
+  createInvalidCodeError,
+  issueCode,
+} from './codes.js';
+import {createSignInCodeContent} from './mailContent.js';
+import {consumeCodeMailLimits, limitSignInFailures} from './rateLimits.js';
+import {createSession, revokeUserSessions} from './sessions.js';
+
+/** Finds a user by recovery address, or by a business address other than an alias. */
+async function findUserByEmail(db, email) {
+  const user = await findUserByRecoveryEmail(db, email);
+  if (user) {
+    return user;
+  }
+  const address = await findReceivingAddress(db, splitAddress(email));
+  return address && address.kind !== 'alias'
+    ? getUser(db, address.userId)
+    : undefined;
+}
+
+async function authenticateWithCode(context, {email, code, purpose}) {
+  const user = await findUserByEmail(context.db, email);
+  if (!user) {
+    throw createInvalidCodeError();
+  }
+  await consumeCode(context, {userId: user.id, purpose}, code);
+  return user;
+}
+
+async function authenticateWithPassword({db}, {email, password}) {
+  const user = await findUserByEmail(db, email);
+  if (!(await verifyPassword(user?.passwordHash, password))) {
+    throw new UnauthorizedError(
+      'invalid_credentials',
+      'email is unknown or password is wrong',
+      {field: 'password'},
+    );
+  }
+  return user;
+}
+
+export async function signInWithPassword(
+  context,
+  {email, password, deviceName},
+  ip,
+) {
+  const user = await limitSignInFailures(context, {email, ip}, () =>
+    authenticateWithPassword(context, {email, password}),
+  );
+  return createSession(context, user.id, deviceName);
+}
+
+/** Only the job looks `email` up, so neither the response nor its timing reveals an account. */
+export async function requestSignInCode(context, {email, purpose}, ip) {
+  await consumeCodeMailLimits(context, email, ip);
+  await enqueueJob(
+    context.db,
+    'sendSignInCode',
+    {email, purpose},
+    CODE_JOB_OPTIONS,
+  );
+}
+
+export async function sendSignInCode(context, {email, purpose}) {
+  const user = await findUserByEmail(context.db, email);
+  if (!user?.recoveryEmail) {
+    return;
+  }
+  const code = await issueCode(
+    context,
+    {userId: user.id, purpose},
+    BASE32_CODE_FORMAT,
+  );
+  await sendSystemMail(
+    context,
+    user.recoveryEmail,
+    createSignInCodeContent(context.config, {purpose, email, code}),
+  );
+}
+
+export async function signInWithCode(context, {email, code, deviceName}) {
+  const user = await authenticateWithCode(context, {
+    email,
+    code,
+    purpose: 'sign-in',
+  });
+  return createSession(context, user.id, deviceName);
+}
+
+export async function resetPassword(
+  context,
+  {email, code, password, deviceName},
+) {
+  const user = await authenticateWithCode(context, {
+    email,
+    code,
+    purpose: 'reset-password',
+  });
+  const passwordHash = await hashPassword(password);
+
+  return runInTransaction(context, async transaction => {
+    await updatePasswordHash(transaction.db, user.id, passwordHash);
+    await revokeUserSessions(transaction, user.id);
+    return createSession(transaction, user.id, deviceName);
+  });
+}

@@ -1,0 +1,45 @@
+import {runInTransaction} from '../../db/runInTransaction.js';
+import {ConflictError} from '../../errors.js';
+import {emitToAccount, subscribeUserToMailbox} from '../../liveEvents.js';
+import {findAccountDomain} from '../domains/index.js';
+import {claimAddress} from './addresses.js';
+import {getMailbox, insertMailbox} from './queries.js';
+
+/** Creates the mailbox of `userId` on the account's domain, with an admin's authority. */
+export function createMailbox(
+  context,
+  {accountId, userId},
+  {localPart, displayName},
+) {
+  return runInTransaction(context, async transaction => {
+    const {db, clock} = transaction;
+    const domain = await findAccountDomain(db, accountId);
+    if (!domain) {
+      throw new ConflictError(
+        'domain_required',
+        `Account ${accountId} has no domain`,
+      );
+    }
+    const mailbox = await insertMailbox(db, {
+      accountId,
+      userId,
+      displayName,
+      createdAt: clock.getCurrentTime(),
+    });
+    if (!mailbox) {
+      throw new ConflictError(
+        'mailbox_exists',
+        `User ${userId} already has a mailbox`,
+      );
+    }
+    await claimAddress(
+      transaction,
+      {domainId: domain.id, localPart, mailboxId: mailbox.id, kind: 'primary'},
+      {isAdmin: true},
+    );
+
+    subscribeUserToMailbox(transaction, userId, mailbox.id);
+    emitToAccount(transaction, accountId, {topic: 'profile'});
+    return getMailbox(db, mailbox.id);
+  });
+}

@@ -1,0 +1,111 @@
+import {sql} from 'kysely';
+
+const FULL_ADDRESS = sql`addresses.local_part || '@' || domains.name`.as(
+  'address',
+);
+
+function selectAssignedAddresses(db) {
+  return db
+    .selectFrom('addresses')
+    .innerJoin('domains', 'domains.id', 'addresses.domainId')
+    .innerJoin('mailboxes', 'mailboxes.id', 'addresses.mailboxId')
+    .select(FULL_ADDRESS);
+}
+
+function selectPrimaryAddresses(db) {
+  return selectAssignedAddresses(db)
+    .innerJoin('users', 'users.id', 'mailboxes.userId')
+    .where('addresses.kind', '=', 'primary');
+}
+
+function selectMailboxes(db) {
+  return selectPrimaryAddresses(db).select([
+    'mailboxes.id',
+    'addresses.localPart',
+    'mailboxes.displayName',
+    'users.role',
+  ]);
+}
+
+/** Resolves to `undefined` when the user already has a mailbox. */
+export function insertMailbox(db, mailbox) {
+  return db
+    .insertInto('mailboxes')
+    .values(mailbox)
+    .onConflict(conflict => conflict.column('userId').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+}
+
+export function getMailbox(db, mailboxId) {
+  return selectMailboxes(db)
+    .where('mailboxes.id', '=', mailboxId)
+    .executeTakeFirstOrThrow();
+}
+
+export function listAccountMailboxes(db, accountId) {
+  return selectMailboxes(db)
+    .where('mailboxes.accountId', '=', accountId)
+    .orderBy('mailboxes.createdAt')
+    .execute();
+}
+
+/** Resolves to `undefined` when the address is taken. */
+export function upsertAddress(db, address, {canReuseReleased}) {
+  return db
+    .insertInto('addresses')
+    .values(address)
+    .onConflict(conflict =>
+      canReuseReleased
+        ? conflict
+            .columns(['domainId', 'localPart'])
+            .doUpdateSet(address)
+            .where('addresses.mailboxId', 'is', null)
+        : conflict.doNothing(),
+    )
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** An enabled address on a domain whose ownership is proven. */
+export function findReceivingAddress(db, {localPart, domainName}) {
+  return selectAssignedAddresses(db)
+    .select(['addresses.mailboxId', 'addresses.kind', 'mailboxes.userId'])
+    .where('domains.name', '=', domainName)
+    .where('domains.verifiedAt', 'is not', null)
+    .where('addresses.localPart', '=', localPart)
+    .where('addresses.isEnabled', '=', true)
+    .executeTakeFirst();
+}
+
+/** The primary address of the earliest admin of the account that owns `domainName`. */
+export function findAdminAddress(db, domainName) {
+  const ownerId = db
+    .selectFrom('domains')
+    .select('accountId')
+    .where('name', '=', domainName)
+    .where('verifiedAt', 'is not', null);
+  return selectPrimaryAddresses(db)
+    .select('addresses.mailboxId')
+    .where('mailboxes.accountId', '=', ownerId)
+    .where('users.role', '=', 'admin')
+    .orderBy('users.createdAt')
+    .executeTakeFirst();
+}
+
+/** The addresses that the mailbox can use as From, its primary one first. */
+export function listSenderIdentities(db, mailboxId) {
+  return selectAssignedAddresses(db)
+    .select([
+      'addresses.kind',
+      'mailboxes.displayName',
+      'domains.name as domainName',
+      'domains.source as domainSource',
+      'domains.status as domainStatus',
+    ])
+    .where('addresses.mailboxId', '=', mailboxId)
+    .where('addresses.isEnabled', '=', true)
+    .orderBy(sql`addresses.kind = 'primary'`, 'desc')
+    .orderBy('addresses.createdAt')
+    .execute();
+}

@@ -1,0 +1,1 @@
+export {sendSystemMail} from './sendSystemMail.js';

@@ -1,0 +1,3 @@
+export function addMilliseconds(time, durationMs) {
+  return new Date(time.getTime() + durationMs);
+}
