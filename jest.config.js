@@ -30,5 +30,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/src/__tests__/support/globalSetup.js',
+  globalTeardown: '<rootDir>/src/__tests__/support/globalTeardown.js',
+  // Each worker has its own server and PostgreSQL connections.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -1,0 +1,104 @@
+/**
+ * Captures the scenes in scenes/, light and dark, into screenshots/<size>/.
+ *
+ *   npm run screenshots -- [--size 320x568]... [area | area/scene | scene]...
+ *
+ * A scenes file exports `scenes`, async functions by name. Each leaves the app in the state to
+ * capture, and receives `{app, page, server, signInDemoUser, captureStep}`.
+ */
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {chromium} from '@playwright/test';
+import {createServerClient} from '../client/createServerClient.cjs';
+import {forkDevServer} from '../client/forkDevServer.cjs';
+import {findChromium} from '../preview/browser.js';
+import {startPreviewServer} from '../preview/previewServer.js';
+import {captureScene} from './captureScene.js';
+
+const SCENES_URL = new URL('scenes/', import.meta.url);
+const LOGINS = JSON.parse(
+  readFileSync(new URL('../seed/logins.json', import.meta.url), 'utf8'),
+);
+
+async function loadScenes(filters) {
+  const allScenes = [];
+  for (const fileName of readdirSync(SCENES_URL)) {
+    const area = path.basename(fileName, '.js');
+    const {scenes} = await import(new URL(fileName, SCENES_URL));
+    allScenes.push(
+      ...Object.entries(scenes).map(([name, runScene]) => ({
+        area,
+        name,
+        runScene,
+      })),
+    );
+  }
+  const scenes = allScenes.filter(
+    ({area, name}) =>
+      filters.length === 0 ||
+      filters.some(filter => [area, name, `${area}/${name}`].includes(filter)),
+  );
+  if (scenes.length === 0) {
+    throw new Error(`No scene matches ${filters.join(', ')}`);
+  }
+  return scenes;
+}
+
+function parseViewport(size) {
+  const match = size.match(/^(\d+)x(\d+)$/);
+  if (!match) {
+    throw new Error(`--size must be WIDTHxHEIGHT, received ${size}`);
+  }
+  return {width: Number(match[1]), height: Number(match[2])};
+}
+
+const {values: flags, positionals: filters} = parseArgs({
+  allowPositionals: true,
+  options: {size: {type: 'string', multiple: true, default: ['390x844']}},
+});
+const viewports = flags.size.map(parseViewport);
+const scenes = await loadScenes(filters);
+
+const serverProcess = await forkDevServer(['--temporary']);
+const server = createServerClient(serverProcess);
+const preview = await startPreviewServer(serverProcess);
+const browser = await chromium.launch({executablePath: findChromium()});
+
+async function signInDemoUser(role = 'admin') {
+  const {email, password} = LOGINS.find(login => login.role === role);
+  const session = await server.requestApi(null, 'POST', '/auth/login', {
+    email,
+    password,
+    deviceName: 'iPhone 16',
+  });
+  return {address: email, password, session};
+}
+
+for (const viewport of viewports) {
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor: 2,
+    locale: 'en-GB',
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-write'],
+  });
+  for (const scene of scenes) {
+    const problems = await captureScene(scene, {
+      context,
+      preview,
+      server,
+      signInDemoUser,
+    });
+    console.log(
+      `${problems.length > 0 ? 'FAILED' : 'ok'} ${scene.area}/${scene.name}`,
+    );
+    for (const problem of problems) {
+      console.error(problem.replace(/^/gm, '    '));
+      process.exitCode = 1;
+    }
+  }
+  await context.close();
+}
+
+await Promise.all([browser.close(), preview.close(), serverProcess.stop()]);

@@ -1,0 +1,5 @@
+export default async function stopServers() {
+  await Promise.all(
+    global.serverProcesses.map(serverProcess => serverProcess.stop()),
+  );
+}
