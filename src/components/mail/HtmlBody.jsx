@@ -1,0 +1,95 @@
+import {useMemo, useState} from 'react';
+import {Linking} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import styled, {useTheme} from 'styled-components/native';
+import {usePlatform} from '../../context/PlatformContext';
+import {getRadius} from '../../theme';
+import {createMailtoDraft} from '../../utils/mailto';
+import {
+  FIT_CONTENT_SCRIPT,
+  buildMessageDocument,
+  getMessageTheme,
+} from '../../utils/messageDocument';
+import {showErrorToast} from '../../utils/toast';
+
+const INITIAL_HEIGHT = 48;
+// Content sized in viewport units grows with the WebView, so the height needs a bound.
+const MAX_HEIGHT = 30_000;
+// The WebView hands any origin outside this list to the system without asking.
+const ALL_ORIGINS = ['*'];
+
+/** Shows `message.bodyHtml` in a WebView as tall as its content. */
+export default function HtmlBody({
+  message,
+  showsQuotedText = false,
+  allowsRemoteImages = false,
+}) {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const {WebView} = usePlatform();
+  const [height, setHeight] = useState(INITIAL_HEIGHT);
+
+  const {bodyHtml, hasOwnColors} = message;
+  const source = useMemo(
+    () => ({
+      html: buildMessageDocument(
+        {bodyHtml, hasOwnColors},
+        {theme, showsQuotedText, allowsRemoteImages},
+      ),
+    }),
+    [bodyHtml, hasOwnColors, theme, showsQuotedText, allowsRemoteImages],
+  );
+  const backgroundColor = getMessageTheme(message, theme).colors.surface;
+
+  /** The WebView only ever shows the message. Links open outside it. */
+  function handleNavigation({url}) {
+    if (/^mailto:/i.test(url)) {
+      navigation.navigate('Compose', {draft: createMailtoDraft(url)});
+    } else if (/^(https?|tel):/i.test(url)) {
+      Linking.openURL(url).catch(() =>
+        showErrorToast({message: t('mail.message.cannotOpenLink')}),
+      );
+    }
+    return url.startsWith('about:blank');
+  }
+
+  function handleMessage({nativeEvent}) {
+    setHeight(Math.min(Number(nativeEvent.data) || 1, MAX_HEIGHT));
+  }
+
+  return (
+    <Page
+      $color={backgroundColor}
+      $isInset={backgroundColor !== theme.colors.surface}>
+      <Viewport $height={height}>
+        <WebView
+          testID="message-body"
+          accessibilityLabel={t('mail.message.body')}
+          source={source}
+          injectedJavaScript={FIT_CONTENT_SCRIPT}
+          originWhitelist={ALL_ORIGINS}
+          allowsLinkPreview={false}
+          bounces={false}
+          nestedScrollEnabled={height === MAX_HEIGHT}
+          setSupportMultipleWindows={false}
+          onMessage={handleMessage}
+          onShouldStartLoadWithRequest={handleNavigation}
+          style={{height, backgroundColor}}
+        />
+      </Viewport>
+    </Page>
+  );
+}
+
+const Page = styled.View`
+  padding: ${({theme, $isInset}) => ($isInset ? theme.spacing.sm : 0)}px;
+  border-radius: ${getRadius('tag')};
+  background-color: ${({$color}) => $color};
+`;
+
+const Viewport = styled.View`
+  height: ${({$height}) => $height}px;
+  overflow: hidden;
+`;

@@ -1,0 +1,60 @@
+import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
+import {
+  applyCommandToFolders,
+  applyCommandToList,
+  applyCommandToThread,
+} from '../utils/commandEffects';
+
+export const MAIL_KEYS = {
+  folders: ['mail', 'folders'],
+  lists: ['mail', 'list'],
+  threads: ['mail', 'thread'],
+  messages: ['mail', 'message'],
+  drafts: ['mail', 'draft'],
+};
+
+/** A conversation has the same messages in every folder but Spam and Trash. */
+export function getThreadScope(folder) {
+  return ISOLATED_FOLDERS.includes(folder) ? folder : undefined;
+}
+
+/** Refetches lists and counts, and the conversations in `threadIds`, or all when it is absent. */
+export function invalidateMail(queryClient, {threadIds} = {}) {
+  return Promise.all([
+    queryClient.invalidateQueries({queryKey: MAIL_KEYS.folders}),
+    queryClient.invalidateQueries({queryKey: MAIL_KEYS.lists}),
+    queryClient.invalidateQueries({
+      queryKey: MAIL_KEYS.threads,
+      predicate: ({queryKey: [, , threadId]}) =>
+        !threadIds || threadIds.includes(threadId),
+    }),
+  ]);
+}
+
+function updateQueries(queryClient, queryKey, updateData) {
+  for (const [key, data] of queryClient.getQueriesData({queryKey})) {
+    const updatedData = data && updateData(data, key);
+    if (updatedData !== data) {
+      queryClient.setQueryData(key, updatedData);
+    }
+  }
+}
+
+/** Writes a confirmed command into the cache, so that its effect stays until the refetch arrives. */
+export function commitCommand(queryClient, command) {
+  updateQueries(queryClient, MAIL_KEYS.lists, (data, [, , view]) =>
+    applyCommandToList(data, command, view),
+  );
+  updateQueries(queryClient, MAIL_KEYS.folders, data =>
+    applyCommandToFolders(data, command),
+  );
+  updateQueries(queryClient, MAIL_KEYS.threads, data =>
+    applyCommandToThread(data, command),
+  );
+
+  const {conversations, draft} = command.payload;
+  const threadIds = (conversations ?? (draft && [draft]))?.map(
+    ({threadId}) => threadId,
+  );
+  invalidateMail(queryClient, {threadIds});
+}

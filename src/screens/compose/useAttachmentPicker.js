@@ -1,0 +1,78 @@
+import {Linking} from 'react-native';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_ATTACHMENT_TOTAL_BYTES,
+} from '@firmpost/common/limits/mail';
+import {useTranslation} from 'react-i18next';
+import {usePlatform} from '../../context/PlatformContext';
+import {useSync} from '../../context/SyncContext';
+import {formatFileSize} from '../../utils/files';
+import {showErrorToast} from '../../utils/toast';
+import {createUuid} from '../../utils/uuid';
+
+const sumSizes = files => files.reduce((total, {size}) => total + size, 0);
+
+/** Picks files, checks them against the limits, adds them to `form` and starts their uploads. */
+export function useAttachmentPicker(form) {
+  const {t} = useTranslation();
+  const {documentPicker, imagePicker} = usePlatform();
+  const {uploader} = useSync();
+
+  function findLimitError(file, attachedFiles) {
+    if (attachedFiles.length >= MAX_ATTACHMENT_COUNT) {
+      return t('validation.tooManyAttachments');
+    }
+    if (sumSizes([...attachedFiles, file]) > MAX_ATTACHMENT_TOTAL_BYTES) {
+      return t('compose.attachments.tooLarge', {
+        name: file.name,
+        limit: formatFileSize(MAX_ATTACHMENT_TOTAL_BYTES, t),
+      });
+    }
+    return null;
+  }
+
+  function attachFiles(pickedFiles) {
+    const newFiles = [];
+    for (const file of pickedFiles) {
+      const message = findLimitError(file, [
+        ...form.values.attachments,
+        ...newFiles,
+      ]);
+      if (message) {
+        showErrorToast({message});
+      } else {
+        newFiles.push({...file, localId: createUuid()});
+      }
+    }
+    newFiles.forEach(uploader.startUpload);
+    form.setValues(values => ({
+      ...values,
+      attachments: [...values.attachments, ...newFiles],
+    }));
+  }
+
+  function reportPickerError(error) {
+    if (error.code === 'permission_denied') {
+      const action = {
+        label: t('common.systemSettings'),
+        onPress: () => Linking.openSettings(),
+      };
+      showErrorToast(
+        {message: t('compose.attachments.photosDenied')},
+        {action},
+      );
+    } else {
+      showErrorToast({message: t('compose.attachments.cannotRead')});
+    }
+  }
+
+  return {
+    attachDocuments: () =>
+      documentPicker.pickDocuments().then(attachFiles).catch(reportPickerError),
+    attachImages: () =>
+      imagePicker
+        .pickImages({limit: 0})
+        .then(attachFiles)
+        .catch(reportPickerError),
+  };
+}

@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import Avatar from '../../components/ui/Avatar';
+import Icon from '../../components/ui/Icon';
+import IconButton from '../../components/ui/IconButton';
+import OptionSheet from '../../components/ui/OptionSheet';
+import Stack from '../../components/ui/Stack';
+import Text from '../../components/ui/Text';
+import Touchable from '../../components/ui/Touchable';
+import {useProfile} from '../../hooks/useAccount';
+import {useDateFormat} from '../../hooks/useDateFormat';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {
+  getDisplayName,
+  getRecipients,
+  getShortName,
+} from '../../utils/conversations';
+import AddressDetails from './AddressDetails';
+import {useReplyActions} from './useReplyActions';
+import {useSenderName} from './useSenderName';
+
+export default function MessageHeader({message, onCollapse}) {
+  const {t} = useTranslation();
+  const {formatTimeOrDay} = useDateFormat();
+  const {mailbox} = useProfile().data;
+  const name = useSenderName(message);
+  const replyActions = useReplyActions(message);
+  const sheet = useDisclosure();
+  const [showsDetails, setShowsDetails] = useState(false);
+
+  const recipientNames = getRecipients(message).map(address =>
+    address === mailbox.address
+      ? t('mail.message.me')
+      : getShortName(message, address),
+  );
+  const collapseAction = {
+    icon: 'unfold-less-horizontal',
+    label: t('mail.message.collapse'),
+    onPress: onCollapse,
+  };
+
+  return (
+    <>
+      <Stack horizontal gap="md">
+        <Avatar
+          address={message.fromAddress}
+          name={getDisplayName(message, message.fromAddress)}
+        />
+        <Names
+          label={t('mail.message.showAddresses', {name})}
+          aria-expanded={showsDetails}
+          onPress={() => setShowsDetails(!showsDetails)}>
+          <Stack horizontal gap="sm" justify="space-between">
+            <ShrinkingText weight="semibold" numberOfLines={1}>
+              {name}
+            </ShrinkingText>
+            <Text variant="caption" color="textSecondary">
+              {formatTimeOrDay(message.receivedAt)}
+            </Text>
+          </Stack>
+          <Stack horizontal>
+            <ShrinkingText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}>
+              {t('mail.message.to', {
+                names: recipientNames.join(', ') || t('mail.message.me'),
+              })}
+            </ShrinkingText>
+            <Icon
+              name={showsDetails ? 'chevron-up' : 'chevron-down'}
+              size={16}
+              color="textSecondary"
+            />
+          </Stack>
+        </Names>
+        <OptionsButton
+          icon="dots-vertical"
+          size={20}
+          label={t('mail.message.options')}
+          onPress={sheet.open}
+        />
+      </Stack>
+      {showsDetails && <AddressDetails message={message} />}
+      <OptionSheet
+        {...sheet.modalProps}
+        title={t('mail.message.options')}
+        options={[...replyActions, collapseAction]}
+      />
+    </>
+  );
+}
+
+const Names = styled(Touchable)`
+  flex: 1;
+  padding: 2px 0;
+`;
+
+const ShrinkingText = styled(Text)`
+  flex-shrink: 1;
+`;
+
+const OptionsButton = styled(IconButton)`
+  margin: 0 -14px 0 -16px;
+`;

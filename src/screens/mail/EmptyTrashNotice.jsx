@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import DeleteForeverDialog from '../../components/mail/DeleteForeverDialog';
+import Notice from '../../components/ui/Notice';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useEmptyTrash} from '../../hooks/useMail';
+import {getSpacing} from '../../theme';
+import {showToast} from '../../utils/toast';
+
+export default function EmptyTrashNotice({conversationCount = 0}) {
+  const {t} = useTranslation();
+  const dialog = useDisclosure();
+  const emptyTrash = useEmptyTrash();
+
+  function handleSuccess() {
+    dialog.close();
+    showToast(t('mail.trash.emptied'));
+  }
+
+  return (
+    <>
+      {conversationCount > 0 && (
+        <InsetNotice
+          icon="trash-can-outline"
+          message={t('mail.trash.notice')}
+          action={{label: t('mail.trash.empty'), onPress: dialog.open}}
+        />
+      )}
+      <DeleteForeverDialog
+        {...dialog.modalProps}
+        count={conversationCount}
+        error={emptyTrash.error?.message}
+        isLoading={emptyTrash.isPending}
+        onConfirm={() =>
+          emptyTrash.mutate(undefined, {onSuccess: handleSuccess})
+        }
+      />
+    </>
+  );
+}
+
+const InsetNotice = styled(Notice)`
+  margin: ${getSpacing('md')} ${getSpacing('md')} 0;
+`;

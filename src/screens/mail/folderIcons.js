@@ -1,0 +1,9 @@
+export const FOLDER_ICONS = {
+  inbox: 'inbox-outline',
+  sent: 'send-outline',
+  drafts: 'file-outline',
+  scheduled: 'clock-outline',
+  archive: 'archive-outline',
+  spam: 'alert-octagon-outline',
+  trash: 'trash-can-outline',
+};

@@ -1,0 +1,109 @@
+import {useTranslation} from 'react-i18next';
+import Avatar from '../../components/ui/Avatar';
+import EmptyState from '../../components/ui/EmptyState';
+import Header from '../../components/ui/Header';
+import HeaderButton from '../../components/ui/HeaderButton';
+import IconButton from '../../components/ui/IconButton';
+import QueryContent from '../../components/ui/QueryContent';
+import Row from '../../components/ui/Row';
+import RowGroup from '../../components/ui/RowGroup';
+import Screen from '../../components/ui/Screen';
+import Sheet from '../../components/ui/Sheet';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {
+  useAddSenderRule,
+  useDeleteSenderRule,
+  useSenderRules,
+} from '../../hooks/useSpam';
+import {showErrorToast, showToast} from '../../utils/toast';
+import SenderForm from './SenderForm';
+import {SENDER_LIST_ICONS} from './senderListIcons';
+
+/** `route.params.list` is `blocked` or `allowed`. */
+export default function SenderListScreen({route}) {
+  const {t} = useTranslation();
+  const {list} = route.params;
+  const query = useSenderRules(list);
+  const addRule = useAddSenderRule(list);
+  const deleteRule = useDeleteSenderRule(list);
+  const sheet = useDisclosure();
+  const addAction = {label: t(`spam.${list}.add`), onPress: sheet.open};
+
+  async function addSender({address}) {
+    await addRule.mutateAsync(address);
+    sheet.close();
+    showToast(t(`spam.${list}.added`, {address}));
+  }
+
+  async function removeSender({id, address}) {
+    await deleteRule.mutateAsync(id);
+    const restoreSender = () =>
+      addRule.mutateAsync(address).catch(showErrorToast);
+    showToast(t('spam.removed', {address}), {
+      action: {label: t('common.undo'), onPress: restoreSender},
+    });
+  }
+
+  return (
+    <Screen
+      layout="cards"
+      header={
+        <Header
+          title={t(`spam.${list}.title`)}
+          actions={
+            <HeaderButton
+              icon="plus"
+              label={t('common.add')}
+              onPress={sheet.open}
+            />
+          }
+        />
+      }>
+      <QueryContent query={query} errorTitle={t('spam.listLoadError')}>
+        {rules =>
+          rules.length === 0 ? (
+            <EmptyState
+              icon={SENDER_LIST_ICONS[list]}
+              title={t(`spam.${list}.emptyTitle`)}
+              message={t(`spam.${list}.emptyMessage`)}
+              action={addAction}
+            />
+          ) : (
+            <RowGroup title={t(`spam.${list}.description`)}>
+              {rules.map(rule => (
+                <SenderRow
+                  key={rule.id}
+                  address={rule.address}
+                  onRemove={() => removeSender(rule).catch(showErrorToast)}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+      <Sheet {...sheet.modalProps} title={addAction.label}>
+        <SenderForm
+          submitLabel={t(`spam.${list}.submit`)}
+          onSubmit={addSender}
+        />
+      </Sheet>
+    </Screen>
+  );
+}
+
+function SenderRow({address, onRemove}) {
+  const {t} = useTranslation();
+  return (
+    <Row
+      leading={<Avatar address={address} />}
+      title={address}
+      trailing={
+        <IconButton
+          icon="close"
+          label={t('common.removeItem', {name: address})}
+          onPress={onRemove}
+        />
+      }
+    />
+  );
+}
