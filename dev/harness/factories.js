@@ -7,6 +7,7 @@ import {
 import {createSession} from '../../server/src/modules/auth/index.js';
 import {reserveFreeDomain} from '../../server/src/modules/domains/index.js';
 import {createMailbox} from '../../server/src/modules/mailboxes/index.js';
+import {createConnectedDomain} from './connectedDomains.js';
 
 export function createUniqueName(prefix) {
   return `${prefix}-${randomBytes(4).toString('hex')}`;
@@ -42,7 +43,8 @@ async function addMailbox(context, user, mailboxFields) {
 
 /**
  * Creates an account and its admin through the server's operations. `stage` is the last onboarding
- * step that is done: `account`, `domain` or `mailbox`.
+ * step that is done: `account`, `domain` or `mailbox`. With `publishedKinds`, the domain is the
+ * connected `<domainLabel>.example`, with those records in DNS.
  */
 export async function createOwner(context, options = {}) {
   const {
@@ -61,7 +63,14 @@ export async function createOwner(context, options = {}) {
   if (stage === 'account') {
     return owner;
   }
-  owner.domain = await reserveFreeDomain(context, accountId, domainLabel);
+  owner.domain = options.publishedKinds
+    ? await createConnectedDomain(
+        context,
+        accountId,
+        `${domainLabel}.example`,
+        options.publishedKinds,
+      )
+    : await reserveFreeDomain(context, accountId, domainLabel);
   return stage === 'domain'
     ? owner
     : addMailbox(context, owner, {localPart, displayName});

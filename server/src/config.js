@@ -1,7 +1,10 @@
 import {createPrivateKey} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
-import {DOMAIN_LABEL_PATTERN} from '@firmpost/common/schemas/fields';
+import {
+  DOMAIN_LABEL_PATTERN,
+  isEmailAddress,
+} from '@firmpost/common/schemas/fields';
 import {StartupError} from './errors.js';
 
 const MIN_SECRET_KEY_LENGTH = 32;
@@ -50,6 +53,11 @@ function createUrlParser(...schemes) {
   };
 }
 
+function parseEmailAddress(text) {
+  assertSetting(isEmailAddress(text), 'an email address');
+  return text;
+}
+
 function parseList(text) {
   return text.split(/[\s,]+/).filter(Boolean);
 }
@@ -95,6 +103,7 @@ function buildConfig(readSetting) {
     databasePoolSize: readSetting('DATABASE_POOL_SIZE', parsePoolSize, '20'),
     secretKey: readSetting('SECRET_KEY', parseSecretKey),
     logLevel: readSetting('LOG_LEVEL', parseLogLevel, 'info'),
+    operatorEmail: readSetting('OPERATOR_EMAIL', parseEmailAddress),
 
     httpHost: readSetting('HTTP_HOST', String, '127.0.0.1'),
     httpPort: readSetting('HTTP_PORT', parsePort, '4000'),
@@ -137,6 +146,16 @@ function buildConfig(readSetting) {
         '5',
       ),
       codeMailsPerIp: readSetting('RATE_CODE_MAILS_PER_IP', parseCount, '20'),
+      domainRequestsPerAccount: readSetting(
+        'RATE_DOMAIN_REQUESTS_PER_ACCOUNT',
+        parseCount,
+        '120',
+      ),
+      featureRequestsPerUser: readSetting(
+        'RATE_FEATURE_REQUESTS_PER_USER',
+        parseCount,
+        '10',
+      ),
       dailyRecipients: readSetting('RATE_DAILY_RECIPIENTS', parseCount, '1000'),
       dailyRecipientsOnFreeDomain: readSetting(
         'RATE_DAILY_RECIPIENTS_ON_FREE_DOMAIN',

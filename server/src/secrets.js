@@ -1,4 +1,15 @@
-import {createHmac, randomBytes} from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  hkdfSync,
+  randomBytes,
+  randomInt,
+} from 'node:crypto';
+
+const CIPHER = 'aes-256-gcm';
+const CIPHER_OPTIONS = {authTagLength: 16};
+const NONCE_BYTES = 12;
 
 export function generateToken() {
   return randomBytes(32).toString('base64url');
@@ -12,4 +23,46 @@ export function hashSecret({secretKey}, purpose, secret) {
   return createHmac('sha256', secretKey)
     .update(`${purpose}:${secret}`)
     .digest('base64url');
+}
+
+export function generateCode({alphabet, length}) {
+  return Array.from({length}, () => alphabet[randomInt(alphabet.length)]).join(
+    '',
+  );
+}
+
+function deriveEncryptionKey({secretKey}, purpose) {
+  return Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
+}
+
+/** Encrypts `secret` under a key derived from SECRET_KEY and `purpose`. */
+export function encryptSecret(config, purpose, secret) {
+  const nonce = randomBytes(NONCE_BYTES);
+  const cipher = createCipheriv(
+    CIPHER,
+    deriveEncryptionKey(config, purpose),
+    nonce,
+    CIPHER_OPTIONS,
+  );
+  const ciphertext = Buffer.concat([cipher.update(secret), cipher.final()]);
+  return [nonce, cipher.getAuthTag(), ciphertext]
+    .map(bytes => bytes.toString('base64url'))
+    .join('.');
+}
+
+/** Throws if `encryptedSecret` was altered, or SECRET_KEY has changed. */
+export function decryptSecret(config, purpose, encryptedSecret) {
+  const [nonce, authTag, ciphertext] = encryptedSecret
+    .split('.')
+    .map(text => Buffer.from(text, 'base64url'));
+  const decipher = createDecipheriv(
+    CIPHER,
+    deriveEncryptionKey(config, purpose),
+    nonce,
+    CIPHER_OPTIONS,
+  ).setAuthTag(authTag);
+  return Buffer.concat([
+    decipher.update(ciphertext),
+    decipher.final(),
+  ]).toString();
 }

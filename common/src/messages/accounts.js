@@ -61,6 +61,7 @@ export const errors = {
   domain_not_owned: 'Verify your domain’s TXT record before adding teammates.',
   domain_not_ready: 'Finish this domain’s setup first.',
   too_many_requests: 'That was tried too many times. Try again in an hour.',
+  deletion_pending: 'This account is about to be deleted.',
   wrong_password: 'That isn’t your password.',
   password_change_required: 'Choose your own password first.',
   password_not_temporary: 'You’ve already chosen your password.',

@@ -3,18 +3,30 @@ import {createPublicKey} from 'node:crypto';
 /** An in-memory DNS whose records have the shapes that `dns.promises.resolve` returns. */
 export function createFakeDnsResolver() {
   const recordsByName = new Map();
+  const errorCodesByName = new Map();
 
   return {
     async resolveRecords(name, type) {
       const recordsByType = recordsByName.get(name.toLowerCase());
-      if (!recordsByType?.[type]?.length) {
-        const code = recordsByType ? 'ENODATA' : 'ENOTFOUND';
+      if (errorCodesByName.has(name) || !recordsByType?.[type]?.length) {
+        const code =
+          errorCodesByName.get(name) ??
+          (recordsByType ? 'ENODATA' : 'ENOTFOUND');
         throw Object.assign(
           new Error(`${type} query for ${name} failed with ${code}`),
           {code},
         );
       }
       return recordsByType[type];
+    },
+
+    /** Fails every query for `name` with `code`, such as ETIMEOUT or ENOTFOUND. */
+    failQueries(name, code) {
+      errorCodesByName.set(name, code);
+    },
+
+    restoreQueries(name) {
+      errorCodesByName.delete(name);
     },
 
     setRecords(name, type, records) {

@@ -16,6 +16,12 @@ export function registerAuthHook(app, context) {
       return;
     }
     const caller = await authenticateCaller(context, getBearerToken(request));
+    if (caller.restriction && access !== 'restrictedSession') {
+      throw new ForbiddenError(
+        caller.restriction,
+        `User ${caller.userId} has a restricted session`,
+      );
+    }
     if (access === 'admin' && caller.role !== 'admin') {
       throw new ForbiddenError(
         'forbidden',

@@ -4,13 +4,14 @@ import {insertAccount, insertUser} from './queries.js';
 
 export async function createUser(
   {db, clock},
-  {accountId, recoveryEmail, passwordHash, role},
+  {accountId, recoveryEmail, passwordHash, role, isPasswordTemporary = false},
 ) {
   const user = await insertUser(db, {
     accountId,
     recoveryEmail,
     passwordHash,
     role,
+    isPasswordTemporary,
     createdAt: clock.getCurrentTime(),
   });
   if (!user) {

@@ -1,3 +1,13 @@
+import {sql} from 'kysely';
+
+/** A recovery address on a domain hosted here is of no use to a user who is locked out. */
+export const HAS_EXTERNAL_RECOVERY_EMAIL = sql`
+  users.recovery_email is not null and not exists (
+    select from domains hosted
+    where hosted.name = split_part(users.recovery_email, '@', 2) and hosted.verified_at is not null
+  )
+`.as('hasExternalRecoveryEmail');
+
 export function insertAccount(db, account) {
   return db
     .insertInto('accounts')
@@ -9,7 +19,7 @@ export function insertAccount(db, account) {
 export function getAccount(db, accountId) {
   return db
     .selectFrom('accounts')
-    .select(['id', 'name', 'plan', 'createdAt'])
+    .select(['id', 'name', 'plan', 'createdAt', 'deletionRequestedAt'])
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
 }
@@ -28,6 +38,7 @@ export function getUser(db, userId) {
   return db
     .selectFrom('users')
     .selectAll()
+    .select(HAS_EXTERNAL_RECOVERY_EMAIL)
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 }
@@ -40,10 +51,49 @@ export function findUserByRecoveryEmail(db, email) {
     .executeTakeFirst();
 }
 
-export async function updatePasswordHash(db, userId, passwordHash) {
+export async function updateUser(db, userId, fields) {
+  await db.updateTable('users').set(fields).where('id', '=', userId).execute();
+}
+
+export async function updatePasswordHash(
+  db,
+  userId,
+  passwordHash,
+  {isTemporary = false} = {},
+) {
+  await updateUser(db, userId, {
+    passwordHash,
+    isPasswordTemporary: isTemporary,
+  });
+}
+
+export function listUsers(db, accountId) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'role', 'recoveryEmail', 'deletionRequestedAt'])
+    .where('accountId', '=', accountId)
+    .execute();
+}
+
+/** Foreign keys cascade to the user's mailbox and all that it holds. Its addresses are released. */
+export async function deleteUser(db, userId) {
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+export async function updateAccount(db, accountId, fields) {
   await db
-    .updateTable('users')
-    .set({passwordHash})
-    .where('id', '=', userId)
+    .updateTable('accounts')
+    .set(fields)
+    .where('id', '=', accountId)
+    .execute();
+}
+
+/** Serializes changes to the account's team and domains until the transaction ends. */
+export async function lockAccount(db, accountId) {
+  await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', '=', accountId)
+    .forNoKeyUpdate()
     .execute();
 }

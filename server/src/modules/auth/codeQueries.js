@@ -53,3 +53,7 @@ export async function deleteExpiredCodesAndSignups(db, now) {
   await db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('signups').where('expiresAt', '<=', now).execute();
 }
+
+export async function deleteUserCodes(db, userId) {
+  await db.deleteFrom('oneTimeCodes').where('userId', '=', userId).execute();
+}

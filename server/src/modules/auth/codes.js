@@ -1,4 +1,3 @@
-import {randomInt} from 'node:crypto';
 import {
   CODE_LIFETIME_MS,
   MAX_CODE_ATTEMPT_COUNT,
@@ -6,7 +5,7 @@ import {
   SIGNUP_CODE_LENGTH,
 } from '@firmpost/common/limits/accounts';
 import {InvalidInputError} from '../../errors.js';
-import {hashSecret} from '../../secrets.js';
+import {generateCode, hashSecret} from '../../secrets.js';
 import {addMilliseconds} from '../../time.js';
 import {
   deleteCode,
@@ -51,11 +50,8 @@ export function createInvalidCodeError() {
  * Returns a new code for `key`, which is `{purpose, userId}` or `{purpose, signupId}`, and invalidates
  * the previous one. Call it from the job that mails the code, so that no job payload holds a code.
  */
-export async function issueCode({config, db, clock}, key, {alphabet, length}) {
-  const code = Array.from(
-    {length},
-    () => alphabet[randomInt(alphabet.length)],
-  ).join('');
+export async function issueCode({config, db, clock}, key, format) {
+  const code = generateCode(format);
   await upsertCode(db, key, {
     codeHash: hashCode(config, code),
     attemptCount: 0,

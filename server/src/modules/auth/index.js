@@ -5,3 +5,6 @@ export {
   createSession,
   revokeUserSessions,
 } from './sessions.js';
+export {confirmPassword} from './passwordChange.js';
+export {enqueueAdminResetMail} from './signIn.js';
+export {consumeCodeMailLimits} from './rateLimits.js';

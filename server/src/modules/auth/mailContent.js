@@ -54,3 +54,30 @@ export function createSignInCodeContent({publicUrl}, {purpose, email, code}) {
     footnote: FOOTNOTE,
   };
 }
+
+export const ADMIN_RESET_CONTENT = {
+  subject: 'Your admin reset your Firmpost password',
+  paragraphs: [
+    'An admin of your business reset your password and signed you out everywhere.',
+    `Open the link on your phone to choose a new one. ${EXPIRY_TEXT}`,
+  ],
+  footnote:
+    'If the link has expired, tap “Forgot?” in the app to get a new one.',
+};
+
+export function createRecoveryCodeContent(code) {
+  return {
+    ...createSignupCodeContent(code),
+    heading: 'Confirm your recovery address',
+    paragraphs: [`Type this code into the app. ${EXPIRY_TEXT}`],
+  };
+}
+
+export function createRecoveryChangedContent(newEmail) {
+  return {
+    heading: 'Your Firmpost recovery address was changed',
+    paragraphs: [`Sign-in links and password resets now go to ${newEmail}.`],
+    footnote:
+      'If this wasn’t you, change your password in the app now and tell your admin.',
+  };
+}

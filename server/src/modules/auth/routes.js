@@ -12,6 +12,7 @@ import {
 import {getBearerToken, PUBLIC_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
 import {renderView} from '../../views.js';
+import {registerCredentialRoutes} from './credentialRoutes.js';
 import {LINK_TEXTS} from './mailContent.js';
 import {refreshSession, revokeSessionByToken} from './sessions.js';
 import {
@@ -68,6 +69,7 @@ function registerMailedLinkRoutes(app, context, requestPath, purpose) {
 
 export function registerRoutes(app, context) {
   registerSignupRoutes(app, context);
+  registerCredentialRoutes(app, context);
   registerMailedLinkRoutes(app, context, '/auth/magic', 'sign-in');
   registerMailedLinkRoutes(
     app,

@@ -1,3 +1,13 @@
+import {sql} from 'kysely';
+
+/** The error code with which most routes reject the session, or null. */
+const RESTRICTION = sql`
+  case
+    when coalesce(accounts.deletion_requested_at, users.deletion_requested_at) is not null then 'deletion_pending'
+    when users.is_password_temporary then 'password_change_required'
+  end
+`.as('restriction');
+
 export async function insertSession(db, session) {
   await db.insertInto('sessions').values(session).execute();
 }
@@ -6,6 +16,7 @@ export function findSessionByAccessToken(db, accessTokenHash, refreshedAfter) {
   return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
+    .innerJoin('accounts', 'accounts.id', 'users.accountId')
     .leftJoin('mailboxes', 'mailboxes.userId', 'users.id')
     .select([
       'sessions.id as sessionId',
@@ -14,6 +25,7 @@ export function findSessionByAccessToken(db, accessTokenHash, refreshedAfter) {
       'users.accountId',
       'users.role',
       'mailboxes.id as mailboxId',
+      RESTRICTION,
     ])
     .where('sessions.accessTokenHash', '=', accessTokenHash)
     .where('sessions.refreshedAt', '>', refreshedAfter)
@@ -58,10 +70,11 @@ export function deleteSessionsByToken(db, {accessTokenHash, refreshTokenHash}) {
     .execute();
 }
 
-export function deleteUserSessions(db, userId) {
+export function deleteUserSessions(db, userId, exceptSessionId = null) {
   return db
     .deleteFrom('sessions')
     .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptSessionId)
     .returning('id')
     .execute();
 }
@@ -71,4 +84,22 @@ export async function deleteIdleSessions(db, refreshedBefore) {
     .deleteFrom('sessions')
     .where('refreshedAt', '<=', refreshedBefore)
     .execute();
+}
+
+export function listUserSessions(db, userId) {
+  return db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'createdAt', 'refreshedAt as lastActiveAt'])
+    .where('userId', '=', userId)
+    .orderBy('refreshedAt', 'desc')
+    .execute();
+}
+
+export function deleteSession(db, userId, sessionId) {
+  return db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '=', sessionId)
+    .returning('id')
+    .executeTakeFirst();
 }

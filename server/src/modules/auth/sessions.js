@@ -2,16 +2,19 @@ import {
   ACCESS_TOKEN_LIFETIME_MS,
   SESSION_IDLE_LIFETIME_MS,
 } from '@firmpost/common/limits/accounts';
-import {UnauthorizedError} from '../../errors.js';
+import {NotFoundError, UnauthorizedError} from '../../errors.js';
 import {disconnectSession} from '../../liveEvents.js';
 import {generateToken, hashSecret} from '../../secrets.js';
 import {addMilliseconds} from '../../time.js';
+import {deleteUserCodes} from './codeQueries.js';
 import {
   clearPreviousRefreshToken,
+  deleteSession,
   deleteSessionsByToken,
   deleteUserSessions,
   findSessionByAccessToken,
   insertSession,
+  listUserSessions,
   rotateSessionTokens,
 } from './sessionQueries.js';
 
@@ -66,7 +69,7 @@ export async function refreshSession({config, db, clock}, refreshToken) {
   return {...tokens, userId: session.userId};
 }
 
-/** Resolves to `{sessionId, userId, accountId, role, mailboxId}`. */
+/** Resolves to `{sessionId, userId, accountId, role, mailboxId, restriction}`. */
 export async function authenticateCaller({config, db, clock}, accessToken) {
   const refreshedAfter = addMilliseconds(
     clock.getCurrentTime(),
@@ -98,7 +101,33 @@ export async function revokeSessionByToken(context, tokens) {
   sessions.forEach(session => disconnectSession(context, session.id));
 }
 
-export async function revokeUserSessions(context, userId) {
-  const sessions = await deleteUserSessions(context.db, userId);
+/** Also invalidates the user's mailed codes, each of which could start a new session. */
+export async function revokeUserSessions(
+  context,
+  userId,
+  {exceptSessionId} = {},
+) {
+  await deleteUserCodes(context.db, userId);
+  const sessions = await deleteUserSessions(
+    context.db,
+    userId,
+    exceptSessionId,
+  );
   sessions.forEach(session => disconnectSession(context, session.id));
+}
+
+export async function listSessions({db}, {userId, sessionId}) {
+  const sessions = await listUserSessions(db, userId);
+  return sessions.map(session => ({
+    ...session,
+    isCurrent: session.id === sessionId,
+  }));
+}
+
+export async function revokeSession(context, userId, sessionId) {
+  const session = await deleteSession(context.db, userId, sessionId);
+  if (!session) {
+    throw new NotFoundError('Session', sessionId);
+  }
+  disconnectSession(context, session.id);
 }

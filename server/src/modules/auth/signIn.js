@@ -9,7 +9,7 @@ import {
   updatePasswordHash,
   verifyPassword,
 } from '../accounts/index.js';
-import {findReceivingAddress} from '../mailboxes/index.js';
+import {findReceivingAddress, resolveRecipient} from '../mailboxes/index.js';
 import {sendSystemMail} from '../systemMail/index.js';
 import {
   BASE32_CODE_FORMAT,
@@ -18,7 +18,7 @@ import {
   createInvalidCodeError,
   issueCode,
 } from './codes.js';
-import {createSignInCodeContent} from './mailContent.js';
+import {ADMIN_RESET_CONTENT, createSignInCodeContent} from './mailContent.js';
 import {consumeCodeMailLimits, limitSignInFailures} from './rateLimits.js';
 import {createSession, revokeUserSessions} from './sessions.js';
 
@@ -77,9 +77,15 @@ export async function requestSignInCode(context, {email, purpose}, ip) {
   );
 }
 
-export async function sendSignInCode(context, {email, purpose}) {
+/** True when the recovery address has come to be hosted here, in someone else's mailbox. */
+async function isRecoveryEmailCaptured(context, user) {
+  const recipient = await resolveRecipient(context, user.recoveryEmail);
+  return Boolean(recipient) && recipient.userId !== user.id;
+}
+
+export async function sendSignInCode(context, {email, purpose, isAdminReset}) {
   const user = await findUserByEmail(context.db, email);
-  if (!user?.recoveryEmail) {
+  if (!user?.recoveryEmail || (await isRecoveryEmailCaptured(context, user))) {
     return;
   }
   const code = await issueCode(
@@ -87,10 +93,15 @@ export async function sendSignInCode(context, {email, purpose}) {
     {userId: user.id, purpose},
     BASE32_CODE_FORMAT,
   );
+  const content = createSignInCodeContent(context.config, {
+    purpose,
+    email,
+    code,
+  });
   await sendSystemMail(
     context,
     user.recoveryEmail,
-    createSignInCodeContent(context.config, {purpose, email, code}),
+    isAdminReset ? {...content, ...ADMIN_RESET_CONTENT} : content,
   );
 }
 
@@ -119,4 +130,13 @@ export async function resetPassword(
     await revokeUserSessions(transaction, user.id);
     return createSession(transaction, user.id, deviceName);
   });
+}
+
+export async function enqueueAdminResetMail(db, recoveryEmail) {
+  await enqueueJob(
+    db,
+    'sendSignInCode',
+    {email: recoveryEmail, purpose: 'reset-password', isAdminReset: true},
+    CODE_JOB_OPTIONS,
+  );
 }

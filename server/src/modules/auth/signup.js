@@ -2,14 +2,12 @@ import {DAY_MS} from '@firmpost/common/units';
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {InvalidInputError} from '../../errors.js';
 import {enqueueJob} from '../../jobs/enqueueJob.js';
-import {splitAddress} from '../../mime/addresses.js';
 import {addMilliseconds} from '../../time.js';
 import {
   createAccount,
   findUserByRecoveryEmail,
   hashPassword,
 } from '../accounts/index.js';
-import {isHostedDomain} from '../domains/index.js';
 import {sendSystemMail} from '../systemMail/index.js';
 import {deleteSignups, findSignup, insertSignup} from './codeQueries.js';
 import {
@@ -23,6 +21,7 @@ import {
   EXISTING_ACCOUNT_CONTENT,
 } from './mailContent.js';
 import {consumeCodeMailLimits} from './rateLimits.js';
+import {assertExternalEmail} from './recoveryEmail.js';
 import {createSession} from './sessions.js';
 
 /** Outlasts its code, so that someone who was interrupted only has to ask for a new one. */
@@ -46,13 +45,7 @@ export async function startSignup(
   {businessName, email, password},
   ip,
 ) {
-  if (await isHostedDomain(context, splitAddress(email).domainName)) {
-    throw new InvalidInputError(
-      'email_not_external',
-      'email is on a hosted domain',
-      {field: 'email'},
-    );
-  }
+  await assertExternalEmail(context, email);
   await consumeCodeMailLimits(context, email, ip);
   const passwordHash = await hashPassword(password);
   const expiresAt = addMilliseconds(

@@ -48,6 +48,8 @@ test('POST /auth/signup/verify signs in the admin of an account with no domain',
     id: response.body.userId,
     recoveryEmail: signup.email,
     role: 'admin',
+    isPasswordTemporary: false,
+    needsRecoveryEmail: false,
   });
   assert.deepEqual(
     [profile.account.name, profile.domain, profile.mailbox],

@@ -1,7 +1,7 @@
 import {MAX_DOMAIN_ALTERNATIVE_COUNT} from '@firmpost/common/limits/accounts';
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError} from '../../errors.js';
-import {emitToAccount} from '../../liveEvents.js';
+import {emitAccountChange, lockAccount} from '../accounts/index.js';
 import {isReservedLabel, listSimilarLabels} from './freeDomainLabels.js';
 import {insertDomain, insertIssuedName, listIssuedNames} from './queries.js';
 
@@ -36,6 +36,7 @@ export function reserveFreeDomain(context, accountId, label) {
   const now = context.clock.getCurrentTime();
 
   return runInTransaction(context, async transaction => {
+    await lockAccount(transaction.db, accountId);
     const isIssued =
       !isReservedLabel(context.config, label) &&
       (await insertIssuedName(transaction.db, name));
@@ -60,7 +61,7 @@ export function reserveFreeDomain(context, accountId, label) {
         `Account ${accountId} already has a free domain`,
       );
     }
-    emitToAccount(transaction, accountId, {topic: 'profile'});
+    emitAccountChange(transaction, accountId);
     return domain;
   });
 }

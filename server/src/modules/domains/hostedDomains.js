@@ -1,7 +1,8 @@
 import {getZoneSigningKey} from '../../mime/composeSignedMessage.js';
+import {DKIM_SELECTOR, decryptDkimKey} from './dkimKeys.js';
 import {findVerifiedDomain} from './queries.js';
 
-function isInFreeDomainZone(config, domainName) {
+export function isInFreeDomainZone(config, domainName) {
   return `.${domainName}`.endsWith(`.${config.freeDomainZone}`);
 }
 
@@ -14,9 +15,17 @@ export async function isHostedDomain({config, db}, domainName) {
 }
 
 /** Resolves to the DKIM key for mail from `domainName`, as `{signingDomain, selector, privateKey}`. */
-export async function getSigningKey({config}, domainName) {
-  if (!isInFreeDomainZone(config, domainName)) {
+export async function getSigningKey({config, db}, domainName) {
+  if (isInFreeDomainZone(config, domainName)) {
+    return getZoneSigningKey(config);
+  }
+  const domain = await findVerifiedDomain(db, domainName);
+  if (!domain) {
     throw new Error(`No DKIM key for domainName ${domainName}`);
   }
-  return getZoneSigningKey(config);
+  return {
+    signingDomain: domainName,
+    selector: DKIM_SELECTOR,
+    privateKey: decryptDkimKey(config, domain),
+  };
 }

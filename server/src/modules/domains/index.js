@@ -1,4 +1,7 @@
+export {connectDomain, getDomain} from './connectedDomains.js';
 export {reserveFreeDomain} from './freeDomains.js';
 export {getSigningKey, isHostedDomain} from './hostedDomains.js';
-export {findAccountDomain} from './queries.js';
+export {jobs} from './jobs.js';
+export {findAccountDomain, setPrimaryDomain} from './queries.js';
 export {registerRoutes} from './routes.js';
+export {verifyDomain} from './verification.js';

@@ -1,7 +1,18 @@
-import {freeDomainSchema} from '@firmpost/common/schemas/domains';
+import {
+  connectedDomainSchema,
+  freeDomainSchema,
+} from '@firmpost/common/schemas/domains';
 import {ADMIN_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
-import {checkFreeDomain, reserveFreeDomain} from './freeDomains.js';
+import {
+  connectDomain,
+  getDomain,
+  listDomains,
+  removeDomain,
+  renameDomain,
+} from './connectedDomains.js';
+import {checkFreeDomain} from './freeDomains.js';
+import {verifyDomain} from './verification.js';
 
 export function registerRoutes(app, context) {
   app.get('/domains/check', request => {
@@ -9,9 +20,32 @@ export function registerRoutes(app, context) {
     return checkFreeDomain(context, name);
   });
 
-  app.post('/domains/reserve', ADMIN_ROUTE, (request, reply) => {
-    const {name} = validateInput(freeDomainSchema, request.body);
+  app.get('/domains', ADMIN_ROUTE, async ({caller}) => ({
+    items: await listDomains(context, caller.accountId),
+    nextCursor: null,
+  }));
+
+  app.post('/domains', ADMIN_ROUTE, ({caller, body}, reply) => {
+    const {name} = validateInput(connectedDomainSchema, body);
     reply.code(201);
-    return reserveFreeDomain(context, request.caller.accountId, name);
+    return connectDomain(context, caller.accountId, name);
   });
+
+  app.get('/domains/:id', ADMIN_ROUTE, ({caller, params}) =>
+    getDomain(context, caller.accountId, params.id),
+  );
+
+  app.patch('/domains/:id', ADMIN_ROUTE, ({caller, params, body}) => {
+    const {name} = validateInput(connectedDomainSchema, body);
+    return renameDomain(context, caller.accountId, params.id, name);
+  });
+
+  app.delete('/domains/:id', ADMIN_ROUTE, async ({caller, params}, reply) => {
+    await removeDomain(context, caller.accountId, params.id);
+    return reply.code(204).send();
+  });
+
+  app.post('/domains/:id/verify', ADMIN_ROUTE, ({caller, params}) =>
+    verifyDomain(context, caller.accountId, params.id),
+  );
 }

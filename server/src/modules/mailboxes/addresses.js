@@ -1,8 +1,11 @@
 import {ConflictError, ForbiddenError} from '../../errors.js';
 import {splitAddress} from '../../mime/addresses.js';
 import {
+  demotePrimaryAddress,
   findAdminAddress,
   findReceivingAddress,
+  isRecoveryEmailOfOtherUser,
+  promoteAddress,
   upsertAddress,
 } from './queries.js';
 
@@ -24,6 +27,13 @@ export async function claimAddress({db, clock}, address, {isAdmin}) {
     throw new ForbiddenError(
       'forbidden',
       `localPart ${address.localPart} requires an admin`,
+      {field: 'localPart'},
+    );
+  }
+  if (await isRecoveryEmailOfOtherUser(db, address)) {
+    throw new ConflictError(
+      'address_reserved',
+      `localPart is another user's recoveryEmail in domain ${address.domainId}`,
       {field: 'localPart'},
     );
   }
@@ -57,4 +67,16 @@ export async function resolveRecipient({db}, recipient) {
     return findAdminAddress(db, domainName);
   }
   return match;
+}
+
+/** Makes `{domainId, localPart, mailboxId}` the mailbox's primary address. The old one keeps receiving. */
+export async function replacePrimaryAddress(transaction, address) {
+  await demotePrimaryAddress(transaction.db, address.mailboxId);
+  if (!(await promoteAddress(transaction.db, address))) {
+    await claimAddress(
+      transaction,
+      {...address, kind: 'primary'},
+      {isAdmin: true},
+    );
+  }
 }

@@ -1,6 +1,7 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError} from '../../errors.js';
-import {emitToAccount, subscribeUserToMailbox} from '../../liveEvents.js';
+import {subscribeUserToMailbox} from '../../liveEvents.js';
+import {emitAccountChange, lockAccount} from '../accounts/index.js';
 import {findAccountDomain} from '../domains/index.js';
 import {claimAddress} from './addresses.js';
 import {getMailbox, insertMailbox} from './queries.js';
@@ -13,6 +14,7 @@ export function createMailbox(
 ) {
   return runInTransaction(context, async transaction => {
     const {db, clock} = transaction;
+    await lockAccount(db, accountId);
     const domain = await findAccountDomain(db, accountId);
     if (!domain) {
       throw new ConflictError(
@@ -39,7 +41,7 @@ export function createMailbox(
     );
 
     subscribeUserToMailbox(transaction, userId, mailbox.id);
-    emitToAccount(transaction, accountId, {topic: 'profile'});
+    emitAccountChange(transaction, accountId);
     return getMailbox(db, mailbox.id);
   });
 }

@@ -18,7 +18,8 @@ function selectPrimaryAddresses(db) {
     .where('addresses.kind', '=', 'primary');
 }
 
-function selectMailboxes(db) {
+/** A query for `{id, localPart, displayName, role, address}` that joins `mailboxes` and `users`. */
+export function selectMailboxes(db) {
   return selectPrimaryAddresses(db).select([
     'mailboxes.id',
     'addresses.localPart',
@@ -86,7 +87,7 @@ export function findAdminAddress(db, domainName) {
     .where('name', '=', domainName)
     .where('verifiedAt', 'is not', null);
   return selectPrimaryAddresses(db)
-    .select('addresses.mailboxId')
+    .select(['addresses.mailboxId', 'mailboxes.userId'])
     .where('mailboxes.accountId', '=', ownerId)
     .where('users.role', '=', 'admin')
     .orderBy('users.createdAt')
@@ -107,5 +108,56 @@ export function listSenderIdentities(db, mailboxId) {
     .where('addresses.isEnabled', '=', true)
     .orderBy(sql`addresses.kind = 'primary'`, 'desc')
     .orderBy('addresses.createdAt')
+    .execute();
+}
+
+/** Ignores unproven domains, where the answer would tell any claimant who has an account. */
+export async function isRecoveryEmailOfOtherUser(
+  db,
+  {domainId, localPart, mailboxId},
+) {
+  const {rows} = await sql`
+    select from domains
+    join users on users.recovery_email = ${localPart} || '@' || domains.name
+    where domains.id = ${domainId}
+      and domains.verified_at is not null
+      and users.id <> (select user_id from mailboxes where id = ${mailboxId})
+  `.execute(db);
+  return rows.length > 0;
+}
+
+export async function demotePrimaryAddress(db, mailboxId) {
+  await db
+    .updateTable('addresses')
+    .set({kind: 'secondary'})
+    .where('mailboxId', '=', mailboxId)
+    .where('kind', '=', 'primary')
+    .execute();
+}
+
+/** Resolves to `undefined` unless the mailbox already has that address. */
+export function promoteAddress(db, {domainId, localPart, mailboxId}) {
+  return db
+    .updateTable('addresses')
+    .set({kind: 'primary', isEnabled: true})
+    .where(({and}) => and({domainId, localPart, mailboxId}))
+    .returning('id')
+    .executeTakeFirst();
+}
+
+export async function transferAddresses(db, sourceMailboxId, targetMailboxId) {
+  await demotePrimaryAddress(db, sourceMailboxId);
+  await db
+    .updateTable('addresses')
+    .set({mailboxId: targetMailboxId})
+    .where('mailboxId', '=', sourceMailboxId)
+    .execute();
+}
+
+export async function updateDisplayName(db, mailboxId, displayName) {
+  await db
+    .updateTable('mailboxes')
+    .set({displayName})
+    .where('id', '=', mailboxId)
     .execute();
 }

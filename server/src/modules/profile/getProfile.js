@@ -1,4 +1,5 @@
 import {getAccount, getUser} from '../accounts/index.js';
+import {describeDeletion} from '../deletion/index.js';
 import {findAccountDomain} from '../domains/index.js';
 import {getMailbox, listSenderIdentities} from '../mailboxes/index.js';
 
@@ -10,12 +11,26 @@ export async function getProfile({config, db}, {userId, accountId, mailboxId}) {
     mailboxId ? getMailbox(db, mailboxId) : null,
     mailboxId ? listSenderIdentities(db, mailboxId) : [],
   ]);
+  const {recoveryEmail, role, isPasswordTemporary} = user;
   return {
-    user: {id: user.id, recoveryEmail: user.recoveryEmail, role: user.role},
+    user: {
+      id: userId,
+      recoveryEmail,
+      role,
+      isPasswordTemporary,
+      needsRecoveryEmail: !user.hasExternalRecoveryEmail,
+    },
     account,
+    deletion: describeDeletion(account, user),
     domain: domain ?? null,
     mailbox,
-    fromAddresses: identities.map(identity => identity.address),
+    canSend: Boolean(mailbox) && domain.status === 'active',
+    fromAddresses: identities
+      .filter(
+        ({kind, domainStatus}) =>
+          kind === 'primary' || domainStatus === 'active',
+      )
+      .map(identity => identity.address),
     freeDomainZone: config.freeDomainZone,
   };
 }

@@ -1,1 +1,3 @@
+export {enqueueNotice} from './enqueueNotice.js';
+export {jobs} from './jobs.js';
 export {sendSystemMail} from './sendSystemMail.js';

@@ -1,0 +1,3 @@
+export {describeDeletion} from './deletion.js';
+export {jobs} from './jobs.js';
+export {registerRoutes} from './routes.js';

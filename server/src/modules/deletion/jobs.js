@@ -1,0 +1,3 @@
+import {purgeAccount, purgeUser} from './deletion.js';
+
+export const jobs = {purgeAccount, purgeUser};

@@ -1,0 +1,3 @@
+import {recheckDomain} from './verification.js';
+
+export const jobs = {recheckDomain};

@@ -1,0 +1,52 @@
+import {runInTransaction} from '../../db/runInTransaction.js';
+import {ConflictError, InvalidInputError} from '../../errors.js';
+import {deleteUser, emitAccountChange, lockAccount} from '../accounts/index.js';
+import {revokeUserSessions} from '../auth/index.js';
+import {transferAddresses} from '../mailboxes/index.js';
+import {getTeammate} from './queries.js';
+import {assertNotCaller, assertOtherAdminExists} from './roles.js';
+
+/** Whatever is not moved here is deleted with the source mailbox. */
+async function transferMailbox(transaction, source, target) {
+  if (target.id === source.id || target.isPendingDeletion) {
+    throw new ConflictError(
+      'transfer_target_invalid',
+      `Mailbox ${target.id} is being removed`,
+    );
+  }
+  await transferAddresses(transaction.db, source.id, target.id);
+}
+
+export function removeTeammate(
+  context,
+  caller,
+  mailboxId,
+  {transferToMailboxId, confirmAddress},
+) {
+  const {accountId} = caller;
+
+  return runInTransaction(context, async transaction => {
+    const {db} = transaction;
+    await lockAccount(db, accountId);
+    const teammate = await getTeammate(db, accountId, mailboxId);
+    await assertOtherAdminExists(db, accountId, teammate.userId);
+    assertNotCaller(caller, teammate);
+
+    if (transferToMailboxId) {
+      await transferMailbox(
+        transaction,
+        teammate,
+        await getTeammate(db, accountId, transferToMailboxId),
+      );
+    } else if (confirmAddress !== teammate.address) {
+      throw new InvalidInputError(
+        'confirmation_mismatch',
+        `confirmAddress is not the address of mailbox ${mailboxId}`,
+        {field: 'confirmAddress'},
+      );
+    }
+    await revokeUserSessions(transaction, teammate.userId);
+    await deleteUser(db, teammate.userId);
+    emitAccountChange(transaction, accountId);
+  });
+}
