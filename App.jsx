@@ -5,6 +5,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import ToastHost from './src/components/ui/ToastHost';
 import AppThemeProvider from './src/context/AppThemeProvider';
 import DataProvider from './src/context/DataProvider';
+import SyncProvider from './src/context/SyncProvider';
 import i18n from './src/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
 
@@ -20,8 +21,10 @@ export default function App({platform, apiUrl}) {
             <DataProvider platform={platform} apiUrl={apiUrl}>
               <AppThemeProvider>
                 <StatusBar barStyle="light-content" />
-                <RootNavigator />
-                <ToastHost />
+                <SyncProvider>
+                  <RootNavigator />
+                  <ToastHost />
+                </SyncProvider>
               </AppThemeProvider>
             </DataProvider>
           </I18nextProvider>

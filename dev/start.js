@@ -1,5 +1,6 @@
 // `npm run dev`: the dev server with its console, and the app's browser preview.
 import {readFileSync} from 'node:fs';
+import {loadEnvironmentFile} from '../server/src/runProcess.js';
 import {forkDevServer} from './client/forkDevServer.cjs';
 import {startPreviewServer} from './preview/previewServer.js';
 
@@ -32,6 +33,7 @@ function exitWithError(error) {
 }
 
 async function main() {
+  loadEnvironmentFile();
   const server = await forkDevServer([]);
   // The preview has nothing to clean up, so this process ends when the server does.
   server.exited.then(([exitCode]) => process.exit(exitCode ?? 0));

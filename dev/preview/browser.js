@@ -6,6 +6,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 // Chromium logs every error response, and react-native-web objects to props that are valid on a phone.
 const BROWSER_ONLY_MESSAGES = [
   /^Failed to load resource/,
+  /Reduced motion setting is enabled/,
   /^props\.pointerEvents is deprecated/,
   /`useNativeDriver` is not supported/,
   /^BackHandler is not supported on web/,

@@ -20,5 +20,5 @@ export async function resetTeammatePassword(client, mailboxId) {
 }
 
 export async function removeTeammate(client, {mailboxId, ...removal}) {
-  await client.post(`/mailboxes/${mailboxId}/remove`, removal);
+  await client.delete(`/mailboxes/${mailboxId}`, {params: removal});
 }

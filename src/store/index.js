@@ -1,11 +1,18 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {commandsSlice} from './commandsSlice';
 import {preferencesSlice, restorePreferences} from './preferencesSlice';
 import {restoreSession, sessionSlice} from './sessionSlice';
+import {uploadsSlice} from './uploadsSlice';
 
 /** `dependencies` (`{platform, sessionStorage, queryClient}`) is the third argument of every thunk. */
 export function createStore(dependencies) {
   return configureStore({
-    reducer: combineSlices(sessionSlice, preferencesSlice),
+    reducer: combineSlices(
+      sessionSlice,
+      preferencesSlice,
+      commandsSlice,
+      uploadsSlice,
+    ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({thunk: {extraArgument: dependencies}}),
   });

@@ -34,6 +34,9 @@ export function formatRecordsMessage(t, domain) {
     t('domains.records.shareIntro', {domain: domain.name}),
     ...domain.records.filter(record => record.isRequired).map(formatRecord),
     `${t('domains.records.optional')}:`,
-    ...domain.records.filter(record => !record.isRequired).map(formatRecord),
+    // The website's CNAME is left out, since adding it would replace an existing website.
+    ...domain.records
+      .filter(record => record.kind === 'dmarc')
+      .map(formatRecord),
   ].join('\n\n');
 }

@@ -4,6 +4,7 @@ import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import {useCancelDeletion, useProfile} from '../../hooks/useAccount';
+import {useDateFormat} from '../../hooks/useDateFormat';
 import {showErrorToast, showToast} from '../../utils/toast';
 
 export default function RestoreAccountScreen() {
@@ -11,7 +12,10 @@ export default function RestoreAccountScreen() {
   const {account, deletion} = useProfile().data;
   const {formatDate} = useDateFormat();
   const cancelDeletion = useCancelDeletion();
-  const date = formatDate(deletion.purgeAt);
+  const date = formatDate(new Date(deletion.purgeAt), {
+    day: 'numeric',
+    month: 'long',
+  });
 
   function handleRestore() {
     cancelDeletion

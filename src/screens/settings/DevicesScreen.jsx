@@ -9,6 +9,7 @@ import Screen from '../../components/ui/Screen';
 import Spinner from '../../components/ui/Spinner';
 import TextButton from '../../components/ui/TextButton';
 import {useRevokeSession, useSessions} from '../../hooks/useAccount';
+import {useDateFormat} from '../../hooks/useDateFormat';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {showErrorToast, showToast} from '../../utils/toast';
 
@@ -31,7 +32,7 @@ export default function DevicesScreen() {
 
 function DeviceGroups({sessions}) {
   const {t} = useTranslation();
-  const {formatDate} = useDateFormat();
+  const {formatDayAndTime} = useDateFormat();
   const currentSession = sessions.find(session => session.isCurrent);
   const otherSessions = sessions.filter(session => !session.isCurrent);
 
@@ -43,7 +44,7 @@ function DeviceGroups({sessions}) {
           tone="success"
           title={currentSession.deviceName || t('settings.devices.unnamed')}
           subtitle={t('settings.devices.signedIn', {
-            date: formatDate(currentSession.createdAt),
+            date: formatDayAndTime(new Date(currentSession.createdAt)),
           })}
         />
       </RowGroup>
@@ -66,7 +67,7 @@ function DeviceGroups({sessions}) {
 
 function OtherDeviceRow({session}) {
   const {t} = useTranslation();
-  const {formatDate} = useDateFormat();
+  const {formatDayAndTime} = useDateFormat();
   const revokeSession = useRevokeSession();
   const dialog = useDisclosure();
   const name = session.deviceName || t('settings.devices.unnamed');
@@ -87,7 +88,7 @@ function OtherDeviceRow({session}) {
         icon="cellphone"
         title={name}
         subtitle={t('settings.devices.lastActive', {
-          date: formatDate(session.lastActiveAt),
+          date: formatDayAndTime(new Date(session.lastActiveAt)),
         })}
         trailing={
           revokeSession.isPending ? (

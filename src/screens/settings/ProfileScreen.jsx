@@ -20,7 +20,9 @@ export default function ProfileScreen({navigation}) {
     },
     schema: profileSchema,
     async onSubmit(values) {
-      await updateProfile.mutateAsync(values);
+      await updateProfile.mutateAsync(
+        isAdmin ? values : {displayName: values.displayName},
+      );
       showToast(t('settings.profile.saved'));
       navigation.goBack();
     },

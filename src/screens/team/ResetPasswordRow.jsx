@@ -34,7 +34,7 @@ export default function ResetPasswordRow({mailbox}) {
         {...dialog.modalProps}
         title={t('team.reset.title', {name})}
         message={
-          mailbox.hasRecoveryEmail
+          mailbox.hasExternalRecoveryEmail
             ? t('team.reset.byEmail')
             : t('team.reset.byPassword')
         }

@@ -1,0 +1,33 @@
+export const scenes = {
+  async domainRecordsEnd({app, signInDemoUser, captureStep}) {
+    await app.openApp(await signInDemoUser());
+    await app.pressControl('Business', 'tab');
+    await app.waitForText('3 of 4 records found');
+    await captureStep('admin');
+    await app.pressControl('Domain');
+    await captureStep('domains');
+    await app.pressControl('harborpine.example');
+    await captureStep('domainRecords');
+    await app.getControl('Copy CNAME value').scrollIntoViewIfNeeded();
+  },
+
+  async member({app, signInDemoUser}) {
+    await app.openApp(await signInDemoUser('member'));
+    await app.pressControl('Business', 'tab');
+  },
+
+  async moveMailboxes({app, server, captureStep}) {
+    const owner = await server.createOwner();
+    const name = owner.domain.name.replace('.firmpost', '');
+    const domain = await server.requestApi(owner, 'POST', '/domains', {name});
+    await server.postConsole(`/api/domains/${domain.id}/publish`);
+    await server.requestApi(owner, 'POST', `/domains/${domain.id}/verify`);
+    await app.openApp(owner);
+    await app.pressControl('Business', 'tab');
+    await app.pressControl('Domain');
+    await app.pressControl(name);
+    await captureStep('domainActive');
+    await app.pressControl('Move addresses here');
+    await app.waitForText('Everyone will send from');
+  },
+};
