@@ -1,7 +1,9 @@
+import {createHtmlSanitizer} from './html/createHtmlSanitizer.js';
 import {createHttpServer} from './http/createHttpServer.js';
 import {createSocketServer} from './http/socketServer.js';
 import {createJobRunner} from './jobs/createJobRunner.js';
 import {loadModules} from './loadModules.js';
+import {createSmtpServer} from './modules/inbound/index.js';
 import {createRateLimiter} from './rateLimiter.js';
 
 /**
@@ -15,8 +17,10 @@ export async function createServer({pool, ...dependencies}) {
     ...dependencies,
     socketServer: createSocketServer(pool, dependencies.logger),
     rateLimiter: createRateLimiter(pool),
+    htmlSanitizer: createHtmlSanitizer(dependencies.logger),
   };
   const httpServer = await createHttpServer(context, modules);
+  const smtpServer = createSmtpServer(context);
   const jobRunner = createJobRunner(context, pool, modules);
 
   return {
@@ -27,13 +31,23 @@ export async function createServer({pool, ...dependencies}) {
       const {httpHost, httpPort} = context.config;
       await jobRunner.start();
       await httpServer.listen({host: httpHost, port: httpPort});
-      return {httpPort: httpServer.server.address().port};
+      return {
+        httpPort: httpServer.server.address().port,
+        smtpPort: await smtpServer.start(),
+      };
     },
 
     /** Stops accepting work, and resolves when the work in progress has finished. */
     async stop() {
-      await Promise.all([httpServer.close(), jobRunner.stop()]);
-      await context.socketServer.close();
+      await Promise.all([
+        httpServer.close(),
+        smtpServer.stop(),
+        jobRunner.stop(),
+      ]);
+      await Promise.all([
+        context.socketServer.close(),
+        context.htmlSanitizer.stop(),
+      ]);
     },
   };
 }

@@ -28,8 +28,8 @@ export class ForbiddenError extends ApiError {
 export class NotFoundError extends ApiError {
   status = 404;
 
-  constructor(recordType, id) {
-    super('not_found', `${recordType} ${id} not found`);
+  constructor(recordType, id, {code = 'not_found', field} = {}) {
+    super(code, `${recordType} ${id} not found`, {field});
   }
 }
 

@@ -35,3 +35,6 @@ export const MAX_BULK_THREAD_COUNT = 500;
 
 /** Mail whose rspamd score reaches the threshold of the mailbox's sensitivity goes to Spam. */
 export const SPAM_THRESHOLDS = {low: 7, normal: 5, high: 3};
+
+/** Forty messages for each conversation of the largest selection. Fits the JSON body limit. */
+export const MAX_UNDO_MOVE_MESSAGE_COUNT = 20_000;

@@ -2,6 +2,7 @@ export const validation = {
   required: 'This is required.',
   invalid: 'This isn’t valid.',
   singleLine: 'Keep this on one line, with no hidden characters.',
+  urlInvalid: 'Enter a web address, such as example.com.',
   timeInvalid: 'Choose a valid date and time.',
 };
 

@@ -1,4 +1,4 @@
-import {date, string} from 'yup';
+import {array, date, string} from 'yup';
 import {
   MAX_EMAIL_ADDRESS_LENGTH,
   MAX_LOCAL_PART_LENGTH,
@@ -102,4 +102,13 @@ export function createChoiceField(choices) {
 
 export function createTimeField() {
   return date().typeError('validation.timeInvalid');
+}
+
+/** An oversized list is cut to one item too many, so that rejecting it does not validate every item. */
+export function createListField(itemField, maxLength, tooLongMessage) {
+  return array(itemField)
+    .transform(value =>
+      Array.isArray(value) ? value.slice(0, maxLength + 1) : value,
+    )
+    .max(maxLength, tooLongMessage);
 }

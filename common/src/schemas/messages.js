@@ -1,4 +1,4 @@
-import {array, mixed, object} from 'yup';
+import {mixed, object} from 'yup';
 import {MAX_EMAIL_ADDRESS_LENGTH} from '../limits/accounts.js';
 import {
   MAX_ATTACHMENT_COUNT,
@@ -8,6 +8,7 @@ import {
 } from '../limits/mail.js';
 import {
   createIdField,
+  createListField,
   createLowercaseField,
   createSingleLineField,
   createStringField,
@@ -16,9 +17,11 @@ import {
 } from './fields.js';
 
 function createRecipientFields(addressField) {
-  const listField = array(addressField)
-    .max(MAX_RECIPIENT_COUNT, 'validation.tooManyRecipients')
-    .default([]);
+  const listField = createListField(
+    addressField,
+    MAX_RECIPIENT_COUNT,
+    'validation.tooManyRecipients',
+  ).default([]);
   return {to: listField, cc: listField, bcc: listField};
 }
 
@@ -50,9 +53,11 @@ export const draftSchema = object({
     .default(''),
   replyToMessageId: createIdField().nullable().default(null),
   forwardMessageId: createIdField().nullable().default(null),
-  attachmentIds: array(createIdField().required('validation.invalid'))
-    .max(MAX_ATTACHMENT_COUNT, 'validation.tooManyAttachments')
-    .default([]),
+  attachmentIds: createListField(
+    createIdField().required(),
+    MAX_ATTACHMENT_COUNT,
+    'validation.tooManyAttachments',
+  ).default([]),
 });
 
 const recipientFields = createRecipientFields(

@@ -9,3 +9,10 @@ export function isAnyOf(column, values) {
 export function toJsonb(value) {
   return sql`${JSON.stringify(value)}::jsonb`;
 }
+
+/** The `do update set` object of an upsert that overwrites every column of `row`. */
+export function toExcludedColumns(row) {
+  return Object.fromEntries(
+    Object.keys(row).map(column => [column, sql.ref(`excluded.${column}`)]),
+  );
+}

@@ -1,0 +1,132 @@
+import {sql} from 'kysely';
+import {isAnyOf} from '../../db/expressions.js';
+import {isVisibleFromFolder, SUMMARY_FIELDS} from '../messages/index.js';
+
+const TOTAL_FIELDS = [
+  'messageCount',
+  'unreadCount',
+  'isStarred',
+  'attachmentCount',
+  'attachmentName',
+];
+
+const CONVERSATION_COLUMNS = [
+  ...SUMMARY_FIELDS.filter(field => !TOTAL_FIELDS.includes(field)).map(
+    field => `messages.${field}`,
+  ),
+  ...TOTAL_FIELDS.map(field => `conversations.${field}`),
+];
+
+/** Each is the predicate of a partial index. */
+const FILTER_CONDITIONS = {
+  unread: sql`conversations.unread_count > 0`,
+  starred: sql`conversations.is_starred`,
+  attachments: sql`conversations.attachment_count > 0`,
+};
+
+export function listFolderConversations(
+  db,
+  mailboxId,
+  {folder, filter, before, limit},
+) {
+  const page = db
+    .selectFrom('conversations')
+    .selectAll()
+    .where('mailboxId', '=', mailboxId)
+    .where('folder', '=', folder)
+    .$if(Boolean(filter), query => query.where(FILTER_CONDITIONS[filter]))
+    .$if(Boolean(before), query =>
+      query.where(
+        sql`(received_at, newest_message_id) < (${before.receivedAt}, ${before.id})`,
+      ),
+    )
+    .orderBy('receivedAt', 'desc')
+    .orderBy('newestMessageId', 'desc')
+    .limit(limit);
+  return selectNewestFirst(
+    db
+      .selectFrom(page.as('conversations'))
+      .innerJoin('messages', 'messages.id', 'conversations.newestMessageId'),
+  );
+}
+
+export function listConversationsByMessage(db, mailboxId, messageIds) {
+  return selectNewestFirst(
+    db
+      .selectFrom('messages')
+      .innerJoin('conversations', join =>
+        join
+          .onRef('conversations.threadId', '=', 'messages.threadId')
+          .onRef('conversations.folder', '=', 'messages.folder'),
+      )
+      .where('conversations.mailboxId', '=', mailboxId)
+      .where(isAnyOf('messages.id', messageIds)),
+  );
+}
+
+function selectNewestFirst(query) {
+  return query
+    .select(CONVERSATION_COLUMNS)
+    .orderBy('messages.receivedAt', 'desc')
+    .orderBy('messages.id', 'desc')
+    .execute();
+}
+
+export function listFolderCounters(db, mailboxId) {
+  return db
+    .selectFrom('folderCounters')
+    .select(['folder', 'totalCount', 'unreadCount'])
+    .where('mailboxId', '=', mailboxId)
+    .execute();
+}
+
+export async function listFolderThreadIds(db, mailboxId, folder, limit) {
+  const rows = await db
+    .selectFrom('conversations')
+    .select('threadId')
+    .where('mailboxId', '=', mailboxId)
+    .where('folder', '=', folder)
+    .orderBy('receivedAt')
+    .limit(limit)
+    .execute();
+  return rows.map(row => row.threadId);
+}
+
+function selectMessageStates(db, mailboxId) {
+  return db
+    .selectFrom('messages')
+    .select([
+      'id',
+      'threadId',
+      'folder',
+      'state',
+      'fromAddress',
+      'isRead',
+      'isStarred',
+    ])
+    .where('mailboxId', '=', mailboxId);
+}
+
+export function listThreadMessages(db, mailboxId, threadIds, folder) {
+  return selectMessageStates(db, mailboxId)
+    .select(isVisibleFromFolder(folder).as('isVisible'))
+    .where(isAnyOf('threadId', threadIds))
+    .orderBy('receivedAt')
+    .orderBy('id')
+    .execute();
+}
+
+export function listMessagesById(db, mailboxId, messageIds) {
+  return selectMessageStates(db, mailboxId)
+    .where(isAnyOf('id', messageIds))
+    .execute();
+}
+
+/** `messageIds` and `folders` are parallel arrays. */
+export async function updateMessageFolders(db, mailboxId, messageIds, folders) {
+  await sql`
+    update messages set folder = moves.folder
+    from unnest(${messageIds}::uuid[], ${folders}::text[]) as moves (id, folder)
+    where messages.mailbox_id = ${mailboxId} and messages.id = moves.id
+  `.execute(db);
+}

@@ -1,0 +1,78 @@
+import {MAX_NAME_LENGTH} from '@firmpost/common/limits/accounts';
+import {MAX_ATTACHMENT_TOTAL_BYTES} from '@firmpost/common/limits/mail';
+import {InvalidInputError, TooLargeError} from '../../errors.js';
+import {cleanLine} from '../../text/cleanText.js';
+import {getAttachments, sumAttachmentSizes} from '../attachments/index.js';
+import {listSenderIdentities} from '../mailboxes/index.js';
+import {getMessageWithContent} from '../messages/index.js';
+
+async function findSource(db, mailboxId, {replyToMessageId, forwardMessageId}) {
+  const messageId = replyToMessageId ?? forwardMessageId;
+  if (!messageId) {
+    return undefined;
+  }
+  return {
+    ...(await getMessageWithContent(db, mailboxId, messageId)),
+    relation: replyToMessageId ? 'reply' : 'forward',
+  };
+}
+
+/** Without a `fromAddress`, an answer comes from the address that its source used. */
+function selectIdentity(identities, fromAddress, source) {
+  const address = fromAddress || (source?.deliveredTo ?? source?.fromAddress);
+  const identity = identities.find(candidate => candidate.address === address);
+  if (fromAddress && !identity) {
+    throw new InvalidInputError(
+      'from_address_not_allowed',
+      'fromAddress does not belong to the mailbox',
+      {field: 'fromAddress'},
+    );
+  }
+  return identity ?? identities[0];
+}
+
+function selectDisplayNames({to, cc, bcc, displayNames}, identity) {
+  const names = new Map(
+    Object.entries(displayNames).map(([address, name]) => [
+      address.toLowerCase(),
+      name,
+    ]),
+  );
+  const entries = [...to, ...cc, ...bcc].map(address => [
+    address,
+    cleanLine(names.get(address.toLowerCase()) ?? '', MAX_NAME_LENGTH),
+  ]);
+  return {
+    ...Object.fromEntries(entries.filter(([, name]) => name)),
+    [identity.address]: identity.displayName,
+  };
+}
+
+/**
+ * Checks a draft's references against the mailbox. Adds the sender `identity`, the `attachments`, and
+ * the `source` message that it answers or forwards.
+ */
+export async function resolveDraft({db}, mailboxId, input) {
+  const source = await findSource(db, mailboxId, input);
+  const identity = selectIdentity(
+    await listSenderIdentities(db, mailboxId),
+    input.fromAddress,
+    source,
+  );
+  const attachments = await getAttachments(db, mailboxId, input.attachmentIds);
+  if (sumAttachmentSizes(attachments) > MAX_ATTACHMENT_TOTAL_BYTES) {
+    throw new TooLargeError(
+      'attachments_too_large',
+      `attachmentIds exceed ${MAX_ATTACHMENT_TOTAL_BYTES} bytes`,
+      {field: 'attachmentIds'},
+    );
+  }
+  return {
+    ...input,
+    mailboxId,
+    source,
+    identity,
+    attachments,
+    displayNames: selectDisplayNames(input, identity),
+  };
+}

@@ -1,0 +1,1 @@
+export {createSmtpServer} from './createSmtpServer.js';

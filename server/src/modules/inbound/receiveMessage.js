@@ -1,0 +1,98 @@
+import {runInTransaction} from '../../db/runInTransaction.js';
+import {parseMessage} from '../../mime/parseMessage.js';
+import {recordContacts} from '../contacts/index.js';
+import {resolveRecipient} from '../mailboxes/index.js';
+import {isDuplicateMessageError, storeMessage} from '../messages/index.js';
+import {applyDeliveryReport} from '../outbound/index.js';
+import {findSpamReason} from '../spam/index.js';
+import {isMailboxFull} from '../storage/index.js';
+import {checkDmarcFailure} from './checkDmarcFailure.js';
+import {SmtpError} from './SmtpError.js';
+
+/** Resolves to `{mailboxId, address}`, or throws the reply to `RCPT`. */
+export async function acceptRecipient(context, address) {
+  const recipient = await resolveRecipient(context, address);
+  if (!recipient) {
+    throw new SmtpError(550, '5.1.1 No such recipient here');
+  }
+  if (await isMailboxFull(context.db, recipient.mailboxId)) {
+    throw new SmtpError(452, '4.2.2 Mailbox is full');
+  }
+  return recipient;
+}
+
+async function scoreMessage({spamScanner, logger}, raw, envelope) {
+  try {
+    return await spamScanner.scoreMessage(raw, {
+      ...envelope,
+      recipients: envelope.recipients.map(recipient => recipient.address),
+    });
+  } catch (error) {
+    logger.warn({err: error}, 'Spam scan failed');
+    throw new SmtpError(
+      451,
+      '4.7.1 Spam filter is unavailable, try again later',
+    );
+  }
+}
+
+async function deliverToMailbox(
+  context,
+  {mailboxId, address},
+  parsedMessage,
+  verdict,
+) {
+  const spamReason = await findSpamReason(context, mailboxId, {
+    ...verdict,
+    fromAddress: parsedMessage.fromAddress,
+  });
+
+  await runInTransaction(context, async transaction => {
+    const message = await storeMessage(transaction, mailboxId, parsedMessage, {
+      folder: spamReason ? 'spam' : 'inbox',
+      receivedAt: context.clock.getCurrentTime(),
+      deliveredTo: address,
+      spamScore: verdict.spamScore,
+      spamReason,
+    });
+    await applyDeliveryReport(transaction, message, parsedMessage);
+    if (!spamReason && !parsedMessage.isAutomatic) {
+      await recordContacts(transaction, message, [message.fromAddress]);
+    }
+  });
+}
+
+/**
+ * Resolves once the message is committed to every recipient's mailbox. If it fails partway, the sender
+ * retries, and the mailboxes that have it already skip it.
+ */
+export async function receiveMessage(context, raw, envelope) {
+  const [failsDmarcPolicy, spamScore] = await Promise.all([
+    checkDmarcFailure(context, raw, envelope),
+    scoreMessage(context, raw, envelope),
+  ]);
+  const parsedMessage = await parseMessage(raw);
+  // RFC 5321 section 4.5.5: only notices are sent with an empty reverse path.
+  parsedMessage.isAutomatic ||= envelope.sender === '';
+
+  for (const recipient of envelope.recipients) {
+    try {
+      await deliverToMailbox(context, recipient, parsedMessage, {
+        failsDmarcPolicy,
+        spamScore,
+      });
+    } catch (error) {
+      if (!isDuplicateMessageError(error)) {
+        throw error;
+      }
+    }
+  }
+  context.logger.info(
+    {
+      byteCount: raw.length,
+      recipientCount: envelope.recipients.length,
+      spamScore,
+    },
+    'Message received',
+  );
+}

@@ -1,0 +1,18 @@
+import {emitToMailbox} from '../../liveEvents.js';
+import {rebuildConversations} from './threadQueries.js';
+
+/** Keeps an event within the 8,000 bytes of one NOTIFY. */
+const MAX_EVENT_THREAD_COUNT = 100;
+
+/**
+ * Ends every change to messages, under the mailbox lock: updates the summaries and counters of
+ * `changedThreadIds`, and tells the mailbox's devices after the commit.
+ */
+export async function refreshThreads(transaction, mailboxId, changedThreadIds) {
+  const threadIds = [...new Set(changedThreadIds)];
+  await rebuildConversations(transaction.db, mailboxId, threadIds);
+  emitToMailbox(transaction, mailboxId, {
+    topic: 'mail',
+    ...(threadIds.length <= MAX_EVENT_THREAD_COUNT && {threadIds}),
+  });
+}

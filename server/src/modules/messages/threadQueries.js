@@ -1,0 +1,113 @@
+import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
+import {sql} from 'kysely';
+import {isAnyOf} from '../../db/expressions.js';
+
+/**
+ * Resolves to the threads that `internetMessageIds` already belong to, sorted. The ids that belong to
+ * none are added to the first of those threads, or to `newThreadId` when there is none.
+ */
+export async function insertThreadReferences(
+  db,
+  mailboxId,
+  internetMessageIds,
+  newThreadId,
+) {
+  const {rows} = await sql`
+    with known as (
+      select distinct thread_id from thread_references
+      where mailbox_id = ${mailboxId} and internet_message_id = any(${internetMessageIds})
+    ), inserted as (
+      insert into thread_references (mailbox_id, internet_message_id, thread_id)
+      select
+        ${mailboxId},
+        unnest(${internetMessageIds}::text[]),
+        coalesce((select thread_id from known order by thread_id limit 1), ${newThreadId})
+      on conflict do nothing
+    )
+    select thread_id from known order by thread_id
+  `.execute(db);
+  return rows.map(row => row.threadId);
+}
+
+export async function replaceThreadIds(db, mailboxId, oldThreadIds, threadId) {
+  for (const tableName of ['messages', 'threadReferences']) {
+    await db
+      .updateTable(tableName)
+      .set({threadId})
+      .where('mailboxId', '=', mailboxId)
+      .where(isAnyOf('threadId', oldThreadIds))
+      .execute();
+  }
+}
+
+export async function deleteEmptyThreadReferences(db, mailboxId, threadIds) {
+  await sql`
+    delete from thread_references
+    where mailbox_id = ${mailboxId} and thread_id = any(${threadIds}) and not exists (
+      select from messages
+      where mailbox_id = ${mailboxId} and thread_id = thread_references.thread_id
+    )
+  `.execute(db);
+}
+
+/** Totals cover what a folder's view shows: Spam alone, Trash alone, or all other folders together. */
+function selectConversationRows(isSelectedThread) {
+  return sql`
+    select distinct on (thread_id, folder)
+      mailbox_id,
+      thread_id,
+      folder,
+      id as newest_message_id,
+      received_at,
+      count(*) over visible as message_count,
+      count(*) filter (where not is_read) over visible as unread_count,
+      bool_or(is_starred) over visible as is_starred,
+      sum(attachment_count) over visible as attachment_count,
+      first_value(attachment_name) over visible as attachment_name
+    from messages
+    where ${isSelectedThread}
+    window visible as (
+      partition by thread_id, case when folder = any(${ISOLATED_FOLDERS}) then folder end
+      order by attachment_name is null, received_at desc, id desc
+      rows between unbounded preceding and unbounded following
+    )
+    order by thread_id, folder, received_at desc, id desc
+  `;
+}
+
+/** Rebuilds the threads' conversation rows, and adds the difference to the folder counters. */
+export async function rebuildConversations(db, mailboxId, threadIds) {
+  const isSelectedThread = sql`mailbox_id = ${mailboxId} and thread_id = any(${threadIds})`;
+  await sql`
+    with new_rows as (${selectConversationRows(isSelectedThread)}),
+    deleted as (
+      delete from conversations
+      where ${isSelectedThread}
+        and (thread_id, folder) not in (select thread_id, folder from new_rows)
+    ),
+    upserted as (
+      insert into conversations select * from new_rows
+      on conflict (mailbox_id, thread_id, folder) do update set
+        newest_message_id = excluded.newest_message_id,
+        received_at = excluded.received_at,
+        message_count = excluded.message_count,
+        unread_count = excluded.unread_count,
+        is_starred = excluded.is_starred,
+        attachment_count = excluded.attachment_count,
+        attachment_name = excluded.attachment_name
+    ),
+    differences as (
+      select folder, unread_count, 1 as delta from new_rows
+      union all
+      -- A statement does not see its own writes, so these are the old rows.
+      select folder, unread_count, -1 from conversations where ${isSelectedThread}
+    )
+    insert into folder_counters (mailbox_id, folder, total_count, unread_count)
+    select ${mailboxId}, folder, sum(delta), sum(case when unread_count > 0 then delta else 0 end)
+    from differences
+    group by folder
+    on conflict (mailbox_id, folder) do update set
+      total_count = folder_counters.total_count + excluded.total_count,
+      unread_count = folder_counters.unread_count + excluded.unread_count
+  `.execute(db);
+}

@@ -1,0 +1,55 @@
+import {createInlineImageMatcher} from '../../html/inlineImages.js';
+import {composeSignedMessage} from '../../mime/composeSignedMessage.js';
+import {
+  listMessageAttachments,
+  readAttachmentContent,
+} from '../attachments/index.js';
+import {getSigningKey} from '../domains/index.js';
+
+async function loadAttachmentParts(db, {id, mailboxId, html}) {
+  const isInlineImage = createInlineImageMatcher(html);
+  const parts = [];
+  for (const attachment of await listMessageAttachments(db, mailboxId, [id])) {
+    parts.push({
+      filename: attachment.name,
+      // RFC 2045 section 6.4 forbids base64 for composite types, and no other encoding keeps every byte.
+      contentType: /^(message|multipart)\//.test(attachment.mime)
+        ? 'application/octet-stream'
+        : attachment.mime,
+      contentTransferEncoding: 'base64',
+      cid: isInlineImage(attachment) ? attachment.contentId : undefined,
+      content: await readAttachmentContent(db, attachment),
+    });
+  }
+  return parts;
+}
+
+/** Builds the signed message. Every attempt has the same Message-ID and Date, and none has a Bcc header. */
+export async function buildMime(context, message, domainName) {
+  const toParticipant = address => ({
+    address,
+    name: message.displayNames[address] ?? '',
+  });
+  const hasVisibleRecipient = message.to.length + message.cc.length > 0;
+  return composeSignedMessage(
+    {
+      messageId: message.internetMessageId,
+      date: message.claimedAt,
+      from: toParticipant(message.fromAddress),
+      to: hasVisibleRecipient
+        ? message.to.map(toParticipant)
+        : 'undisclosed-recipients:;',
+      cc: message.cc.map(toParticipant),
+      subject: message.subject,
+      inReplyTo:
+        message.sourceRelation === 'reply'
+          ? message.referenceIds.at(-1)
+          : undefined,
+      references: message.referenceIds,
+      text: `${message.text}\n`,
+      html: message.html,
+      attachments: await loadAttachmentParts(context.db, message),
+    },
+    await getSigningKey(context, domainName),
+  );
+}

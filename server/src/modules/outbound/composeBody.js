@@ -1,0 +1,106 @@
+import {MAX_ATTACHMENT_TOTAL_BYTES} from '@firmpost/common/limits/mail';
+import {
+  convertHtmlToText,
+  escapeHtml,
+  linkifyText,
+} from '../../html/textConversion.js';
+import {
+  listMessageAttachments,
+  sumAttachmentSizes,
+} from '../attachments/index.js';
+
+/** The sender's time zone is unknown here, so the zone is named. */
+const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
+  weekday: 'short',
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+  timeZoneName: 'short',
+});
+
+/** A quoted message's style sheet would also restyle the text above it. */
+const SANITIZER_OPTIONS = {
+  allowRemoteImages: true,
+  allowStyleSheets: false,
+  markQuotes: false,
+};
+
+const QUOTE_STYLE =
+  'margin:0 0 0 0.8ex;padding-left:1ex;border-left:2px solid #C5CDDB';
+
+async function toSafeHtml({htmlSanitizer}, {html, text}) {
+  const sanitized =
+    html && (await htmlSanitizer.sanitizeHtml(html, SANITIZER_OPTIONS));
+  return sanitized
+    ? sanitized.html
+    : linkifyText((text ?? convertHtmlToText(html)).trimEnd()).replaceAll(
+        '\n',
+        '<br>',
+      );
+}
+
+function formatAddresses({displayNames}, addresses) {
+  return addresses
+    .map(address =>
+      Object.hasOwn(displayNames, address)
+        ? `${displayNames[address]} <${address}>`
+        : address,
+    )
+    .join(', ');
+}
+
+function renderSource(source, sourceHtml) {
+  const sender = formatAddresses(source, [source.fromAddress]);
+  const date = DATE_FORMAT.format(source.sentAt ?? source.receivedAt);
+  if (source.relation === 'reply') {
+    return `<br><div>On ${date}, ${escapeHtml(sender)} wrote:</div><blockquote type="cite" style="${QUOTE_STYLE}">${sourceHtml}</blockquote>`;
+  }
+  const headers = {
+    From: sender,
+    Date: date,
+    Subject: source.subject,
+    To: formatAddresses(source, source.to),
+    Cc: formatAddresses(source, source.cc),
+  };
+  const headerLines = Object.entries(headers)
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}: ${escapeHtml(value)}`);
+  return `<br><div>---------- Forwarded message ----------<br>${headerLines.join('<br>')}</div><br><div>${sourceHtml}</div>`;
+}
+
+/** The source's clean inline images, or none if they would exceed the attachment limit. */
+async function listQuotedImages(db, {mailboxId, source, attachments}) {
+  const sourceAttachments = source
+    ? await listMessageAttachments(db, mailboxId, [source.id])
+    : [];
+  const images = sourceAttachments.filter(
+    ({id, isInline, scanStatus}) =>
+      isInline &&
+      scanStatus === 'clean' &&
+      !attachments.some(attachment => attachment.id === id),
+  );
+  return sumAttachmentSizes([...attachments, ...images]) <=
+    MAX_ATTACHMENT_TOTAL_BYTES
+    ? images
+    : [];
+}
+
+/** Joins what was typed with the quoted or forwarded source. Resolves to `{html, text, inlineImages}`. */
+export async function composeBody(context, draft) {
+  // The editor writes each line as a paragraph, which mail clients would space apart.
+  const typedHtml = await toSafeHtml(context, {
+    html: draft.bodyHtml.replaceAll('<p>', '<p style="margin:0">'),
+  });
+  const sourceHtml = draft.source
+    ? renderSource(draft.source, await toSafeHtml(context, draft.source))
+    : '';
+  const html = `<div dir="auto">${typedHtml}</div>${sourceHtml}`;
+  return {
+    html,
+    text: convertHtmlToText(html, {includeLinkUrls: true}),
+    inlineImages: await listQuotedImages(context.db, draft),
+  };
+}

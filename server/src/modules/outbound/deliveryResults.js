@@ -1,0 +1,87 @@
+import {deleteContacts, recordContacts} from '../contacts/index.js';
+import {
+  listRecipients,
+  refreshThreads,
+  updateMessages,
+} from '../messages/index.js';
+import {runWithMailboxLock} from '../storage/index.js';
+import {findSentMessage, updateRecipients} from './deliveryQueries.js';
+import {describeFailure, UNKNOWN_ADDRESS_MESSAGE} from './failureMessages.js';
+
+export function isAwaitingDelivery({status}) {
+  return status === 'pending' || status === 'delayed';
+}
+
+function isFailed({status}) {
+  return status === 'failed';
+}
+
+function listAddresses(recipients) {
+  return recipients.map(recipient => recipient.address);
+}
+
+/** Records `{address, status, failureMessage?}` results, and derives the message's state from them. */
+export async function recordDeliveryResults(context, message, results) {
+  const {id, mailboxId, threadId, claimedAt} = message;
+
+  await runWithMailboxLock(context, mailboxId, async transaction => {
+    const {db} = transaction;
+    await updateRecipients(db, id, results);
+    const recipients = await listRecipients(db, [id]);
+    const hasFailure = recipients.some(isFailed);
+    if (hasFailure || !recipients.some(isAwaitingDelivery)) {
+      await updateMessages(db, mailboxId, [id], {
+        state: hasFailure ? 'failed' : 'sent',
+        sentAt: claimedAt,
+        sendAt: null,
+        // A new failure marks the message unread, so that its sender notices.
+        ...(hasFailure && results.some(isFailed) && {isRead: false}),
+      });
+    }
+
+    await recordContacts(
+      transaction,
+      message,
+      listAddresses(results.filter(result => result.status === 'accepted')),
+    );
+    await deleteContacts(
+      db,
+      mailboxId,
+      listAddresses(
+        recipients.filter(
+          recipient => recipient.failureMessage === UNKNOWN_ADDRESS_MESSAGE,
+        ),
+      ),
+    );
+    await refreshThreads(transaction, mailboxId, [threadId]);
+  });
+}
+
+/** Fails the recipients that a stored bounce names. A delay notice changes nothing. */
+export async function applyDeliveryReport(
+  transaction,
+  {mailboxId, threadId},
+  {deliveryReport, reportedMessageId},
+) {
+  // After forwarding, only the original recipient is the address that was written to.
+  const results = deliveryReport
+    .filter(entry => entry.action === 'failed')
+    .flatMap(({recipient, originalRecipient, status}) =>
+      [recipient, originalRecipient].map(address => ({
+        address,
+        status: 'failed',
+        failureMessage: describeFailure(status),
+      })),
+    );
+  if (results.length === 0 || !reportedMessageId) {
+    return;
+  }
+  const message = await findSentMessage(transaction.db, {
+    mailboxId,
+    threadId,
+    internetMessageId: reportedMessageId,
+  });
+  if (message) {
+    await recordDeliveryResults(transaction, message, results);
+  }
+}

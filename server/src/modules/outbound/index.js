@@ -1,0 +1,4 @@
+export {applyDeliveryReport} from './deliveryResults.js';
+export {cronSchedules, jobs} from './jobs.js';
+export {registerRoutes} from './routes.js';
+export {sendMessage} from './sendMessage.js';

@@ -1,0 +1,40 @@
+import {sql} from 'kysely';
+
+export async function insertSendRequest(db, sendRequest) {
+  await db.insertInto('sendRequests').values(sendRequest).execute();
+}
+
+export async function findSendResponse(db, mailboxId, idempotencyKey) {
+  if (!idempotencyKey) {
+    return undefined;
+  }
+  const row = await db
+    .selectFrom('sendRequests')
+    .select('response')
+    .where('mailboxId', '=', mailboxId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  return row?.response;
+}
+
+export async function countRecipientsSince(db, mailboxId, time) {
+  const {recipientCount} = await db
+    .selectFrom('sendRequests')
+    .select(sql`coalesce(sum(recipient_count), 0)`.as('recipientCount'))
+    .where('mailboxId', '=', mailboxId)
+    .where('createdAt', '>', time)
+    .executeTakeFirstOrThrow();
+  return recipientCount;
+}
+
+export async function clearRecipientCount(db, sendRequestId) {
+  await db
+    .updateTable('sendRequests')
+    .set({recipientCount: 0})
+    .where('id', '=', sendRequestId)
+    .execute();
+}
+
+export async function deleteSendRequestsBefore(db, time) {
+  await db.deleteFrom('sendRequests').where('createdAt', '<', time).execute();
+}

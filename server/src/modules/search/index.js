@@ -1,0 +1,2 @@
+export {listMessageLexemes} from './lexemes.js';
+export {searchMessages} from './searchMessages.js';

@@ -1,0 +1,79 @@
+import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
+import {sql} from 'kysely';
+
+/** Fills a page for any word that is in more than about 2% of the messages. */
+const NEWEST_MESSAGE_COUNT = 3000;
+
+function matchText({tsquery}) {
+  return tsquery ? sql`search_vector @@ ${tsquery}::tsquery` : sql`true`;
+}
+
+function matchPage({mailboxId, before}) {
+  const isBeforeCursor = before
+    ? sql`(received_at, message_id) < (${before.receivedAt}, ${before.id})`
+    : sql`true`;
+  return sql`mailbox_id = ${mailboxId} and ${isBeforeCursor}`;
+}
+
+function matchFolderAndFlags({folder, isUnreadOnly, isStarredOnly}) {
+  const conditions = [
+    folder ? sql`folder = ${folder}` : sql`folder <> all(${ISOLATED_FOLDERS})`,
+    isUnreadOnly && sql`not is_read`,
+    isStarredOnly && sql`is_starred`,
+  ];
+  return sql.join(conditions.filter(Boolean), sql` and `);
+}
+
+/**
+ * Keeps each candidate that is the newest match of its thread, so that no thread is on two pages.
+ * `offset 0` and the scalar subqueries keep the planner from checking more candidates than one page needs.
+ */
+async function selectNewestOfEachThread(db, candidates, criteria) {
+  const {rows} = await sql`
+    select message_id
+    from (${candidates} order by received_at desc, message_id desc offset 0) as candidates
+    where message_id = (
+      select id from messages
+      where mailbox_id = ${criteria.mailboxId}
+        and thread_id = (select thread_id from messages where id = candidates.message_id)
+        and ${matchFolderAndFlags(criteria)}
+        and (
+          id = candidates.message_id
+          or (select ${matchText(criteria)} from message_search where message_id = messages.id)
+        )
+      order by received_at desc, id desc
+      limit 1
+    )
+    order by received_at desc, message_id desc
+    limit ${criteria.limit}
+  `.execute(db);
+  return rows.map(row => row.messageId);
+}
+
+export function searchNewestMessages(db, criteria) {
+  const candidates = sql`
+    select message_id, received_at
+    from (
+      select * from message_search
+      where ${matchPage(criteria)}
+      order by received_at desc, message_id desc
+      limit ${NEWEST_MESSAGE_COUNT}
+    ) as newest
+    where ${matchText(criteria)}
+  `;
+  return selectNewestOfEachThread(db, candidates, criteria);
+}
+
+export function searchAllMessages(db, criteria) {
+  const isUnread = sql`message_id in (select id from messages where mailbox_id = ${criteria.mailboxId} and not is_read)`;
+  const candidates = sql`
+    with matches as materialized (
+      select message_id, received_at from message_search
+      where ${matchPage(criteria)}
+        and ${matchText(criteria)}
+        and ${criteria.isUnreadOnly ? isUnread : sql`true`}
+    )
+    select * from matches
+  `;
+  return selectNewestOfEachThread(db, candidates, criteria);
+}

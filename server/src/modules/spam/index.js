@@ -1,0 +1,3 @@
+export {findSpamReason} from './findSpamReason.js';
+export {registerRoutes} from './routes.js';
+export {setSenderRule} from './senderRules.js';

@@ -1,0 +1,69 @@
+import {isAnyOf} from '../../db/expressions.js';
+
+export function findSpamSettings(db, mailboxId) {
+  return db
+    .selectFrom('spamSettings')
+    .select('sensitivity')
+    .where('mailboxId', '=', mailboxId)
+    .executeTakeFirst();
+}
+
+export async function upsertSpamSettings(db, mailboxId, settings) {
+  await db
+    .insertInto('spamSettings')
+    .values({...settings, mailboxId})
+    .onConflict(conflict => conflict.column('mailboxId').doUpdateSet(settings))
+    .execute();
+}
+
+export function findSenderRule(db, mailboxId, address) {
+  return db
+    .selectFrom('senderRules')
+    .select('action')
+    .where('mailboxId', '=', mailboxId)
+    .where('address', '=', address)
+    .executeTakeFirst();
+}
+
+export function listSenderRuleRows(
+  db,
+  mailboxId,
+  {action, afterAddress, limit},
+) {
+  return db
+    .selectFrom('senderRules')
+    .select(['id', 'address'])
+    .where('mailboxId', '=', mailboxId)
+    .where('action', '=', action)
+    .where('address', '>', afterAddress)
+    .orderBy('address')
+    .limit(limit)
+    .execute();
+}
+
+export function upsertSenderRules(db, mailboxId, action, addresses) {
+  return db
+    .insertInto('senderRules')
+    .values(addresses.map(address => ({mailboxId, address, action})))
+    .onConflict(conflict =>
+      conflict.columns(['mailboxId', 'address']).doUpdateSet({action}),
+    )
+    .returning(['id', 'address'])
+    .execute();
+}
+
+export function deleteSenderRule(db, {mailboxId, action, id}) {
+  return db
+    .deleteFrom('senderRules')
+    .where(({and}) => and({mailboxId, action, id}))
+    .returning('id')
+    .executeTakeFirst();
+}
+
+export async function clearSpamReasons(db, messageIds) {
+  await db
+    .updateTable('messageContents')
+    .set({spamReason: null})
+    .where(isAnyOf('messageId', messageIds))
+    .execute();
+}

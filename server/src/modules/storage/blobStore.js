@@ -1,0 +1,72 @@
+import {randomUUID} from 'node:crypto';
+import {KIBIBYTE} from '@firmpost/common/units';
+import {isAnyOf} from '../../db/expressions.js';
+
+/** A reader or writer holds one chunk in memory. A shorter chunk is the last, so never increase it. */
+const CHUNK_BYTES = 512 * KIBIBYTE;
+
+async function* splitIntoChunks(buffers) {
+  let pendingBuffers = [];
+  let pendingByteCount = 0;
+  for await (const buffer of buffers) {
+    pendingBuffers.push(buffer);
+    pendingByteCount += buffer.length;
+    while (pendingByteCount >= CHUNK_BYTES) {
+      const bytes =
+        pendingBuffers.length === 1
+          ? pendingBuffers[0]
+          : Buffer.concat(pendingBuffers);
+      yield bytes.subarray(0, CHUNK_BYTES);
+      pendingBuffers = [bytes.subarray(CHUNK_BYTES)];
+      pendingByteCount -= CHUNK_BYTES;
+    }
+  }
+  yield Buffer.concat(pendingBuffers);
+}
+
+export async function createBlob(db, mailboxId) {
+  const id = randomUUID();
+  await db.insertInto('blobs').values({id, mailboxId}).execute();
+  return id;
+}
+
+/** Fills a new blob from a stream or an array of buffers, and resolves to its size in bytes. */
+export async function writeBlobChunks(db, blobId, buffers) {
+  let byteCount = 0;
+  for await (const bytes of splitIntoChunks(buffers)) {
+    await db
+      .insertInto('blobChunks')
+      .values({blobId, chunkIndex: byteCount / CHUNK_BYTES, bytes})
+      .execute();
+    byteCount += bytes.length;
+  }
+  return byteCount;
+}
+
+export async function storeBlob(db, mailboxId, content) {
+  const blobId = await createBlob(db, mailboxId);
+  await writeBlobChunks(db, blobId, [content]);
+  return blobId;
+}
+
+/** Yields non-empty chunks, holding no connection between them. Throws if the blob is deleted. */
+export async function* readBlob(db, blobId) {
+  for (let chunkIndex = 0; ; chunkIndex += 1) {
+    const {bytes} = await db
+      .selectFrom('blobChunks')
+      .select('bytes')
+      .where('blobId', '=', blobId)
+      .where('chunkIndex', '=', chunkIndex)
+      .executeTakeFirstOrThrow();
+    if (bytes.length > 0) {
+      yield bytes;
+    }
+    if (bytes.length < CHUNK_BYTES) {
+      return;
+    }
+  }
+}
+
+export async function deleteBlobs(db, blobIds) {
+  await db.deleteFrom('blobs').where(isAnyOf('id', blobIds)).execute();
+}

@@ -1,0 +1,13 @@
+export {
+  createBlob,
+  deleteBlobs,
+  readBlob,
+  storeBlob,
+  writeBlobChunks,
+} from './blobStore.js';
+export {runWithMailboxLock} from './mailboxLock.js';
+export {
+  addStorageUsage,
+  assertStorageAvailable,
+  isMailboxFull,
+} from './storageUsage.js';
