@@ -50,13 +50,16 @@ runProcess(async () => {
     DATABASE_URL: database.url,
   };
   const devServer = await startDevServer(settings);
-  if (!flags['no-seed']) {
-    await seedDatabase(devServer, reportProgress);
-  }
   const devConsole = await startConsole(
     devServer,
     Number(settings.CONSOLE_PORT || DEFAULT_CONSOLE_PORT),
   );
+  if (!flags['no-seed']) {
+    await seedDatabase(
+      {...devServer, consoleUrl: devConsole.url},
+      reportProgress,
+    );
+  }
 
   const addresses = {
     apiUrl: devServer.apiUrl,

@@ -29,6 +29,15 @@ async function parseExternalMessage(message) {
   };
 }
 
+const parseResults = new WeakMap();
+
+function getParsedMessage(message) {
+  if (!parseResults.has(message)) {
+    parseResults.set(message, parseExternalMessage(message));
+  }
+  return parseResults.get(message);
+}
+
 /** Acts as the mail system outside Firmpost. Each method waits for the jobs that are due. */
 export function createExternalMail({
   sink,
@@ -80,7 +89,7 @@ export function createExternalMail({
       const messages = sink.messages.filter(
         message => !recipient || message.recipients.includes(recipient),
       );
-      return Promise.all(messages.map(parseExternalMessage));
+      return Promise.all(messages.map(getParsedMessage));
     },
 
     sendReply(original, {text, ...mailOptions}) {

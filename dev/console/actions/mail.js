@@ -1,5 +1,7 @@
 import {EICAR} from '../../fakes/server/virusScanner.js';
 
+const SNIPPET_LENGTH = 120;
+
 function serializeMessage({raw, attachments, ...message}) {
   return {
     ...message,
@@ -8,6 +10,17 @@ function serializeMessage({raw, attachments, ...message}) {
       ...attachment,
       content: attachment.content.toString('base64'),
     })),
+  };
+}
+
+function serializeSummary({id, date, recipients, subject, code, text}) {
+  return {
+    id,
+    date,
+    recipients,
+    subject,
+    code,
+    snippet: text.slice(0, SNIPPET_LENGTH),
   };
 }
 
@@ -34,6 +47,11 @@ export function registerActions(app, {externalMail}) {
     const messages = await externalMail.listMessages(request.query.to);
     return {items: messages.map(serializeMessage)};
   });
+
+  // Polled by the page, so it leaves out bodies and attachments.
+  app.get('/api/external-summaries', async () => ({
+    items: (await externalMail.listMessages()).map(serializeSummary),
+  }));
 
   app.get('/api/external-messages/:id', async request =>
     serializeMessage(await getMessage(request.params.id)),
