@@ -3,9 +3,10 @@ import path from 'node:path';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-// Chromium logs every error response, and react-native-web objects to props that are valid on a phone.
+// Chromium logs every error response, the tools turn on reduced motion, and the rest come from react-native-web.
 const BROWSER_ONLY_MESSAGES = [
   /^Failed to load resource/,
+  /^Accessing element\.ref was removed/,
   /Reduced motion setting is enabled/,
   /^props\.pointerEvents is deprecated/,
   /`useNativeDriver` is not supported/,

@@ -75,7 +75,7 @@
         width: 134px;
         height: 5px;
         border-radius: 3px;
-        background: #e1d4b0;
+        background: #e0e0e0;
         mix-blend-mode: difference;
       }
       /* A short window is a phone with a home button, as in FakeSafeAreaProvider.jsx. */

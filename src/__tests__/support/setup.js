@@ -16,22 +16,28 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-let consoleProblems = [];
+// React Native prints this once, when react-native-modal first opens.
+const EXPECTED_WARNING = /^InteractionManager has been deprecated/;
+
+let consoleMessages = [];
 
 beforeEach(() => {
   // Responses and live events come from a real server, at times that act() cannot enclose.
   global.IS_REACT_ACT_ENVIRONMENT = false;
-  consoleProblems = [];
+  consoleMessages = [];
   for (const level of ['error', 'warn']) {
     jest
       .spyOn(console, level)
       .mockImplementation((...values) =>
-        consoleProblems.push(format(...values)),
+        consoleMessages.push(format(...values)),
       );
   }
 });
 
 afterEach(() => {
+  const consoleProblems = consoleMessages.filter(
+    message => !EXPECTED_WARNING.test(message),
+  );
   if (consoleProblems.length > 0) {
     throw new Error(
       `Unexpected console output:\n${consoleProblems.join('\n')}`,

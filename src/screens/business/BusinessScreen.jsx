@@ -31,6 +31,7 @@ export default function BusinessScreen({navigation}) {
           icon="email-outline"
           title={t('business.address')}
           subtitle={mailbox.address}
+          lineCount={1}
           trailing={
             <CopyButton
               label={t('business.copyAddress')}

@@ -1,5 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import CopyButton from '../../components/CopyButton';
 import Card from '../../components/ui/Card';
@@ -8,7 +9,8 @@ import {ROW_INSET} from '../../components/ui/RowGroup';
 import Stack from '../../components/ui/Stack';
 import Tag from '../../components/ui/Tag';
 import Text from '../../components/ui/Text';
-import {getSpacing} from '../../theme';
+import Touchable from '../../components/ui/Touchable';
+import {getSize, getSpacing} from '../../theme';
 import {getRecordAdvice} from '../../utils/domainText';
 
 const TAGS_BY_STATE = {
@@ -63,15 +65,23 @@ export default function RecordCard({record}) {
   );
 }
 
+/** A long `text` is truncated until it is pressed. */
 function RecordField({label, copyLabel, text, note}) {
+  const [isExpanded, setIsExpanded] = useState(false);
+
   return (
     <FieldRow horizontal>
       <FieldLabel variant="caption" color="textSecondary">
         {label}
       </FieldLabel>
-      <FieldText variant="caption" numberOfLines={2}>
-        {text}
-      </FieldText>
+      <FieldValue
+        label={text}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}>
+        <FieldText variant="caption" numberOfLines={isExpanded ? undefined : 1}>
+          {text}
+        </FieldText>
+      </FieldValue>
       {Boolean(note) && (
         <Text variant="caption" color="textSecondary">
           {note}
@@ -94,8 +104,13 @@ const FieldLabel = styled(Text)`
   min-width: 46px;
 `;
 
-const FieldText = styled(Text)`
+const FieldValue = styled(Touchable)`
   flex: 1;
+  justify-content: center;
+  min-height: ${getSize('touchTarget')};
+`;
+
+const FieldText = styled(Text)`
   font-family: ${Platform.select({ios: 'Menlo', default: 'monospace'})};
 `;
 

@@ -32,6 +32,7 @@ export default function SettingsScreen({navigation}) {
           }
           title={mailbox.displayName}
           subtitle={mailbox.address}
+          lineCount={1}
           onPress={() => navigation.navigate('Profile')}
         />
       </RowGroup>

@@ -75,6 +75,7 @@ function TeammateRow({mailbox}) {
       leading={<Avatar address={mailbox.address} name={name} />}
       title={isOwn ? t('team.you', {name}) : name}
       subtitle={mailbox.address}
+      lineCount={1}
       trailing={<TeammateTag mailbox={mailbox} />}
       onPress={() => navigation.navigate('Teammate', {mailboxId: mailbox.id})}
     />
