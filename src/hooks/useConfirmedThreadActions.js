@@ -8,7 +8,7 @@ import {useThreadActions} from './useThreadActions';
  */
 export function useConfirmedThreadActions(folder, onDone) {
   const runThreadAction = useThreadActions(folder);
-  const {open: openDialog, close: closeDialog, modalProps} = useDisclosure();
+  const {open: openDialog, modalProps} = useDisclosure();
   const [conversationsToDelete, setConversationsToDelete] = useState([]);
 
   const runAction = useCallback(
@@ -25,7 +25,6 @@ export function useConfirmedThreadActions(folder, onDone) {
   );
 
   function confirmDeletion() {
-    closeDialog();
     onDone('deleteForever');
     runThreadAction('deleteForever', conversationsToDelete);
   }
@@ -35,7 +34,7 @@ export function useConfirmedThreadActions(folder, onDone) {
     dialogProps: {
       ...modalProps,
       count: conversationsToDelete.length,
-      onConfirm: confirmDeletion,
+      onDone: confirmDeletion,
     },
   };
 }

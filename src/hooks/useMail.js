@@ -4,9 +4,7 @@ import {
   keepPreviousData,
   queryOptions,
   useInfiniteQuery,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
@@ -18,7 +16,8 @@ import {
   applyCommandToThread,
 } from '../utils/commandEffects';
 import {sortConversations} from '../utils/conversations';
-import {MAIL_KEYS, getThreadScope, invalidateMail} from './mailCache';
+import {MAIL_KEYS, getThreadScope} from './mailCache';
+import {useServiceMutation} from './useServiceMutation';
 
 export function getFoldersOptions(client) {
   return queryOptions({
@@ -96,10 +95,5 @@ export function useMessage(messageId, {remoteImages = false, enabled}) {
 }
 
 export function useEmptyTrash() {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => mailService.emptyTrash(client),
-    onSuccess: () => invalidateMail(queryClient),
-  });
+  return useServiceMutation(mailService.emptyTrash, ['mail']);
 }

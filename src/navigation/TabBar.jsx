@@ -5,13 +5,14 @@ import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import {useTabBarEdges} from '../hooks/useBottomInset';
 import {getColor, getRadius, getSize, getSpacing} from '../theme';
+import BottomFade from './BottomFade';
 
 const MAX_BADGE_COUNT = 99;
 
 /** The floating pill. A tab's options are `title`, `tabBarIconName` and `tabBarBadge`. */
 export default function TabBar({state, descriptors, navigation}) {
   const theme = useTheme();
-  const {bottom} = useTabBarEdges();
+  const {bottom, top} = useTabBarEdges();
 
   function handlePress(route) {
     const event = navigation.emit({
@@ -25,16 +26,19 @@ export default function TabBar({state, descriptors, navigation}) {
   }
 
   return (
-    <Pill role="tablist" $bottom={bottom} style={theme.shadows.floating}>
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => handlePress(route)}
-        />
-      ))}
-    </Pill>
+    <>
+      <BottomFade height={top} />
+      <Pill role="tablist" $bottom={bottom} style={theme.shadows.floating}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            options={descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => handlePress(route)}
+          />
+        ))}
+      </Pill>
+    </>
   );
 }
 

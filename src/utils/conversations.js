@@ -59,3 +59,8 @@ export function getCorrespondent(message) {
     label: addresses.length > 1 ? shortNames.join(', ') : name,
   };
 }
+
+/** The subject without the "Re:" that replies add. */
+export function getTopic({subject}) {
+  return subject.replace(/^(re:\s*)+/i, '');
+}

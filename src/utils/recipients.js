@@ -4,8 +4,7 @@ const ADDRESS_PATTERN = /(?:mailto:)?([^\s<>()[\]"@]+@[^\s<>()[\]"']+)/gi;
 const NAMED_ADDRESS_PATTERN = /^([^<>]*)<\s*(?:mailto:)?([^<>\s]+)\s*>$/i;
 const INVISIBLE_CHARACTERS_PATTERN = /[\u200b-\u200f\u202a-\u202e\ufeff]/g;
 
-const normalizeAddress = address =>
-  address.toLowerCase().replace(/^'|\.$/g, '');
+const normalizeAddress = address => address.toLowerCase().replace(/\.$/, '');
 const normalizeName = name => name.replace(/["<>()[\]]/g, '').trim();
 
 function parseEntry(entry) {
@@ -48,7 +47,7 @@ export function parseRecipients(text) {
     text.replace(INVISIBLE_CHARACTERS_PATTERN, ''),
   );
   return (cleanText.match(ENTRY_PATTERN) ?? [])
-    .map(entry => entry.trim())
+    .map(entry => entry.trim().replace(/^'(.*)'$/, '$1'))
     .filter(Boolean)
     .flatMap(parseEntry);
 }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {getColor, getRadius, getSize, getSpacing} from '../../theme';
-import {getCorrespondent} from '../../utils/conversations';
+import {getCorrespondent, getTopic} from '../../utils/conversations';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
@@ -52,7 +52,7 @@ export default function ConversationSummary({
           variant="detail"
           weight={isUnread ? 'semibold' : 'regular'}
           numberOfLines={1}>
-          {conversation.subject || t('mail.noSubject')}
+          {getTopic(conversation) || t('mail.noSubject')}
         </Text>
         <LastLines>
           <Text variant="detail" color="textSecondary" numberOfLines={1}>

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import Dialog from '../ui/Dialog';
+import ConfirmDialog from '../ConfirmDialog';
 
 export default function DeleteForeverDialog({count, ...dialogProps}) {
   const {t} = useTranslation();
   return (
-    <Dialog
+    <ConfirmDialog
       isDestructive
       title={t('mail.deleteForever.title', {count})}
       message={t('mail.deleteForever.message')}

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useOutbox, useOutboxActions} from '../../hooks/useOutbox';
 import {showErrorToast} from '../../utils/toast';
-import Dialog from '../ui/Dialog';
+import ConfirmDialog from '../ConfirmDialog';
 import OptionSheet from '../ui/OptionSheet';
 import RowGroup from '../ui/RowGroup';
 import OutboxRow from './OutboxRow';
@@ -23,11 +23,6 @@ export default function OutboxSection({threadId, isInset = false}) {
   function openSheet(command) {
     setSelectedCommand(command);
     sheet.open();
-  }
-
-  function confirmDiscard() {
-    discardDialog.close();
-    discardSend(selectedCommand).catch(showErrorToast);
   }
 
   const options = [
@@ -69,13 +64,13 @@ export default function OutboxSection({threadId, isInset = false}) {
         title={t('mail.outbox.sheetTitle')}
         options={options}
       />
-      <Dialog
+      <ConfirmDialog
         {...discardDialog.modalProps}
         isDestructive
         title={t('mail.outbox.discardTitle')}
         message={t('mail.outbox.discardMessage')}
         confirmLabel={t('mail.outbox.confirmDiscard')}
-        onConfirm={confirmDiscard}
+        onDone={() => discardSend(selectedCommand).catch(showErrorToast)}
       />
     </>
   );

@@ -13,6 +13,8 @@ const POSITIONS = {
   center: {justify: 'center', animationIn: 'fadeIn', animationOut: 'fadeOut'},
 };
 
+const FULL_SCREEN_STYLE = {margin: 0};
+
 // react-native-modal reads a duration of 0 as its default of one second.
 const INSTANT_DURATION_MS = 1;
 
@@ -35,7 +37,8 @@ export default function Overlay({
   const {justify, animationIn, animationOut} = POSITIONS[position];
 
   return (
-    <FullScreenModal
+    <Modal
+      style={FULL_SCREEN_STYLE}
       isVisible={isVisible}
       animationIn={animationIn}
       animationOut={animationOut}
@@ -58,13 +61,9 @@ export default function Overlay({
         $justify={justify}>
         {children}
       </Content>
-    </FullScreenModal>
+    </Modal>
   );
 }
-
-const FullScreenModal = styled(Modal)`
-  margin: 0;
-`;
 
 const Content = styled(KeyboardAvoidingView)`
   flex: 1;

@@ -13,6 +13,7 @@ import Touchable from './Touchable';
 export default function Row({
   title,
   subtitle,
+  lineCount = 2,
   value,
   icon,
   tone,
@@ -29,11 +30,14 @@ export default function Row({
         <Text
           weight={icon || leading ? 'semibold' : 'regular'}
           color={tone === 'danger' ? 'danger' : 'text'}
-          numberOfLines={2}>
+          numberOfLines={lineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}

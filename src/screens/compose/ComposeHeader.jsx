@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
+import {useProfile} from '../../hooks/useAccount';
 import SendLaterButton from './SendLaterButton';
 
 function getTitleKey({replyToMessageId, forwardMessageId}) {
@@ -17,6 +18,7 @@ export default function ComposeHeader({
   onSend,
 }) {
   const {t} = useTranslation();
+  const {canSend} = useProfile().data;
   return (
     <Header
       hasCloseButton
@@ -25,6 +27,7 @@ export default function ComposeHeader({
         <>
           <SendLaterButton
             previousSendAt={previousSendAt}
+            disabled={!canSend}
             onSchedule={onSend}
           />
           <Button
@@ -32,6 +35,7 @@ export default function ComposeHeader({
             variant="accent"
             icon="send"
             label={t('compose.send')}
+            disabled={!canSend}
             isLoading={isSending}
             onPress={onSend}
           />

@@ -5,7 +5,7 @@ import ConversationSummary from '../../components/mail/ConversationSummary';
 import StarButton from '../../components/mail/StarButton';
 import Touchable from '../../components/ui/Touchable';
 import {useDateFormat} from '../../hooks/useDateFormat';
-import {getCorrespondent} from '../../utils/conversations';
+import {getCorrespondent, getTopic} from '../../utils/conversations';
 import {getAvailableActions} from '../../utils/threadActions';
 import ConversationTags from './ConversationTags';
 import SwipeActions from './SwipeActions';
@@ -25,7 +25,7 @@ function ConversationRow({
   const runAction = name => onAction(name, [conversation]);
   const toggleSelection = () => onToggleSelection(conversation);
 
-  const subject = conversation.subject || t('mail.noSubject');
+  const subject = getTopic(conversation) || t('mail.noSubject');
   const label = [
     conversation.unreadCount > 0 && t('mail.filters.unread'),
     getCorrespondent(conversation).label,

@@ -12,11 +12,6 @@ export default function EmptyTrashNotice({conversationCount = 0}) {
   const dialog = useDisclosure();
   const emptyTrash = useEmptyTrash();
 
-  function handleSuccess() {
-    dialog.close();
-    showToast(t('mail.trash.emptied'));
-  }
-
   return (
     <>
       {conversationCount > 0 && (
@@ -29,11 +24,8 @@ export default function EmptyTrashNotice({conversationCount = 0}) {
       <DeleteForeverDialog
         {...dialog.modalProps}
         count={conversationCount}
-        error={emptyTrash.error?.message}
-        isLoading={emptyTrash.isPending}
-        onConfirm={() =>
-          emptyTrash.mutate(undefined, {onSuccess: handleSuccess})
-        }
+        action={emptyTrash.mutateAsync}
+        onDone={() => showToast(t('mail.trash.emptied'))}
       />
     </>
   );

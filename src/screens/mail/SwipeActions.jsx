@@ -1,6 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import Icon from '../../components/ui/Icon';
 import Stack from '../../components/ui/Stack';
@@ -28,11 +29,21 @@ export default function SwipeActions({
     swipeableRef.current?.close();
   }
 
-  const renderLeftPanel = () => (
-    <ActionPanel name={leftAction} color="swipeArchive" align="flex-start" />
+  const renderLeftPanel = progress => (
+    <ActionPanel
+      name={leftAction}
+      progress={progress}
+      color="swipeArchive"
+      align="flex-start"
+    />
   );
-  const renderRightPanel = () => (
-    <ActionPanel name={rightAction} color="swipeDelete" align="flex-end" />
+  const renderRightPanel = progress => (
+    <ActionPanel
+      name={rightAction}
+      progress={progress}
+      color="swipeDelete"
+      align="flex-end"
+    />
   );
 
   return (
@@ -51,17 +62,24 @@ export default function SwipeActions({
   );
 }
 
-function ActionPanel({name, color, align}) {
+/** Both panels span the row, so each is visible only while its side is being uncovered. */
+function ActionPanel({name, progress, color, align}) {
   const {t} = useTranslation();
+  const visibilityStyle = useAnimatedStyle(() => ({
+    flex: 1,
+    opacity: progress.value > 0 ? 1 : 0,
+  }));
   return (
-    <Panel aria-hidden fill align={align} justify="center" $color={color}>
-      <PanelLabel align="center" gap="xs">
-        <Icon name={THREAD_ACTIONS[name].icon} color="onSolid" />
-        <Text variant="tag" color="onSolid" align="center">
-          {t(`mail.actions.${name}`)}
-        </Text>
-      </PanelLabel>
-    </Panel>
+    <Animated.View aria-hidden style={visibilityStyle}>
+      <Panel fill align={align} justify="center" $color={color}>
+        <PanelLabel align="center" gap="xs">
+          <Icon name={THREAD_ACTIONS[name].icon} color="onSolid" />
+          <Text variant="tag" color="onSolid" align="center">
+            {t(`mail.actions.${name}`)}
+          </Text>
+        </PanelLabel>
+      </Panel>
+    </Animated.View>
   );
 }
 

@@ -1,5 +1,6 @@
 import {uploadChanged} from '../../store/uploadsSlice';
 import {uploadAttachment} from '../draftService';
+import {isTransientError} from './commandQueue';
 
 /** Uploads each local file once, however many drafts and sends wait for it. */
 export function createAttachmentUploader({client, store}) {
@@ -18,13 +19,15 @@ export function createAttachmentUploader({client, store}) {
       setState({attachment});
       return attachment;
     } catch (error) {
-      uploads.delete(localId);
+      if (isTransientError(error)) {
+        uploads.delete(localId);
+      }
       setState({error: {code: error.code, message: error.message}});
       throw error;
     }
   }
 
-  /** Resolves with the server's attachment. After a failure, the next call starts again. */
+  /** Resolves with the server's attachment. After a transient failure, the next call starts again. */
   function uploadFile(file) {
     if (!uploads.has(file.localId)) {
       const controller = new AbortController();
@@ -38,8 +41,11 @@ export function createAttachmentUploader({client, store}) {
 
   return {
     uploadFile,
-    /** Like `uploadFile`, for callers that read the result from the store. */
-    startUpload: file => uploadFile(file).catch(() => {}),
+    /** Starts a new upload of `file`, whose result the caller reads from the store. */
+    startUpload(file) {
+      uploads.delete(file.localId);
+      uploadFile(file).catch(() => {});
+    },
     cancelUpload: file => uploads.get(file.localId)?.controller.abort(),
     cancelAllUploads: () =>
       uploads.forEach(({controller}) => controller.abort()),
