@@ -3,9 +3,12 @@ import {Resolver} from 'node:dns/promises';
 const QUERY_TIMEOUT_MS = 2500;
 const QUERY_ATTEMPT_COUNT = 2;
 
-export function createDnsResolver({dnsServers}) {
+export function createDnsResolver(
+  {dnsServers},
+  {timeoutMs = QUERY_TIMEOUT_MS} = {},
+) {
   const resolver = new Resolver({
-    timeout: QUERY_TIMEOUT_MS,
+    timeout: timeoutMs,
     tries: QUERY_ATTEMPT_COUNT,
   });
   if (dnsServers.length > 0) {

@@ -94,7 +94,7 @@ export function findAdminAddress(db, domainName) {
     .executeTakeFirst();
 }
 
-/** The addresses that the mailbox can use as From, its primary one first. */
+/** The addresses that the mailbox can use as From, its primary one first. None while it is pending deletion. */
 export function listSenderIdentities(db, mailboxId) {
   return selectAssignedAddresses(db)
     .select([
@@ -104,6 +104,10 @@ export function listSenderIdentities(db, mailboxId) {
       'domains.source as domainSource',
       'domains.status as domainStatus',
     ])
+    .innerJoin('users', 'users.id', 'mailboxes.userId')
+    .innerJoin('accounts', 'accounts.id', 'mailboxes.accountId')
+    .where('users.deletionRequestedAt', 'is', null)
+    .where('accounts.deletionRequestedAt', 'is', null)
     .where('addresses.mailboxId', '=', mailboxId)
     .where('addresses.isEnabled', '=', true)
     .orderBy(sql`addresses.kind = 'primary'`, 'desc')

@@ -3,6 +3,7 @@ import {ConflictError, InvalidInputError} from '../../errors.js';
 import {deleteUser, emitAccountChange, lockAccount} from '../accounts/index.js';
 import {revokeUserSessions} from '../auth/index.js';
 import {transferAddresses} from '../mailboxes/index.js';
+import {transferMail} from '../messages/index.js';
 import {getTeammate} from './queries.js';
 import {assertNotCaller, assertOtherAdminExists} from './roles.js';
 
@@ -15,6 +16,7 @@ async function transferMailbox(transaction, source, target) {
     );
   }
   await transferAddresses(transaction.db, source.id, target.id);
+  await transferMail(transaction, source.id, target.id);
 }
 
 export function removeTeammate(
