@@ -1,5 +1,6 @@
 import {Linking} from 'react-native';
 import {screen, waitFor} from '@testing-library/react-native';
+import {readFakeFile} from '../../dev/fakes/app/jest/fakeFiles';
 import {fillFields, pressControl} from './support/actions';
 import {
   SENDER_ADDRESS,
@@ -132,7 +133,19 @@ test('Forward sends the attachments along', async () => {
 
   const message = await sendAndDeliver(recipient);
 
-  expect(message.attachments).toMatchObject([{name: 'plan.txt'}]);
+  expect(message.attachments).toMatchObject([{filename: 'plan.txt'}]);
+});
+
+test('an attachment opens in the device’s viewer with its bytes', async () => {
+  const {platform} = await openMessage({attachments: [ATTACHMENT]});
+
+  await pressControl('Open plan.txt');
+
+  await waitFor(() =>
+    expect(platform.documentViewer.openFile).toHaveBeenCalled(),
+  );
+  const [file] = platform.documentViewer.openFile.mock.lastCall;
+  expect(readFakeFile(file.uri).toString()).toBe(ATTACHMENT.content);
 });
 
 test('an attachment can be shared', async () => {

@@ -13,8 +13,8 @@ export function useForm({initialValues, schema, onSubmit}) {
     helpers.setStatus(undefined);
     try {
       await onSubmit(schema.cast(values, {assert: false}), helpers);
-    } catch (error) {
-      helpers.setStatus({error, rejectedValues: values});
+    } catch (submitError) {
+      helpers.setStatus({error: submitError, rejectedValues: values});
     }
   }
 

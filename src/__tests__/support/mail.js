@@ -15,6 +15,7 @@ export function receiveMessage(user, fields) {
   return server.sendInboundMessage({
     from: `Jonas Weber <${SENDER_ADDRESS}>`,
     to: user.address,
+    envelope: {from: SENDER_ADDRESS, to: fields?.to ?? user.address},
     subject: 'Kitchen quote',
     text: 'Could we start in March?',
     ...fields,
@@ -22,12 +23,12 @@ export function receiveMessage(user, fields) {
 }
 
 /** Renders the app for a new owner who has received `messages`, oldest first. */
-export async function renderInbox(messages = [{}]) {
+export async function renderInbox(messages = [{}], {apiUrl} = {}) {
   const owner = await server.createOwner();
   for (const fields of messages) {
     await receiveMessage(owner, fields);
   }
-  return {owner, ...(await renderApp({user: owner}))};
+  return {owner, ...(await renderApp({user: owner, apiUrl}))};
 }
 
 export async function listConversations(user, folder) {
