@@ -43,6 +43,7 @@ export function createExternalMail({
   sink,
   spamScanner,
   deliverInbound,
+  isHostedAddress,
   waitForJobs,
 }) {
   /** Delivers `{sender, recipients, raw}` over SMTP. Throws the reply if a recipient is rejected. */
@@ -71,9 +72,12 @@ export function createExternalMail({
       spamScanner.setScore(messageId, spamScore);
     }
     const {from, to} = mime.getEnvelope();
+    const isHosted = await Promise.all(to.map(isHostedAddress));
+    const hosted = to.filter((address, index) => isHosted[index]);
     await sendRawMessage({
       sender: from,
-      recipients: to,
+      // With no hosted recipient, the server's rejection is what the caller should see.
+      recipients: hosted.length > 0 ? hosted : to,
       raw: await mime.build(),
     });
     return {messageId};

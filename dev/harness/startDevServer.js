@@ -67,11 +67,12 @@ export async function startDevServer(settings, dependencies = {}) {
     relayUrl: `smtp://${LOOPBACK}:${smtpPort ?? 0}?ignoreTLS=true`,
     mailHostname: 'mail.external.example',
   });
-  sink.setInboundRoute({
+  const inboundRoute = {
     deliverInbound,
     isHostedAddress: address =>
       isHostedDomain(context, splitAddress(address).domainName),
-  });
+  };
+  sink.setInboundRoute(inboundRoute);
   const waitForJobs = () => waitForDueJobs(db);
 
   return {
@@ -83,7 +84,7 @@ export async function startDevServer(settings, dependencies = {}) {
     externalMail: createExternalMail({
       sink,
       spamScanner: context.spamScanner,
-      deliverInbound,
+      ...inboundRoute,
       waitForJobs,
     }),
     waitForJobs,

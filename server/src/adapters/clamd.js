@@ -1,5 +1,5 @@
 import {connect} from 'node:net';
-import {pipeline} from 'node:stream/promises';
+import {promisify} from 'node:util';
 
 /** Above clamd's default MaxScanTime of two minutes, after which it answers by itself. */
 const IDLE_TIMEOUT_MS = 150_000;
@@ -15,8 +15,12 @@ async function* encodeInstream(chunks) {
   yield Buffer.alloc(4);
 }
 
-function parseReply(reply) {
-  if (/Heuristics\.(Limits|Encrypted)\.|size limit exceeded/.test(reply)) {
+function parseReply({reply, socketError}) {
+  // A file over StreamMaxLength can break the pipe before the reply is read.
+  if (
+    socketError?.code === 'EPIPE' ||
+    /Heuristics\.(Limits|Encrypted)\.|size limit exceeded/.test(reply)
+  ) {
     return 'unscannable';
   }
   if (reply.includes(' FOUND\0')) {
@@ -25,7 +29,32 @@ function parseReply(reply) {
   if (reply === 'stream: OK\0') {
     return 'clean';
   }
-  throw new Error(`Unexpected clamd reply ${JSON.stringify(reply)}`);
+  throw (
+    socketError ?? new Error(`Unexpected clamd reply ${JSON.stringify(reply)}`)
+  );
+}
+
+/** Resolves to the reply and any socket error, since clamd can answer and close in mid-stream. */
+async function requestScan(socket, chunks) {
+  const writeToSocket = promisify(socket.write).bind(socket);
+  const result = {reply: ''};
+  socket.on('data', data => {
+    result.reply += data;
+  });
+  socket.on('error', error => {
+    result.socketError = error;
+  });
+  const closed = new Promise(resolve => socket.on('close', resolve));
+
+  try {
+    for await (const data of encodeInstream(chunks)) {
+      await writeToSocket(data);
+    }
+  } catch (error) {
+    socket.destroy(error);
+  }
+  await closed;
+  return result;
 }
 
 export function createClamdScanner({clamdHost, clamdPort}) {
@@ -41,21 +70,7 @@ export function createClamdScanner({clamdHost, clamdPort}) {
       socket.on('timeout', () =>
         socket.destroy(new Error(`clamd was idle for ${IDLE_TIMEOUT_MS} ms`)),
       );
-      try {
-        const [replyChunks] = await Promise.all([
-          socket.toArray(),
-          pipeline(encodeInstream(chunks), socket, {end: false}),
-        ]);
-        return parseReply(replyChunks.join(''));
-      } catch (error) {
-        // clamd closes the connection in mid-stream when a file exceeds StreamMaxLength.
-        if (error.code === 'EPIPE') {
-          return 'unscannable';
-        }
-        throw error;
-      } finally {
-        socket.destroy();
-      }
+      return parseReply(await requestScan(socket, chunks));
     },
   };
 }

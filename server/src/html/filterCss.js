@@ -72,19 +72,28 @@ function serializeNodes(nodes, policy) {
     .join('');
 }
 
-/**
- * Returns a style sheet or a `style` attribute without anything that makes a request, except images
- * that `policy.checkImageUrl` accepts. Unparseable CSS is dropped.
- */
-export function filterCss(css, policy) {
+function parseNodes(css) {
   try {
     // `map: false` keeps postcss from reading a file that a sourceMappingURL comment names.
-    const {nodes} = parse(css.replace(/<!--|-->|\s/g, ' '), {map: false});
-    return serializeNodes(nodes, policy).replaceAll('<', '\\3c ');
+    return parse(css, {map: false}).nodes;
   } catch (error) {
     if (error instanceof CssSyntaxError) {
-      return '';
+      return undefined;
     }
     throw error;
   }
+}
+
+/**
+ * Returns a style sheet or a `style` attribute without anything that makes a request, except images
+ * that `policy.checkImageUrl` accepts.
+ */
+export function filterCss(untrustedCss, policy) {
+  const css = untrustedCss.replace(/<!--|-->|\s/g, ' ');
+  // As in a browser, a typo in a `style` attribute costs only its own declaration.
+  const declarations = css.includes('{') ? [] : css.split(';');
+  const nodes =
+    parseNodes(css) ??
+    declarations.flatMap(declaration => parseNodes(declaration) ?? []);
+  return serializeNodes(nodes, policy).replaceAll('<', '\\3c ');
 }

@@ -30,6 +30,13 @@ async function logResponse(request, reply) {
   );
 }
 
+// axios names a content type even for a POST with no body, which Fastify would reject.
+async function ignoreTypeOfEmptyBody({headers}) {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+    delete headers['content-type'];
+  }
+}
+
 /** Returns a Fastify instance whose `routes` lists each route as `{method, url, access}`. */
 export async function createHttpServer(context, modules) {
   const {config, db, logger} = context;
@@ -60,6 +67,7 @@ export async function createHttpServer(context, modules) {
   app.addHook('onRequest', async (request, reply) => {
     reply.header('Cache-Control', 'no-store');
   });
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.addHook('onResponse', logResponse);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(request => {

@@ -7,13 +7,24 @@ import {authenticateCaller} from '../modules/auth/index.js';
 /** Clients send nothing but their handshake. */
 const MAX_CLIENT_PACKET_BYTES = 4096;
 
+/** The adapter never releases a LISTEN connection that dropped, which would leak its pool slot. */
+function createAdapterPool(pool) {
+  return {
+    query: (text, values) => pool.query(text, values),
+    async connect() {
+      const client = await pool.connect();
+      return client.once('end', () => client.release());
+    },
+  };
+}
+
 export function createSocketServer(pool, logger) {
   return new Server({
     // Long polling would tie each client to one process.
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(createAdapterPool(pool), {
       errorHandler: error =>
         logger.warn({err: error}, 'Live event not published'),
     }),

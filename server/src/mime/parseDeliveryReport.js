@@ -56,14 +56,12 @@ function parseFailedRecipientsHeader({headers}, text) {
   const addresses = cleanText(String(headers.get('x-failed-recipients') ?? ''))
     .toLowerCase()
     .split(/[\s,]+/, MAX_RECIPIENT_COUNT);
-  return addresses
-    .filter(Boolean)
-    .map(recipient => ({
-      recipient,
-      originalRecipient: null,
-      action: 'failed',
-      status: extractStatusCode(text),
-    }));
+  return addresses.filter(Boolean).map(recipient => ({
+    recipient,
+    originalRecipient: null,
+    action: 'failed',
+    status: extractStatusCode(text),
+  }));
 }
 
 /** The first enhanced status code (RFC 3463) in `text` that is not part of an IP address, or `null`. */

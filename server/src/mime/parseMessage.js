@@ -48,16 +48,20 @@ async function parseHeadersOnly(raw) {
   };
 }
 
+/** mailparser reports no error when it finds no parts in a multipart, or takes a body for headers. */
+function hasLostContent({headers, text, html, attachments}, raw) {
+  const {value: mime, params} = headers.get('content-type') ?? {};
+  if (/^multipart\//i.test(mime)) {
+    return !raw.includes(`--${params.boundary}`);
+  }
+  const hasBody = text?.trim() || html || attachments.length > 0;
+  return !hasBody && !headers.has('from') && !headers.has('subject');
+}
+
 async function parseMime(raw) {
   try {
     const mail = await simpleParser(raw, PARSER_OPTIONS);
-    const isMultipart = /^multipart\//i.test(
-      mail.headers.get('content-type')?.value,
-    );
-    if (
-      isMultipart &&
-      !raw.includes(`--${mail.headers.get('content-type').params.boundary}`)
-    ) {
+    if (hasLostContent(mail, raw)) {
       return await parseHeadersOnly(raw);
     }
     const hasSkippedTextPart =
@@ -130,10 +134,8 @@ function readBody(mail, raw) {
     ? mail.text
     : convertHtmlToText((mail.html || '').slice(0, MAX_TEXT_LENGTH));
   const parts = mail.attachments.filter(part => !isReportPart(part));
-  if (
-    mail.isUnparseable ||
-    (!html && (mail.html || text.length > MAX_TEXT_LENGTH))
-  ) {
+  const isCut = !html && (mail.html || text.length > MAX_TEXT_LENGTH);
+  if (isCut || mail.isUnparseable || mail.headers.size === 0) {
     parts.push({
       filename: 'original.eml',
       contentType: 'message/rfc822',

@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
+import {
+  MAX_MAILBOX_STORAGE_BYTES,
+  UNDO_WINDOW_MS,
+} from '@firmpost/common/limits/mail';
+import {runInTransaction} from '../../src/db/runInTransaction.js';
+import {parseMessage} from '../../src/mime/parseMessage.js';
+import {storeMessage} from '../../src/modules/messages/index.js';
+import {addStorageUsage} from '../../src/modules/storage/index.js';
+import {addMilliseconds} from '../../src/time.js';
 import {createExternalAddress} from './testServer.js';
 
 function getSuccessBody({status, body}) {
@@ -102,4 +110,61 @@ export async function sendMessage(server, user, fields) {
     [...to, ...cc, ...bcc][0],
   );
   return {...(await readMessage(user, id)), external};
+}
+
+export async function moveThread({client}, {threadId}, targetFolder, folder) {
+  return getSuccessBody(
+    await client.post('/threads/move', {
+      threadIds: [threadId],
+      folder,
+      targetFolder,
+    }),
+  );
+}
+
+export async function fillMailbox({context}, {mailboxId}) {
+  await addStorageUsage(context.db, mailboxId, MAX_MAILBOX_STORAGE_BYTES);
+}
+
+export async function countRows({context}, {mailboxId}, tableName) {
+  return (
+    await context.db
+      .selectFrom(tableName)
+      .select('mailboxId')
+      .where('mailboxId', '=', mailboxId)
+      .execute()
+  ).length;
+}
+
+/** Stores plain-text mail without SMTP, for tests that need many messages. Each is newer than the last. */
+export async function storeMessages({context}, {mailboxId, address}, messages) {
+  const startTime = context.clock.getCurrentTime();
+  await runInTransaction(context, async transaction => {
+    for (const [
+      index,
+      {subject, text = '', references = '', folder = 'inbox'},
+    ] of messages.entries()) {
+      const raw = `From: jonas@weberhaus.example\r\nTo: ${address}\r\nSubject: ${subject}\r\nMessage-ID: <${randomUUID()}@external.example>\r\nReferences: ${references}\r\n\r\n${text}`;
+      const receivedAt = addMilliseconds(startTime, index - messages.length);
+      await storeMessage(
+        transaction,
+        mailboxId,
+        await parseMessage(Buffer.from(raw)),
+        {folder, receivedAt},
+      );
+    }
+  });
+}
+
+export async function listAllPages({client}, query) {
+  const pages = [];
+  let cursor = '';
+  while (cursor !== null) {
+    const page = getSuccessBody(
+      await client.get('/messages', {...query, cursor}),
+    );
+    pages.push(page.items);
+    cursor = page.nextCursor;
+  }
+  return pages;
 }

@@ -8,11 +8,9 @@ export async function addStorageUsage(db, mailboxId, byteCount) {
     .insertInto('mailboxUsage')
     .values({mailboxId, storageBytes: byteCount})
     .onConflict(conflict =>
-      conflict
-        .column('mailboxId')
-        .doUpdateSet({
-          storageBytes: sql`mailbox_usage.storage_bytes + excluded.storage_bytes`,
-        }),
+      conflict.column('mailboxId').doUpdateSet({
+        storageBytes: sql`mailbox_usage.storage_bytes + excluded.storage_bytes`,
+      }),
     )
     .execute();
 }

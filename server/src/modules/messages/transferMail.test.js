@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
+import {assertMailboxConsistent} from '../../../test/support/consistency.js';
+import {
+  getFolderCounts,
+  listSubjects,
+  queueMessage,
+  receiveMessage,
+} from '../../../test/support/mail.js';
+import {startTestServer} from '../../../test/support/testServer.js';
+import {transferMail} from './transferMail.js';
+
+const server = await startTestServer();
+
+async function createTransfer() {
+  const target = await server.createOwner();
+  const source = await server.createTeammate(target);
+  return {
+    source,
+    target,
+    runTransfer: () =>
+      transferMail(server.context, source.mailboxId, target.mailboxId),
+  };
+}
+
+test('transferred mail can be found and downloaded after its mailbox is deleted', async () => {
+  const {source, target, runTransfer} = await createTransfer();
+  const {attachments} = await receiveMessage(server, source, {
+    subject: 'Walnut',
+    attachments: [{filename: 'plan.txt', content: 'Plan'}],
+  });
+
+  await runTransfer();
+  await server.context.db
+    .deleteFrom('users')
+    .where('id', '=', source.userId)
+    .execute();
+
+  assert.deepEqual(await listSubjects(target, {q: 'walnut'}), ['Walnut']);
+  assert.equal(
+    (await target.client.get(attachments[0].url)).body.toString(),
+    'Plan',
+  );
+});
+
+test('transferMail keeps both mailboxes consistent when they hold the same message', async () => {
+  const {source, target, runTransfer} = await createTransfer();
+  await receiveMessage(server, source, {cc: target.address});
+
+  await runTransfer();
+
+  await assertMailboxConsistent(server, source);
+  await assertMailboxConsistent(server, target);
+});
+
+test('transferMail turns unsent mail into a draft', async () => {
+  const {source, target, runTransfer} = await createTransfer();
+  const {to} = await queueMessage(source, {bodyHtml: ''});
+
+  await runTransfer();
+  await server.advanceClock(UNDO_WINDOW_MS);
+
+  assert.deepEqual(await getFolderCounts(target), {drafts: [1, 0]});
+  assert.deepEqual(await server.externalMail.listMessages(to[0]), []);
+});
