@@ -1,3 +1,4 @@
+const {readdirSync} = require('node:fs');
 const js = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const {defineConfig, globalIgnores} = require('eslint/config');
@@ -54,10 +55,16 @@ const IMPORT_BOUNDARIES = [
     message: 'Services and the store must not depend on the interface.',
   },
   {
-    target: './server/src/modules',
+    target: './server/src/modules/*/!(index).js',
     from: './server/src/modules/*/{routes,jobs}.js',
     message: 'Routes and jobs call operations, never the reverse.',
   },
+  ...readdirSync(`${__dirname}/server/src/modules`).map(moduleName => ({
+    target: `./server/src/modules/!(${moduleName})/**/*`,
+    from: `./server/src/modules/${moduleName}`,
+    except: ['./index.js'],
+    message: 'Import another module through its index.js.',
+  })),
 ];
 
 module.exports = defineConfig([
@@ -65,7 +72,11 @@ module.exports = defineConfig([
   {files: APP_FILES, extends: [reactNativeConfig]},
   {
     files: APP_FILES,
-    rules: {'react/react-in-jsx-scope': 'off', 'no-undef': 'error'},
+    rules: {
+      'react/react-in-jsx-scope': 'off',
+      'no-catch-shadow': 'off',
+      'no-undef': 'error',
+    },
   },
   {
     files: ['**/*.{js,cjs}'],

@@ -41,6 +41,8 @@ export function createAppDriver(page, preview) {
     getText,
     pressControl: (name, role) => getControl(name, role).click(),
     fillField: (label, text) => getField(label).fill(text),
+    fillEditor: (label, text) =>
+      getControl(label, 'group').locator('[contenteditable]').fill(text),
     waitForText: text => getText(text).waitFor(),
 
     /** Starts the app on an empty device, signed in if `user` has a `session`. */

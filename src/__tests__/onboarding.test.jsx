@@ -6,7 +6,7 @@ import {createUniqueName, server} from './support/server';
 const PASSWORD = 'a long enough password';
 
 async function submitSignUp(email) {
-  await renderApp();
+  const rendered = await renderApp();
   await pressControl('Create your business email');
   await fillFields({
     'Business name': 'Lind Studio',
@@ -14,17 +14,18 @@ async function submitSignUp(email) {
     Password: PASSWORD,
   });
   await pressControl('Continue');
+  return rendered;
 }
 
 async function startSignUp() {
   const email = `${createUniqueName('maya')}@external.example`;
-  await submitSignUp(email);
+  const rendered = await submitSignUp(email);
   await screen.findByText('Check your email');
-  return email;
+  return {...rendered, email};
 }
 
 test('sign-up with the mailed code opens the domain step', async () => {
-  const email = await startSignUp();
+  const {email} = await startSignUp();
 
   await fillFields({Code: await server.getMailedCode(email)});
   await pressControl('Confirm');
@@ -32,8 +33,17 @@ test('sign-up with the mailed code opens the domain step', async () => {
   expect(await screen.findByText('Choose your domain')).toBeOnTheScreen();
 });
 
+test('sign-up resumes at the code after a restart', async () => {
+  const {platform, unmount} = await startSignUp();
+
+  unmount();
+  await renderApp({platform});
+
+  expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+});
+
 test('sign-up shows a wrong code beside its field and keeps it', async () => {
-  const email = await startSignUp();
+  const {email} = await startSignUp();
   const wrongCode =
     (await server.getMailedCode(email)) === '222222' ? '333333' : '222222';
 

@@ -1,6 +1,7 @@
 import {io} from 'socket.io-client';
 
-const RECONNECT_DELAY_MS = 1000;
+const MIN_RECONNECT_DELAY_MS = 250;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /**
  * Connects to the server's live updates. Returns `{reconnect, close}`.
@@ -9,6 +10,7 @@ const RECONNECT_DELAY_MS = 1000;
 export function openSocket(client, {onConnect, onChange}) {
   let handshakeSession = null;
   let reconnectTimer = null;
+  let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   let isClosed = false;
 
   const socket = io(client.apiUrl, {
@@ -28,11 +30,15 @@ export function openSocket(client, {onConnect, onChange}) {
     // A revoked session ends here through `onSessionExpired`; any other failure is retried.
     await client.refreshSession(handshakeSession).catch(() => {});
     if (!isClosed) {
-      reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(() => socket.connect(), reconnectDelayMs);
+      reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
     }
   }
 
-  socket.on('connect', onConnect);
+  socket.on('connect', () => {
+    reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+    onConnect();
+  });
   socket.on('change', onChange);
   socket.on('connect_error', handleConnectionLoss);
   socket.on('disconnect', handleConnectionLoss);

@@ -5,12 +5,17 @@ const PREFERENCES_KEY = 'preferences';
 /** Settings that belong to the device and survive a sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: {appearance: 'system', recoveryPromptSkippedBy: null},
+  initialState: {
+    appearance: 'system',
+    pendingSignUp: null,
+    recoveryPromptSkippedBy: null,
+  },
   reducers: {
     preferencesChanged: (state, {payload}) => ({...state, ...payload}),
   },
   selectors: {
     selectAppearance: preferences => preferences.appearance,
+    selectPendingSignUp: preferences => preferences.pendingSignUp,
     selectIsRecoveryPromptSkipped: (preferences, userId) =>
       preferences.recoveryPromptSkippedBy === userId,
   },
@@ -18,8 +23,11 @@ export const preferencesSlice = createSlice({
 
 const {preferencesChanged} = preferencesSlice.actions;
 
-export const {selectAppearance, selectIsRecoveryPromptSkipped} =
-  preferencesSlice.selectors;
+export const {
+  selectAppearance,
+  selectIsRecoveryPromptSkipped,
+  selectPendingSignUp,
+} = preferencesSlice.selectors;
 
 /** Keeps the defaults when the stored preferences are missing or unreadable. */
 export function restorePreferences() {

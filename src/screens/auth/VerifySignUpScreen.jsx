@@ -5,16 +5,19 @@ import FormScreen from '../../components/FormScreen';
 import StepHeader from '../../components/StepHeader';
 import {useResendSignUpCode, useVerifySignUp} from '../../hooks/useAuth';
 import {useForm} from '../../hooks/useForm';
+import {useSavePendingSignUp} from './pendingSignUp';
 
 export default function VerifySignUpScreen({route}) {
   const {t} = useTranslation();
   const {signupId, email} = route.params;
   const verifySignUp = useVerifySignUp();
   const resendCode = useResendSignUpCode();
+  const clearPendingSignUp = useSavePendingSignUp(signupId, email);
   const form = useForm({
     initialValues: {signupId, code: ''},
     schema: signupVerifySchema,
-    onSubmit: values => verifySignUp.mutateAsync(values),
+    onSubmit: values =>
+      verifySignUp.mutateAsync(values).then(clearPendingSignUp),
   });
 
   return (

@@ -20,6 +20,7 @@ import {useNextField} from '../../hooks/useNextField';
 import {selectSessionEndReason} from '../../store/sessionSlice';
 import {getColor, getRadius, getSpacing} from '../../theme';
 import {showErrorToast} from '../../utils/toast';
+import {useResumeSignUp} from './pendingSignUp';
 import WelcomeHero from './WelcomeHero';
 
 export default function WelcomeScreen({navigation}) {
@@ -32,6 +33,8 @@ export default function WelcomeScreen({navigation}) {
     schema: loginSchema,
     onSubmit: credentials => signIn.mutateAsync(credentials),
   });
+
+  useResumeSignUp();
 
   function handleForgotPassword() {
     navigation.navigate('ForgotPassword', {email: form.values.email});

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {after, test} from 'node:test';
+import {test} from 'node:test';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@firmpost/common/units';
 import {
   fetchDomain,
