@@ -2,7 +2,7 @@ export const scenes = {
   async domainRecordsEnd({app, signInDemoUser, captureStep}) {
     await app.openApp(await signInDemoUser());
     await app.pressControl('Business', 'tab');
-    await app.waitForText('3 of 4 records found');
+    await app.waitForText('Verifying');
     await captureStep('admin');
     await app.pressControl('Domain');
     await captureStep('domains');

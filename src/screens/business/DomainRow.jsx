@@ -18,7 +18,8 @@ export default function DomainRow() {
     <Row
       icon="shield-check-outline"
       title={t('domains.title')}
-      subtitle={domain && summarizeDomain(t, domain)}
+      subtitle={domain?.isPrimary ? summarizeDomain(t, domain) : domain?.name}
+      lineCount={1}
       trailing={domain && <DomainStatusTag status={domain.status} />}
       onPress={() => navigation.navigate('Domains')}
     />

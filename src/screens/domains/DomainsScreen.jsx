@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import DomainStatusTag from '../../components/DomainStatusTag';
 import Header from '../../components/ui/Header';
 import QueryContent from '../../components/ui/QueryContent';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
-import Text from '../../components/ui/Text';
 import {useDomains} from '../../hooks/useDomains';
-import {summarizeDomain} from '../../utils/domainText';
+import DomainItem from './DomainItem';
 
 export default function DomainsScreen() {
   const {t} = useTranslation();
@@ -38,25 +36,13 @@ export default function DomainsScreen() {
 }
 
 function DomainGroup({title, domains}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-
   if (domains.length === 0) {
     return null;
   }
   return (
     <RowGroup title={title} hasIcons={false}>
       {domains.map(domain => (
-        <Row
-          key={domain.id}
-          label={domain.name}
-          title={<Text weight="semibold">{domain.name}</Text>}
-          subtitle={summarizeDomain(t, domain)}
-          trailing={<DomainStatusTag status={domain.status} />}
-          onPress={() =>
-            navigation.navigate('DomainRecords', {domainId: domain.id})
-          }
-        />
+        <DomainItem key={domain.id} domain={domain} />
       ))}
     </RowGroup>
   );

@@ -74,6 +74,7 @@ function AlternativeRow({name, suffix, isSelected, onPress}) {
     <HighlightedRow
       label={name + suffix}
       title={title}
+      lineCount={1}
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -69,8 +69,7 @@ export default function RemoveTeammateScreen({navigation, route}) {
       {!targetId && (
         <EmailField
           {...form.getTextFieldProps('confirmAddress')}
-          label={t('team.remove.confirmAddress')}
-          hint={address}
+          label={t('team.remove.confirmAddress', {address})}
           autoComplete="off"
           autoFocus
           returnKeyType="done"
