@@ -32,11 +32,9 @@ export function handleError(error, request, reply) {
   if (retryAfterMs) {
     reply.header('Retry-After', Math.ceil(retryAfterMs / SECOND_MS));
   }
-  return reply
-    .code(status)
-    .send({
-      code,
-      message,
-      fieldErrors: field ? {[field]: message} : fieldErrors,
-    });
+  return reply.code(status).send({
+    code,
+    message,
+    fieldErrors: field ? {[field]: message} : fieldErrors,
+  });
 }

@@ -1,4 +1,9 @@
+/** About 70 printed pages. Tokenizing runs on the event loop, so the rest is left out. */
+const MAX_TEXT_LENGTH = 200_000;
 const MAX_TOKEN_LENGTH = 64;
+
+/** Normalization takes quadratic time in the length of a run of combining marks. */
+const LONG_MARK_RUN_PATTERN = /[\uff9e\uff9f\p{M}]{30,}/gu;
 
 /** Scripts that do not separate every word with a space. */
 const UNSPACED_CHARACTER =
@@ -25,7 +30,10 @@ const LETTER_FOLDINGS = {
 
 function foldText(text) {
   return text
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(LONG_MARK_RUN_PATTERN, '')
     .normalize('NFKD')
+    .slice(0, MAX_TEXT_LENGTH)
     .toLowerCase()
     .replace(IGNORED_CHARACTER_PATTERN, '')
     .replace(/[ßæœøłđıς]/g, letter => LETTER_FOLDINGS[letter])
@@ -41,12 +49,15 @@ function splitIntoBigrams(run) {
 
 /** Splits text into words without case or accents, and unspaced scripts into overlapping pairs. */
 export function tokenizeText(text) {
-  return [...foldText(text).matchAll(TOKEN_PATTERN)].flatMap(
-    ([word, unspacedRun]) =>
-      unspacedRun
-        ? splitIntoBigrams(unspacedRun)
-        : word.slice(0, MAX_TOKEN_LENGTH),
-  );
+  const tokens = [];
+  for (const [word, unspacedRun] of foldText(text).matchAll(TOKEN_PATTERN)) {
+    if (unspacedRun) {
+      splitIntoBigrams(unspacedRun).forEach(bigram => tokens.push(bigram));
+    } else {
+      tokens.push(word.slice(0, MAX_TOKEN_LENGTH));
+    }
+  }
+  return tokens;
 }
 
 const SINGLE_UNSPACED_CHARACTER_PATTERN = new RegExp(

@@ -3,7 +3,7 @@ import {ConflictError} from '../../errors.js';
 import {trimReferenceIds} from '../../mime/messageIds.js';
 import {deleteAttachmentLinks} from '../attachments/index.js';
 import {findMessage, refreshThreads, writeMessage} from '../messages/index.js';
-import {addStorageUsage, assertStorageAvailable} from '../storage/index.js';
+import {assertStorageAvailable} from '../storage/index.js';
 
 /** Resolves to `undefined` for an unknown id, and throws for a message that is not a draft. */
 export async function findDraft(db, mailboxId, messageId) {
@@ -44,6 +44,7 @@ export async function writeDraft(transaction, draft, {text, html}, columns) {
   const currentSource = source && (await findMessage(db, mailboxId, source.id));
   const threadId =
     currentSource?.threadId ?? previous?.threadId ?? randomUUID();
+  const sizeBytes = Buffer.byteLength(text) + Buffer.byteLength(html);
 
   const message = await writeMessage(transaction, {
     message: {
@@ -58,7 +59,7 @@ export async function writeDraft(transaction, draft, {text, html}, columns) {
       fromAddress: identity.address,
       receivedAt: clock.getCurrentTime(),
       isRead: true,
-      sizeBytes: Buffer.byteLength(text) + Buffer.byteLength(html),
+      sizeBytes,
     },
     content: {
       text,
@@ -71,12 +72,8 @@ export async function writeDraft(transaction, draft, {text, html}, columns) {
       sourceRelation: source?.relation ?? null,
     },
     attachments,
+    addedBytes: sizeBytes - (previous?.sizeBytes ?? 0),
   });
-  await addStorageUsage(
-    db,
-    mailboxId,
-    message.sizeBytes - (previous?.sizeBytes ?? 0),
-  );
   await refreshThreads(transaction, mailboxId, [
     threadId,
     previous?.threadId ?? threadId,

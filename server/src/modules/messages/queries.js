@@ -2,6 +2,7 @@ import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
 import {isAnyOf, toExcludedColumns} from '../../db/expressions.js';
 import {NotFoundError} from '../../errors.js';
+import {buildUsageUpdate} from '../storage/index.js';
 
 /** Spam and Trash are each viewed alone. Any other `folder`, or none, shows everything outside them. */
 export function isVisibleFromFolder(folder) {
@@ -97,10 +98,10 @@ function upsertByMessageId(db, tableName, row) {
 }
 
 /**
- * Writes a message's three rows in one statement. Throws if its id belongs to another mailbox, and
- * relies on the resulting rollback to undo the other two rows.
+ * Writes a message's rows and its storage usage in one statement. Throws if its id belongs to another
+ * mailbox, and relies on the resulting rollback to undo the other writes.
  */
-export function upsertMessageRows(db, {message, content, lexemes}) {
+export function upsertMessageRows(db, {message, content, lexemes, addedBytes}) {
   const {id: messageId, mailboxId, receivedAt} = message;
   const searchVector = sql`array_to_tsvector(string_to_array(${lexemes.join(' ')}, ' '))`;
   return db
@@ -115,6 +116,7 @@ export function upsertMessageRows(db, {message, content, lexemes}) {
         searchVector,
       }),
     )
+    .with('usageRow', query => buildUsageUpdate(query, mailboxId, addedBytes))
     .insertInto('messages')
     .values(message)
     .onConflict(conflict =>

@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {assertMailboxConsistent} from '../../../test/support/consistency.js';

@@ -2,11 +2,7 @@ import {createHash, randomUUID} from 'node:crypto';
 import {toJsonb} from '../../db/expressions.js';
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {storeAttachments, sumAttachmentSizes} from '../attachments/index.js';
-import {
-  addStorageUsage,
-  runWithMailboxLock,
-  storeBlob,
-} from '../storage/index.js';
+import {runWithMailboxLock, storeBlob} from '../storage/index.js';
 import {refreshThreads} from './refreshThreads.js';
 import {assignThread} from './threading.js';
 import {writeMessage} from './writeMessage.js';
@@ -95,12 +91,8 @@ export function storeMessage(context, mailboxId, parsedMessage, attributes) {
         message: {...columns, mailboxId, threadId, rawBlobId, sizeBytes},
         content: toContentColumns(parsedMessage, attributes),
         attachments,
+        addedBytes: sizeBytes + attachmentBytes,
       });
-      await addStorageUsage(
-        transaction.db,
-        mailboxId,
-        sizeBytes + attachmentBytes,
-      );
       await refreshThreads(transaction, mailboxId, [threadId]);
       return message;
     });

@@ -5,9 +5,12 @@ import {upsertMessageRows} from './queries.js';
 
 /**
  * Inserts or replaces a message, deriving its snippet, attachment summary and search vector. `message`
- * and `content` hold columns of `messages` and `message_contents`. The caller holds the mailbox lock.
+ * and `content` hold columns of `messages` and `message_contents`, and `addedBytes` is the change in storage usage. The caller holds the mailbox lock.
  */
-export async function writeMessage({db}, {message, content, attachments}) {
+export async function writeMessage(
+  {db},
+  {message, content, attachments, addedBytes},
+) {
   const fileNames = attachments
     .filter(attachment => !attachment.isInline)
     .map(attachment => attachment.name);
@@ -19,6 +22,7 @@ export async function writeMessage({db}, {message, content, attachments}) {
       attachmentName: fileNames[0] ?? null,
     },
     content: {...content, sanitizedBody: null, sanitizerVersion: null},
+    addedBytes,
     lexemes: listMessageLexemes(message, content.text, fileNames),
   });
   await insertAttachmentLinks(db, row.id, attachments);

@@ -4,6 +4,10 @@ import {sql} from 'kysely';
 /** Fills a page for any word that is in more than about 2% of the messages. */
 const NEWEST_MESSAGE_COUNT = 3000;
 
+function joinConditions(conditions) {
+  return sql.join(conditions.filter(Boolean), sql` and `);
+}
+
 function matchText({tsquery}) {
   return tsquery ? sql`search_vector @@ ${tsquery}::tsquery` : sql`true`;
 }
@@ -21,7 +25,7 @@ function matchFolderAndFlags({folder, isUnreadOnly, isStarredOnly}) {
     isUnreadOnly && sql`not is_read`,
     isStarredOnly && sql`is_starred`,
   ];
-  return sql.join(conditions.filter(Boolean), sql` and `);
+  return joinConditions(conditions);
 }
 
 /**
@@ -64,14 +68,25 @@ export function searchNewestMessages(db, criteria) {
   return selectNewestOfEachThread(db, candidates, criteria);
 }
 
+/** Redundant for the result, but lets the planner start from a small folder or from unread mail. */
+function matchNarrowScope({mailboxId, folder, isUnreadOnly, isStarredOnly}) {
+  if (!folder && !isUnreadOnly && !isStarredOnly) {
+    return sql`true`;
+  }
+  const conditions = [
+    sql`mailbox_id = ${mailboxId}`,
+    folder &&
+      sql`thread_id in (select thread_id from conversations where mailbox_id = ${mailboxId} and folder = ${folder})`,
+    matchFolderAndFlags({folder, isUnreadOnly, isStarredOnly}),
+  ];
+  return sql`message_id in (select id from messages where ${joinConditions(conditions)})`;
+}
+
 export function searchAllMessages(db, criteria) {
-  const isUnread = sql`message_id in (select id from messages where mailbox_id = ${criteria.mailboxId} and not is_read)`;
   const candidates = sql`
     with matches as materialized (
       select message_id, received_at from message_search
-      where ${matchPage(criteria)}
-        and ${matchText(criteria)}
-        and ${criteria.isUnreadOnly ? isUnread : sql`true`}
+      where ${matchPage(criteria)} and ${matchText(criteria)} and ${matchNarrowScope(criteria)}
     )
     select * from matches
   `;

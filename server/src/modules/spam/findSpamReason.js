@@ -1,10 +1,10 @@
 import {SPAM_THRESHOLDS} from '@firmpost/common/limits/mail';
-import {findSenderRule} from './queries.js';
-import {getSpamSettings} from './spamSettings.js';
+import {getSenderPolicy} from './queries.js';
+import {DEFAULT_SETTINGS} from './spamSettings.js';
 
 /** Resolves to `dmarc`, `blocked` or `score` when the message belongs in Spam, otherwise to `null`. */
 export async function findSpamReason(
-  context,
+  {db},
   mailboxId,
   {fromAddress, spamScore, failsDmarcPolicy},
 ) {
@@ -12,12 +12,15 @@ export async function findSpamReason(
   if (failsDmarcPolicy) {
     return 'dmarc';
   }
-  const [rule, {sensitivity}] = await Promise.all([
-    findSenderRule(context.db, mailboxId, fromAddress),
-    getSpamSettings(context, mailboxId),
-  ]);
-  if (rule) {
-    return rule.action === 'block' ? 'blocked' : null;
+  const {sensitivity, action} = await getSenderPolicy(
+    db,
+    mailboxId,
+    fromAddress,
+  );
+  if (action) {
+    return action === 'block' ? 'blocked' : null;
   }
-  return spamScore >= SPAM_THRESHOLDS[sensitivity] ? 'score' : null;
+  const threshold =
+    SPAM_THRESHOLDS[sensitivity ?? DEFAULT_SETTINGS.sensitivity];
+  return spamScore >= threshold ? 'score' : null;
 }

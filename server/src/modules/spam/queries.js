@@ -16,13 +16,18 @@ export async function upsertSpamSettings(db, mailboxId, settings) {
     .execute();
 }
 
-export function findSenderRule(db, mailboxId, address) {
+/** Resolves to `{sensitivity, action}`, either of which is `null` when it has not been set. */
+export function getSenderPolicy(db, mailboxId, address) {
+  const selectColumn = (tableName, column) =>
+    db.selectFrom(tableName).select(column).where('mailboxId', '=', mailboxId);
   return db
-    .selectFrom('senderRules')
-    .select('action')
-    .where('mailboxId', '=', mailboxId)
-    .where('address', '=', address)
-    .executeTakeFirst();
+    .selectNoFrom([
+      selectColumn('spamSettings', 'sensitivity').as('sensitivity'),
+      selectColumn('senderRules', 'action')
+        .where('address', '=', address)
+        .as('action'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export function listSenderRuleRows(

@@ -1,7 +1,7 @@
 import {emitToMailbox} from '../../liveEvents.js';
 import {findSpamSettings, upsertSpamSettings} from './queries.js';
 
-const DEFAULT_SETTINGS = {sensitivity: 'normal'};
+export const DEFAULT_SETTINGS = {sensitivity: 'normal'};
 
 export async function getSpamSettings({db}, mailboxId) {
   return (await findSpamSettings(db, mailboxId)) ?? DEFAULT_SETTINGS;

@@ -44,9 +44,19 @@ export async function writeBlobChunks(db, blobId, buffers) {
 }
 
 export async function storeBlob(db, mailboxId, content) {
-  const blobId = await createBlob(db, mailboxId);
-  await writeBlobChunks(db, blobId, [content]);
-  return blobId;
+  if (content.length >= CHUNK_BYTES) {
+    const blobId = await createBlob(db, mailboxId);
+    await writeBlobChunks(db, blobId, [content]);
+    return blobId;
+  }
+  // Most mail fits one chunk, which needs only one round trip.
+  const id = randomUUID();
+  await db
+    .with('blobRow', query => query.insertInto('blobs').values({id, mailboxId}))
+    .insertInto('blobChunks')
+    .values({blobId: id, chunkIndex: 0, bytes: content})
+    .execute();
+  return id;
 }
 
 /** Yields non-empty chunks, holding no connection between them. Throws if the blob is deleted. */

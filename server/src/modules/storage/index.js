@@ -9,5 +9,6 @@ export {runWithMailboxLock} from './mailboxLock.js';
 export {
   addStorageUsage,
   assertStorageAvailable,
+  buildUsageUpdate,
   isMailboxFull,
 } from './storageUsage.js';

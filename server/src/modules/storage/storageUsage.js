@@ -2,17 +2,20 @@ import {MAX_MAILBOX_STORAGE_BYTES} from '@firmpost/common/limits/mail';
 import {sql} from 'kysely';
 import {TooLargeError} from '../../errors.js';
 
-/** `byteCount` is negative when storage is freed. */
-export async function addStorageUsage(db, mailboxId, byteCount) {
-  await db
+/** Builds the statement without running it. `byteCount` is negative when storage is freed. */
+export function buildUsageUpdate(db, mailboxId, byteCount) {
+  return db
     .insertInto('mailboxUsage')
     .values({mailboxId, storageBytes: byteCount})
     .onConflict(conflict =>
       conflict.column('mailboxId').doUpdateSet({
         storageBytes: sql`mailbox_usage.storage_bytes + excluded.storage_bytes`,
       }),
-    )
-    .execute();
+    );
+}
+
+export async function addStorageUsage(db, mailboxId, byteCount) {
+  await buildUsageUpdate(db, mailboxId, byteCount).execute();
 }
 
 export async function isMailboxFull(db, mailboxId) {
