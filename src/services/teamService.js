@@ -1,3 +1,6 @@
+// Transferring mail takes several seconds for every 10,000 messages.
+const REMOVAL_TIMEOUT_MS = 150_000;
+
 export async function fetchMailboxes(client) {
   const {data} = await client.get('/mailboxes');
   return data.items;
@@ -20,5 +23,8 @@ export async function resetTeammatePassword(client, mailboxId) {
 }
 
 export async function removeTeammate(client, {mailboxId, ...removal}) {
-  await client.delete(`/mailboxes/${mailboxId}`, {params: removal});
+  await client.delete(`/mailboxes/${mailboxId}`, {
+    params: removal,
+    timeout: REMOVAL_TIMEOUT_MS,
+  });
 }

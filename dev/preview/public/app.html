@@ -75,8 +75,7 @@
         width: 134px;
         height: 5px;
         border-radius: 3px;
-        background: #e0e0e0;
-        mix-blend-mode: difference;
+        background: #7a869f;
       }
       /* A short window is a phone with a home button, as in FakeSafeAreaProvider.jsx. */
       @media (max-height: 667px) {
