@@ -13,7 +13,6 @@ import {
 } from '../accounts/index.js';
 import {confirmPassword, revokeUserSessions} from '../auth/index.js';
 import {enqueueNotice} from '../systemMail/index.js';
-import {deleteRequestedAccount, deleteRequestedUser} from './queries.js';
 
 const PURGE_DELAY_MS = DELETION_GRACE_DAY_COUNT * DAY_MS;
 
@@ -99,13 +98,4 @@ export function describeDeletion(account, user) {
     ),
     canCancel: scope === 'mailbox' || user.role === 'admin',
   };
-}
-
-export async function purgeAccount({db}, {accountId, requestedAt}) {
-  await deleteRequestedAccount(db, accountId, requestedAt);
-}
-
-export async function purgeUser(context, {accountId, userId, requestedAt}) {
-  await deleteRequestedUser(context.db, userId, requestedAt);
-  emitAccountChange(context, accountId);
 }

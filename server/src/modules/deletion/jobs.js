@@ -1,3 +1,3 @@
-import {purgeAccount, purgeUser} from './deletion.js';
+import {purgeAccount, purgeUser} from './purge.js';
 
 export const jobs = {purgeAccount, purgeUser};
