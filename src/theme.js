@@ -1,4 +1,5 @@
 const brandColors = {
+  brand: '#2C3D5B',
   accent: '#FFC933',
   onAccent: '#1E2B4F',
   onHeader: '#FFFFFF',

@@ -77,6 +77,7 @@ test('Discard deletes a saved draft', async () => {
   await composeMessage();
   await expectServerSubjects(owner, 'drafts', ['Proposal']);
 
+  await pressControl('More');
   await pressControl('Discard draft');
   await pressControl('Discard');
 

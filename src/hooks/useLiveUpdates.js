@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
+import {usePlatform} from '../context/PlatformContext';
 import {openSocket} from '../services/socket';
 import {selectUserId} from '../store/sessionSlice';
 import {invalidateMail} from './mailCache';
@@ -10,6 +11,7 @@ import {invalidateMail} from './mailCache';
 /** While signed in, invalidates the queries whose key starts with the topic of each `change` event. */
 export function useLiveUpdates() {
   const client = useApiClient();
+  const {push} = usePlatform();
   const queryClient = useQueryClient();
   const userId = useSelector(selectUserId);
 
@@ -19,6 +21,7 @@ export function useLiveUpdates() {
     }
     const socket = openSocket(client, {
       onConnect: () => queryClient.invalidateQueries(),
+      onPush: push.receiveMessage,
       onChange: event =>
         event.topic === 'mail'
           ? invalidateMail(queryClient, event)
@@ -33,5 +36,5 @@ export function useLiveUpdates() {
       subscription.remove();
       socket.close();
     };
-  }, [client, queryClient, userId]);
+  }, [client, push, queryClient, userId]);
 }

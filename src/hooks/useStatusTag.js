@@ -1,8 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import {useDateFormat} from './useDateFormat';
 
+function describeOpens(count, t) {
+  return count > 0
+    ? {
+        tone: 'success',
+        icon: 'check-all',
+        label: t('mail.receipts.opened', {count}),
+      }
+    : {icon: 'check', label: t('mail.receipts.notOpened')};
+}
+
 /** Returns the Tag props that describe an outgoing message's state, or null when there are none. */
-export function useStatusTag({state, folder, sendAt, rejection}) {
+export function useStatusTag({
+  state,
+  folder,
+  sendAt,
+  rejection,
+  trackReceipt,
+  openCount,
+}) {
   const {t} = useTranslation();
   const {formatDayAndTime} = useDateFormat();
 
@@ -36,6 +53,6 @@ export function useStatusTag({state, folder, sendAt, rejection}) {
         label: t('mail.status.failed'),
       };
     default:
-      return null;
+      return trackReceipt ? describeOpens(openCount, t) : null;
   }
 }

@@ -3,19 +3,25 @@ import {
   validationMessages,
 } from '@firmpost/common/messages/index';
 import {createInstance} from 'i18next';
+import aliases from './en/aliases.json';
 import app from './en/app.json';
 import auth from './en/auth.json';
 import business from './en/business.json';
 import common from './en/common.json';
 import compose from './en/compose.json';
 import domains from './en/domains.json';
+import followUps from './en/followUps.json';
 import mail from './en/mail.json';
+import notifications from './en/notifications.json';
 import onboarding from './en/onboarding.json';
 import settings from './en/settings.json';
+import signatures from './en/signatures.json';
 import spam from './en/spam.json';
 import team from './en/team.json';
+import templates from './en/templates.json';
 
 const translation = {
+  aliases,
   app,
   auth,
   business,
@@ -23,11 +29,15 @@ const translation = {
   compose,
   domains,
   errors: errorMessages,
+  followUps,
   mail,
+  notifications,
   onboarding,
   settings,
+  signatures,
   spam,
   team,
+  templates,
   validation: validationMessages,
 };
 

@@ -1,7 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
+import {useUnreadNotificationCount} from '../hooks/useNotifications';
+import {usePushRouting} from '../hooks/usePush';
 import BusinessScreen from '../screens/business/BusinessScreen';
 import MailListScreen from '../screens/mail/MailListScreen';
+import NotificationsScreen from '../screens/notifications/NotificationsScreen';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -12,6 +15,8 @@ function renderTabBar(props) {
 
 export default function TabNavigator() {
   const {t} = useTranslation();
+  const unreadCount = useUnreadNotificationCount();
+  usePushRouting();
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
@@ -19,6 +24,15 @@ export default function TabNavigator() {
         name="Mail"
         component={MailListScreen}
         options={{title: t('app.tabs.mail'), tabBarIconName: 'email'}}
+      />
+      <Tabs.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{
+          title: t('app.tabs.notifications'),
+          tabBarIconName: 'bell',
+          tabBarBadge: unreadCount,
+        }}
       />
       <Tabs.Screen
         name="Business"

@@ -18,6 +18,7 @@ import {
 } from './accountScreens';
 import mailScreens from './mailScreens';
 import TabNavigator from './TabNavigator';
+import writingScreens from './writingScreens';
 
 const FADE = {animation: 'fade'};
 
@@ -30,6 +31,7 @@ const memberScreens = [
   {name: 'Tabs', component: TabNavigator, options: FADE},
   {name: 'DomainRecords', component: DomainRecordsScreen},
   ...mailScreens,
+  ...writingScreens,
   ...settingsScreens,
 ];
 

@@ -9,8 +9,11 @@ import {documentPicker, documentViewer} from './documents';
 import {fileTransfer} from './fileTransfer';
 import {imagePicker} from './imagePicker';
 import {keychain} from './keychain';
+import {createPushService} from './push';
 import RichTextEditor from './RichTextEditor';
 import {share} from './share';
+
+const storage = createAsyncStorage('firmpost');
 
 /** Every device service that the app uses. Components read it with `usePlatform()`. */
 export const platform = {
@@ -21,9 +24,10 @@ export const platform = {
   fileTransfer,
   imagePicker,
   keychain,
+  push: createPushService(storage),
   share,
   splashScreen: {hide: () => BootSplash.hide({fade: true})},
-  storage: createAsyncStorage('firmpost'),
+  storage,
   DateTimePicker,
   RichTextEditor,
   SafeAreaProvider,

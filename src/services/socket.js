@@ -7,7 +7,7 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
  * Connects to the server's live updates. Returns `{reconnect, close}`.
  * `onConnect` runs on every connection, since events are not replayed.
  */
-export function openSocket(client, {onConnect, onChange}) {
+export function openSocket(client, {onConnect, onChange, onPush}) {
   let handshakeSession = null;
   let reconnectTimer = null;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -40,6 +40,7 @@ export function openSocket(client, {onConnect, onChange}) {
     onConnect();
   });
   socket.on('change', onChange);
+  socket.on('push', onPush);
   socket.on('connect_error', handleConnectionLoss);
   socket.on('disconnect', handleConnectionLoss);
 

@@ -22,6 +22,9 @@ export function summarizeThread({messages}, folder) {
     bodyHtml: undefined,
     attachments: undefined,
     isStarred: messages.some(message => message.isStarred),
+    followUp: messages
+      .map(message => message.followUp)
+      .find(followUp => ['waiting', 'due'].includes(followUp?.status)),
     messageCount: messages.length,
     unreadCount: messages.filter(message => !message.isRead).length,
     attachmentCount: attachments.length,

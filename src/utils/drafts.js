@@ -14,6 +14,9 @@ const EMPTY_FIELDS = {
   replyToMessageId: null,
   forwardMessageId: null,
   attachments: [],
+  trackReceipt: false,
+  followUpDays: null,
+  followUpAt: null,
 };
 
 /** Returns an editable draft with the draft fields of `source`, and new ids unless it has them. */
@@ -23,7 +26,13 @@ export function createDraft(source = {}) {
     name,
     source[name] ?? emptyValue,
   ]);
-  return {id, threadId: source.threadId ?? id, ...Object.fromEntries(fields)};
+  return {
+    id,
+    threadId: source.threadId ?? id,
+    // Undefined stands for the default signature, and null for none.
+    signatureId: source.signatureId,
+    ...Object.fromEntries(fields),
+  };
 }
 
 function addSubjectPrefix(subject, prefix, existingPrefixPattern) {

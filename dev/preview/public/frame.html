@@ -36,6 +36,23 @@
         background: #f4f6fa;
         box-shadow: 0 8px 30px #111a2e20;
       }
+      #pushes {
+        display: grid;
+        gap: 8px;
+        font:
+          600 13px system-ui,
+          sans-serif;
+        color: #7583a3;
+      }
+      #pushes button {
+        padding: 10px 14px;
+        border: 0;
+        border-radius: 12px;
+        font: inherit;
+        color: #fff;
+        background: #2c3d5b;
+        cursor: pointer;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #2a3248;
@@ -49,10 +66,22 @@
       title="Firmpost app"
       src="/app"
       allow="clipboard-write"></iframe>
+    <div id="pushes">
+      Send a push:
+      <button value="receipt">Receipt</button>
+      <button value="followup">Follow-up</button>
+      <button value="booking">Booking</button>
+    </div>
     <iframe id="console" title="Development console"></iframe>
     <script src="/config.js"></script>
     <script>
       document.getElementById('console').src = window.previewConfig.consoleUrl;
+      for (const button of document.querySelectorAll('#pushes button')) {
+        button.onclick = () =>
+          document
+            .getElementById('phone')
+            .contentWindow.emitSamplePush(button.value);
+      }
     </script>
   </body>
 </html>

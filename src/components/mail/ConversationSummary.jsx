@@ -7,6 +7,7 @@ import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
+import UnreadDot from '../ui/UnreadDot';
 
 /** The avatar, correspondent, time, subject and snippet of a list row. `children` go below them. */
 export default function ConversationSummary({
@@ -80,13 +81,6 @@ const SelectionMark = styled.View`
 
 const FirstLine = styled(Stack)`
   gap: 6px;
-`;
-
-const UnreadDot = styled.View`
-  width: 8px;
-  height: 8px;
-  border-radius: ${getRadius('pill')};
-  background-color: ${getColor('info')};
 `;
 
 const Name = styled(Text)`

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import CopyButton from '../../components/CopyButton';
 import ProfileButton from '../../components/ProfileButton';
 import RecoveryEmailNotice from '../../components/RecoveryEmailNotice';
 import RootHeader from '../../components/ui/RootHeader';
@@ -8,11 +7,12 @@ import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
 import {useProfile} from '../../hooks/useAccount';
 import DomainRow from './DomainRow';
+import MailToolRows from './MailToolRows';
 import TeamRow from './TeamRow';
 
 export default function BusinessScreen({navigation}) {
   const {t} = useTranslation();
-  const {user, account, domain, mailbox} = useProfile().data;
+  const {user, account, domain} = useProfile().data;
   const isAdmin = user.role === 'admin';
 
   return (
@@ -26,20 +26,7 @@ export default function BusinessScreen({navigation}) {
         />
       }>
       <RecoveryEmailNotice />
-      <RowGroup title={t('business.yourMail')}>
-        <Row
-          icon="email-outline"
-          title={t('business.address')}
-          subtitle={mailbox.address}
-          lineCount={1}
-          trailing={
-            <CopyButton
-              label={t('business.copyAddress')}
-              text={mailbox.address}
-            />
-          }
-        />
-      </RowGroup>
+      <MailToolRows />
       <RowGroup title={t('business.yourCompany')}>
         {isAdmin && <TeamRow />}
         {isAdmin && <DomainRow />}

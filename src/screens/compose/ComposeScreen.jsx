@@ -2,6 +2,7 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import RichTextField from '../../components/editor/RichTextField';
+import SignaturePreview from '../../components/signature/SignaturePreview';
 import FieldError from '../../components/ui/FieldError';
 import Screen from '../../components/ui/Screen';
 import Stack from '../../components/ui/Stack';
@@ -12,13 +13,21 @@ import ComposeNotices from './ComposeNotices';
 import ComposeToolbar from './ComposeToolbar';
 import DraftAttachments from './DraftAttachments';
 import EnvelopeFields from './EnvelopeFields';
+import PlaceholderDialog from './PlaceholderDialog';
 import QuotedMessage from './QuotedMessage';
 import {useComposer} from './useComposer';
 
 export default function ComposeScreen({route}) {
   const {t} = useTranslation();
   const {draft: initialDraft, previousSendAt, failureMessage} = route.params;
-  const {form, sendMessage, discardMessage} = useComposer(initialDraft);
+  const {
+    form,
+    draft,
+    signature,
+    placeholderDialogProps,
+    sendMessage,
+    discardMessage,
+  } = useComposer(initialDraft);
   const editor = useEditor();
   const scrollRef = useRef(null);
   const quotedMessageId =
@@ -46,6 +55,7 @@ export default function ComposeScreen({route}) {
       }
       footer={
         <ComposeToolbar
+          draft={draft}
           form={form}
           editor={editor}
           onDiscard={discardMessage}
@@ -66,6 +76,7 @@ export default function ComposeScreen({route}) {
           onChangeHtml={html => form.setFieldValue('bodyHtml', html)}
         />
         <FieldError message={form.getFieldError('bodyHtml')} />
+        {signature && <SignaturePreview signature={signature} />}
         <DraftAttachments
           attachments={form.values.attachments}
           onChange={attachments =>
@@ -79,6 +90,7 @@ export default function ComposeScreen({route}) {
         tabIndex={-1}
         onPress={editor.focusEditor}
       />
+      <PlaceholderDialog draft={draft} {...placeholderDialogProps} />
     </Screen>
   );
 }

@@ -1,73 +1,61 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
+import EditorToolbar from '../../components/editor/EditorToolbar';
 import FormatButtons from '../../components/editor/FormatButtons';
-import Dialog from '../../components/ui/Dialog';
 import IconButton from '../../components/ui/IconButton';
-import Stack from '../../components/ui/Stack';
-import {useDisclosure} from '../../hooks/useDisclosure';
-import {getSpacing} from '../../theme';
+import DraftMenu from './DraftMenu';
+import SignatureButton from './SignatureButton';
+import TemplateButton from './TemplateButton';
+import TrackingChips from './TrackingChips';
 import {useAttachmentPicker} from './useAttachmentPicker';
+import {useTemplateContent} from './useTemplateContent';
 
-export default function ComposeToolbar({form, editor, onDiscard}) {
+export default function ComposeToolbar({form, draft, editor, onDiscard}) {
   const {t} = useTranslation();
   const {attachDocuments, attachImages} = useAttachmentPicker(form);
-  const discardDialog = useDisclosure();
+  const insertTemplate = useTemplateContent(form, editor);
   const [showsFormats, setShowsFormats] = useState(false);
-
-  function confirmDiscard() {
-    discardDialog.close();
-    onDiscard();
-  }
 
   if (showsFormats) {
     return (
-      <Toolbar horizontal>
+      <EditorToolbar>
         <FormatButtons editor={editor} />
-        <Stack fill />
         <IconButton
           icon="close"
           label={t('compose.toolbar.hideFormatting')}
           onPress={() => setShowsFormats(false)}
         />
-      </Toolbar>
+      </EditorToolbar>
     );
   }
   return (
-    <Toolbar horizontal>
-      <IconButton
-        icon="format-size"
-        label={t('compose.toolbar.formatting')}
-        onPress={() => setShowsFormats(true)}
-      />
-      <IconButton
-        icon="paperclip"
-        label={t('compose.toolbar.attachFile')}
-        onPress={attachDocuments}
-      />
-      <IconButton
-        icon="image-outline"
-        label={t('compose.toolbar.attachPhoto')}
-        onPress={attachImages}
-      />
-      <Stack fill />
-      <IconButton
-        icon="trash-can-outline"
-        label={t('compose.discard.action')}
-        onPress={discardDialog.open}
-      />
-      <Dialog
-        {...discardDialog.modalProps}
-        isDestructive
-        title={t('compose.discard.title')}
-        message={t('compose.discard.message')}
-        confirmLabel={t('compose.discard.confirm')}
-        onConfirm={confirmDiscard}
-      />
-    </Toolbar>
+    <>
+      <TrackingChips form={form} />
+      <EditorToolbar>
+        <IconButton
+          icon="format-size"
+          label={t('compose.toolbar.formatting')}
+          onPress={() => setShowsFormats(true)}
+        />
+        <IconButton
+          icon="paperclip"
+          label={t('compose.toolbar.attachFile')}
+          onPress={attachDocuments}
+        />
+        <IconButton
+          icon="image-outline"
+          label={t('compose.toolbar.attachPhoto')}
+          onPress={attachImages}
+        />
+        <TemplateButton onSelect={insertTemplate} />
+        <SignatureButton
+          signatureId={draft.signatureId}
+          onChange={signatureId =>
+            form.setFieldValue('signatureId', signatureId)
+          }
+        />
+        <DraftMenu draft={draft} onDiscard={onDiscard} />
+      </EditorToolbar>
+    </>
   );
 }
-
-const Toolbar = styled(Stack)`
-  margin: -${getSpacing('sm')};
-`;

@@ -1,4 +1,3 @@
-import {Linking} from 'react-native';
 import {
   MAX_ATTACHMENT_COUNT,
   MAX_ATTACHMENT_TOTAL_BYTES,
@@ -7,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../context/PlatformContext';
 import {useSync} from '../../context/SyncContext';
 import {formatFileSize} from '../../utils/files';
+import {showPickerError} from '../../utils/pickerErrors';
 import {showErrorToast} from '../../utils/toast';
 import {createUuid} from '../../utils/uuid';
 
@@ -51,20 +51,7 @@ export function useAttachmentPicker(form) {
     }));
   }
 
-  function reportPickerError(error) {
-    if (error.code === 'permission_denied') {
-      const action = {
-        label: t('common.systemSettings'),
-        onPress: () => Linking.openSettings(),
-      };
-      showErrorToast(
-        {message: t('compose.attachments.photosDenied')},
-        {action},
-      );
-    } else {
-      showErrorToast({message: t('compose.attachments.cannotRead')});
-    }
-  }
+  const reportPickerError = error => showPickerError(error, t);
 
   return {
     attachDocuments: () =>

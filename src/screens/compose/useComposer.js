@@ -2,9 +2,12 @@ import {useRef} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useProfile} from '../../hooks/useAccount';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDraftActions} from '../../hooks/useDrafts';
 import {useForm} from '../../hooks/useForm';
+import {useSignatures} from '../../hooks/useSignatures';
 import {createDraft} from '../../utils/drafts';
+import {findPlaceholders} from '../../utils/placeholders';
 import {showErrorToast, showToast} from '../../utils/toast';
 import {NO_TYPED_RECIPIENTS, composeSchema, getDraft} from './composeSchema';
 import {useAutosave} from './useAutosave';
@@ -15,17 +18,26 @@ export function useComposer(initialDraft) {
   const navigation = useNavigation();
   const {mailbox} = useProfile().data;
   const {sendDraft, discardDraft} = useDraftActions();
+  const signatures = useSignatures().data ?? [];
+  const placeholderDialog = useDisclosure();
   const sendAtRef = useRef(null);
+
+  const defaultSignatureId =
+    signatures.find(({isDefault}) => isDefault)?.id ?? null;
+  const {signatureId = defaultSignatureId} = initialDraft;
 
   const form = useForm({
     initialValues: {
       ...initialDraft,
       fromAddress: initialDraft.fromAddress ?? mailbox.address,
+      signatureId,
       typedRecipients: NO_TYPED_RECIPIENTS,
     },
     schema: composeSchema,
     onSubmit: values =>
-      closeAfter(() => sendDraft(createDraft(values), sendAtRef.current)),
+      findPlaceholders(values).length > 0
+        ? placeholderDialog.open()
+        : queueMessage(values),
   });
   const draft = getDraft(form.values);
   const setIsAutosavePaused = useAutosave(draft);
@@ -41,9 +53,18 @@ export function useComposer(initialDraft) {
     }
   }
 
+  function queueMessage(values) {
+    return closeAfter(() => sendDraft(createDraft(values), sendAtRef.current));
+  }
+
   return {
     form,
     draft,
+    signature: signatures.find(({id}) => id === draft.signatureId),
+    placeholderDialogProps: {
+      ...placeholderDialog.modalProps,
+      onDone: () => queueMessage(draft).catch(showErrorToast),
+    },
     /** Sends after the undo window, or at the Date `sendAt`. */
     sendMessage(sendAt) {
       sendAtRef.current = sendAt?.toISOString() ?? null;

@@ -1,10 +1,22 @@
+import {useTranslation} from 'react-i18next';
 import TagLine from '../../components/mail/TagLine';
+import {useDateFormat} from '../../hooks/useDateFormat';
 import {useStatusTag} from '../../hooks/useStatusTag';
 
 export default function ConversationTags({conversation}) {
-  const {attachmentCount, attachmentName} = conversation;
+  const {t} = useTranslation();
+  const {formatDay} = useDateFormat();
+  const {attachmentCount, attachmentName, followUp} = conversation;
   const tags = [
     useStatusTag(conversation),
+    followUp && {
+      tone: 'warning',
+      icon: 'bell-ring-outline',
+      label:
+        followUp.status === 'due'
+          ? t('followUps.noReply')
+          : formatDay(followUp.dueAt),
+    },
     attachmentCount > 0 && {icon: 'paperclip', label: attachmentName},
     attachmentCount > 1 && {label: `+${attachmentCount - 1}`},
   ];

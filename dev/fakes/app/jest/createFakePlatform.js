@@ -1,5 +1,6 @@
 import {jest} from '@jest/globals';
 import {createFakeKeychain} from '../createFakeKeychain';
+import {createFakePushService} from '../createFakePushService';
 import FakeDateTimePicker from './FakeDateTimePicker';
 import {downloadFile, uploadFile} from './fakeFiles';
 import FakeRichTextEditor from './FakeRichTextEditor';
@@ -17,7 +18,7 @@ function createMemoryStorage() {
 }
 
 /** The device services of src/platform, in memory. Pickers report a cancel until a test mocks a result. */
-export function createFakePlatform() {
+export function createFakePlatform({pushPromptResult} = {}) {
   return {
     clipboard: {setString: jest.fn()},
     device: {
@@ -40,6 +41,7 @@ export function createFakePlatform() {
     },
     imagePicker: {pickImages: jest.fn(async () => [])},
     keychain: createFakeKeychain(createMemoryStorage()),
+    push: createFakePushService({promptResult: pushPromptResult}),
     share: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

@@ -6,6 +6,7 @@ import FakeDateTimePicker from './FakeDateTimePicker';
 import FakeRichTextEditor from './FakeRichTextEditor';
 import FakeSafeAreaProvider from './FakeSafeAreaProvider';
 import FakeWebView from './FakeWebView';
+import {previewPush} from './previewPush';
 
 const storage = {
   getItem: async key => localStorage.getItem(key),
@@ -44,6 +45,7 @@ export const previewPlatform = {
   fileTransfer,
   imagePicker: {pickImages: ({limit}) => pickFiles({accept: 'image/*', limit})},
   keychain: createFakeKeychain(storage),
+  push: previewPush,
   share: {shareText: ({message}) => copyText(message), shareFile: saveFile},
   splashScreen: {hide: async () => {}},
   storage,

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import IconButton from '../../components/ui/IconButton';
+import OptionSheet from '../../components/ui/OptionSheet';
+import Stack from '../../components/ui/Stack';
+import Switch from '../../components/ui/Switch';
+import Text from '../../components/ui/Text';
+import {usePlatform} from '../../context/PlatformContext';
+import {useUpdateAlias} from '../../hooks/useAliases';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {showErrorToast, showToast} from '../../utils/toast';
+
+export default function AliasRow({alias, onDelete}) {
+  const {t} = useTranslation();
+  const {clipboard} = usePlatform();
+  const updateAlias = useUpdateAlias();
+  const sheet = useDisclosure();
+  const {id, address, localPart, deliversTo} = alias;
+  const {enabled} = updateAlias.isPending ? updateAlias.variables : alias;
+
+  function copyAddress() {
+    clipboard.setString(address);
+    showToast(t('common.copied'));
+  }
+
+  const options = [
+    {icon: 'content-copy', label: t('aliases.copy'), onPress: copyAddress},
+    {
+      icon: 'trash-can-outline',
+      label: t('aliases.delete.action'),
+      isDestructive: true,
+      onPress: onDelete,
+    },
+  ];
+  return (
+    <Container horizontal gap="xs">
+      <Stack fill>
+        <Text variant="row" color="textSecondary" numberOfLines={2}>
+          <Text weight="semibold" color={enabled ? 'text' : 'textSecondary'}>
+            {localPart}
+          </Text>
+          {address.slice(localPart.length)}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {enabled
+            ? t('aliases.deliversTo', {address: deliversTo})
+            : t('aliases.disabled')}
+        </Text>
+      </Stack>
+      <Switch
+        label={address}
+        value={enabled}
+        onValueChange={value =>
+          updateAlias.mutateAsync({id, enabled: value}).catch(showErrorToast)
+        }
+      />
+      <IconButton
+        icon="dots-vertical"
+        label={t('aliases.options', {address})}
+        onPress={sheet.open}
+      />
+      <OptionSheet {...sheet.modalProps} title={address} options={options} />
+    </Container>
+  );
+}
+
+const Container = styled(Stack)`
+  padding: 12px 0 12px 14px;
+`;

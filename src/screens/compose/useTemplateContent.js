@@ -1,0 +1,35 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useProfile} from '../../hooks/useAccount';
+import {extractText} from '../../utils/html';
+import {fillPlaceholders, getFirstName} from '../../utils/placeholders';
+
+/** Returns `insertTemplate`, and fills in placeholders as soon as their values are known. */
+export function useTemplateContent(form, editor) {
+  const {account, mailbox} = useProfile().data;
+  const {to, displayNames, subject, bodyHtml} = form.values;
+  const firstName = getFirstName(displayNames[to[0]]);
+  const placeholderValues = new Map([
+    ['first name', firstName],
+    ['my name', mailbox.displayName],
+    ['my business', account.name],
+  ]);
+
+  function setContent(content) {
+    const filledContent = fillPlaceholders(content, placeholderValues);
+    form.setValues(values => ({...values, ...filledContent}));
+    if (filledContent.bodyHtml !== bodyHtml) {
+      editor.setHtml(filledContent.bodyHtml);
+    }
+  }
+
+  const fillCurrentContent = useEffectEvent(() =>
+    setContent({subject, bodyHtml}),
+  );
+  useEffect(() => fillCurrentContent(), [firstName]);
+
+  return template =>
+    setContent({
+      subject: subject || template.subject,
+      bodyHtml: (extractText(bodyHtml) ? bodyHtml : '') + template.bodyHtml,
+    });
+}

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import HtmlBody from '../../components/mail/HtmlBody';
+import Button from '../../components/ui/Button';
+import Card from '../../components/ui/Card';
+import Divider from '../../components/ui/Divider';
+import Header from '../../components/ui/Header';
+import Notice from '../../components/ui/Notice';
+import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
+import Text from '../../components/ui/Text';
+import {createDraft} from '../../utils/drafts';
+
+export default function PreloadedTemplateScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {name, subject, bodyHtml} = route.params.template;
+
+  const footer = (
+    <Stack horizontal gap="sm">
+      <Stack fill>
+        <Button
+          variant="secondary"
+          label={t('templates.copy')}
+          onPress={() =>
+            navigation.navigate('TemplateEditor', {
+              template: {name, subject, bodyHtml},
+            })
+          }
+        />
+      </Stack>
+      <Stack fill>
+        <Button
+          label={t('templates.use')}
+          onPress={() =>
+            navigation.navigate('Compose', {
+              draft: createDraft({subject, bodyHtml}),
+            })
+          }
+        />
+      </Stack>
+    </Stack>
+  );
+  return (
+    <Screen layout="cards" header={<Header title={name} />} footer={footer}>
+      <Card gap="md">
+        <Text weight="semibold">{subject}</Text>
+        <Divider />
+        <HtmlBody message={{bodyHtml}} />
+      </Card>
+      <Notice
+        tone="info"
+        icon="code-braces"
+        message={t('templates.placeholderHint')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import {encode} from 'html-entities';
+import {extractText} from './html';
+
+const PLACEHOLDER_PATTERN = /\{([a-z][a-z ]{0,30})\}/gi;
+const TITLE_PATTERN = /^(dr|mr|mrs|ms|prof)\.? /i;
+
+/** Reads "Maya Lind", "Dr. Maya Lind" and "Lind, Maya". An address is not a name. */
+export function getFirstName(displayName = '') {
+  const givenNames = /^[^\s,]+,(.+)/.exec(displayName)?.[1] ?? displayName;
+  const [firstName] = givenNames
+    .trim()
+    .replace(TITLE_PATTERN, '')
+    .split(/[\s,]/);
+  return firstName.includes('@') ? '' : firstName;
+}
+
+/** `values` is a Map from placeholder names to text. Placeholders with no value stay as they are. */
+export function fillPlaceholders({subject, bodyHtml}, values) {
+  const fillText = (text, escapeValue) =>
+    text.replace(
+      PLACEHOLDER_PATTERN,
+      (placeholder, name) =>
+        escapeValue(values.get(name.toLowerCase())) || placeholder,
+    );
+  return {
+    subject: fillText(subject, value => value),
+    bodyHtml: fillText(bodyHtml, encode),
+  };
+}
+
+export function findPlaceholders({subject, bodyHtml}) {
+  return [
+    ...new Set(
+      `${subject} ${extractText(bodyHtml)}`.match(PLACEHOLDER_PATTERN),
+    ),
+  ];
+}
