@@ -14,4 +14,10 @@ export const ISOLATED_FOLDERS = ['spam', 'trash'];
 
 export const MOVE_TARGET_FOLDERS = ['inbox', 'archive', 'spam', 'trash'];
 
-export const LIST_FILTERS = ['unread', 'starred', 'attachments'];
+export const LIST_FILTERS = [
+  'unread',
+  'starred',
+  'attachments',
+  'opened',
+  'waiting',
+];

@@ -40,6 +40,7 @@ function getParsedMessage(message) {
 
 /** Acts as the mail system outside Firmpost. Each method waits for the jobs that are due. */
 export function createExternalMail({
+  apiUrl,
   sink,
   spamScanner,
   deliverInbound,
@@ -94,6 +95,18 @@ export function createExternalMail({
         message => !recipient || message.recipients.includes(recipient),
       );
       return Promise.all(messages.map(getParsedMessage));
+    },
+
+    /** Loads a tracked message's pixel, as a mail client does when it shows pictures. */
+    async loadPixel({html}) {
+      const url = html.match(/src="([^"]+\/receipts\/[^"]+)"/)?.[1];
+      if (!url) {
+        throw new Error('This message has no read receipt');
+      }
+      // Only the path is used, so that no mail can make this request leave the machine.
+      const response = await fetch(apiUrl + new URL(url).pathname);
+      await response.arrayBuffer();
+      return response;
     },
 
     sendReply(original, {text, ...mailOptions}) {

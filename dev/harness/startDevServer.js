@@ -82,6 +82,7 @@ export async function startDevServer(settings, dependencies = {}) {
     smtpPort,
     sink,
     externalMail: createExternalMail({
+      apiUrl,
       sink,
       spamScanner: context.spamScanner,
       ...inboundRoute,

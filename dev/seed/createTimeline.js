@@ -71,7 +71,8 @@ export function createTimeline({context, externalMail, advanceClock}) {
   }
 
   return {
-    runAt,
+    openAt: (time, {external}) =>
+      runAt(time, () => externalMail.loadPixel(external)),
 
     /** `replyToSent` is a result of `sendAt`. Resolves to `{id, threadId}`. */
     async receiveAt(time, user, {replyToSent, ...fields}) {

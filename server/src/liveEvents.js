@@ -35,3 +35,11 @@ export function disconnectSession(context, sessionId) {
       .disconnectSockets(true),
   );
 }
+
+export function emitPushToMailbox(context, mailboxId, push) {
+  runAfterCommit(context, () =>
+    context.socketServer
+      .to(getRoomName('mailbox', mailboxId))
+      .emit('push', push),
+  );
+}

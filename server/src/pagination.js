@@ -1,5 +1,8 @@
 import {InvalidInputError} from './errors.js';
 
+const TIME_SORT_KEY_PATTERN =
+  /^\d{1,14} [0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
 /**
  * Turns up to `pageSize + 1` rows into `{items, nextCursor}`. The extra row shows that another page
  * exists. `getSortKey` returns the string that the next page starts after.
@@ -20,4 +23,22 @@ export function decodeCursor(cursor, sortKeyPattern) {
     throw new InvalidInputError('bad_request', 'cursor is malformed');
   }
   return sortKey;
+}
+
+/** Like `createPage`, for rows sorted by the date in `timeField` and then by `id`. */
+export function createTimePage(rows, pageSize, timeField) {
+  return createPage(
+    rows,
+    pageSize,
+    row => `${row[timeField].getTime()} ${row.id}`,
+  );
+}
+
+/** Returns the `timeField` and `id` of the previous page's last row, or `undefined` with no `cursor`. */
+export function decodeTimeCursor(cursor, timeField) {
+  if (!cursor) {
+    return undefined;
+  }
+  const [epochMs, id] = decodeCursor(cursor, TIME_SORT_KEY_PATTERN).split(' ');
+  return {[timeField]: new Date(Number(epochMs)), id};
 }

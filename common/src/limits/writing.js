@@ -16,3 +16,10 @@ export const MAX_TEMPLATE_HTML_LENGTH = 20_000;
 export const MAX_IMAGE_BYTES = 20 * MEBIBYTE;
 
 export const FOLLOW_UP_DAY_COUNTS = [1, 3, 7];
+
+/** Twice a current phone's photo. Bounds the memory that decoding takes. */
+export const MAX_IMAGE_MEGAPIXELS = 100;
+
+/** Each bounds a list that the app loads in one response. */
+export const MAX_TEMPLATE_COUNT = 200;
+export const MAX_SIGNATURE_COUNT = 20;

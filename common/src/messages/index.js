@@ -1,8 +1,9 @@
 import * as accounts from './accounts.js';
 import * as general from './general.js';
 import * as mail from './mail.js';
+import * as writing from './writing.js';
 
-const AREAS = [general, accounts, mail];
+const AREAS = [general, accounts, mail, writing];
 
 /** English text for each schema message, keyed without the `validation.` prefix. */
 export const validationMessages = Object.assign(

@@ -1,4 +1,4 @@
-import {mixed, object} from 'yup';
+import {boolean, mixed, number, object} from 'yup';
 import {MAX_EMAIL_ADDRESS_LENGTH} from '../limits/accounts.js';
 import {
   MAX_ATTACHMENT_COUNT,
@@ -6,6 +6,7 @@ import {
   MAX_RECIPIENT_COUNT,
   MAX_SUBJECT_LENGTH,
 } from '../limits/mail.js';
+import {FOLLOW_UP_DAY_COUNTS} from '../limits/writing.js';
 import {
   createIdField,
   createListField,
@@ -53,6 +54,20 @@ export const draftSchema = object({
     .default(''),
   replyToMessageId: createIdField().nullable().default(null),
   forwardMessageId: createIdField().nullable().default(null),
+  signatureId: createIdField().nullable().default(null),
+  trackReceipt: boolean().default(false),
+  followUpDays: number()
+    .oneOf(FOLLOW_UP_DAY_COUNTS, 'validation.invalid')
+    .nullable()
+    .default(null),
+  followUpAt: createTimeField()
+    .nullable()
+    .default(null)
+    .test(
+      'exclusive',
+      'validation.invalid',
+      (time, {parent}) => !(time && parent.followUpDays),
+    ),
   attachmentIds: createListField(
     createIdField().required(),
     MAX_ATTACHMENT_COUNT,

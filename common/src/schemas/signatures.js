@@ -1,9 +1,10 @@
-import {array, boolean, object} from 'yup';
+import {boolean, object} from 'yup';
 import {MAX_NAME_LENGTH} from '../limits/accounts.js';
 import {MAX_PHONE_LENGTH, MAX_SIGNATURE_LINK_COUNT} from '../limits/writing.js';
 import {
   createChoiceField,
   createIdField,
+  createListField,
   createNameField,
   createSingleLineField,
 } from './fields.js';
@@ -24,9 +25,11 @@ export const signatureSchema = object({
       excludeEmptyString: true,
     })
     .default(''),
-  links: array(createUrlField())
-    .max(MAX_SIGNATURE_LINK_COUNT, 'validation.tooManyLinks')
-    .default([]),
+  links: createListField(
+    createUrlField(),
+    MAX_SIGNATURE_LINK_COUNT,
+    'validation.tooManyLinks',
+  ).default([]),
   photoId: createIdField().nullable().default(null),
   isDefault: boolean().default(false),
 });

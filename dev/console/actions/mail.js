@@ -61,6 +61,11 @@ export function registerActions(app, {externalMail}) {
     externalMail.sendReply(await getMessage(request.params.id), request.body),
   );
 
+  app.post('/api/external-messages/:id/open', async request => {
+    await externalMail.loadPixel(await getMessage(request.params.id));
+    return {};
+  });
+
   app.post('/api/external-messages/:id/bounce', async request => {
     await externalMail.sendDeliveryReport(
       await getMessage(request.params.id),

@@ -24,9 +24,17 @@ async function seedKitchenRefit(timeline, {maya, tom}) {
     to: [jonas],
     cc: [tom],
     subject: 'Kitchen refit: final quote',
+    trackReceipt: true,
     text: 'Hi Jonas,\n\nHere is the final quote with the oak fronts and the longer island. The price holds for 30 days.\n\nBest,\nMaya',
     pdf: {name: 'Quote 2087.pdf', content: QUOTE_PDF},
   });
+  for (const time of [
+    getDayTime(-1, '18:20'),
+    getDayTime(-1, '21:05'),
+    getMinutesAgo(39),
+  ]) {
+    await timeline.openAt(time, quote);
+  }
   await timeline.receiveAt(getDayTime(-1, '18:32'), maya, {
     replyToSent: quote,
     from: jonas,
@@ -49,6 +57,7 @@ async function seedInvoice(timeline, {maya}) {
   const invoice = await timeline.sendAt(getDayTime(-4, '09:20'), maya, {
     to: [elena],
     subject: 'Invoice 1042',
+    trackReceipt: true,
     text: 'Hi Elena,\n\nThe invoice for the studio shelving is attached. It was a pleasure to build.\n\nMaya',
     pdf: {
       name: 'Invoice 1042.pdf',
@@ -57,6 +66,7 @@ async function seedInvoice(timeline, {maya}) {
       ]),
     },
   });
+  await timeline.openAt(getDayTime(-1, '10:58'), invoice);
   await timeline.receiveAt(getDayTime(-1, '11:15'), maya, {
     replyToSent: invoice,
     from: elena,

@@ -157,7 +157,9 @@ function hasAutomaticHeader({headers}) {
     !/^no\b/i.test(headers.get('auto-submitted') ?? 'no') ||
     /^auto_reply$/i.test(headers.get('precedence')) ||
     headers.has('x-autoreply') ||
-    headers.has('x-autorespond')
+    headers.has('x-autorespond') ||
+    /^multipart\/report$/i.test(headers.get('content-type')?.value) ||
+    /^(auto(matic)?[ -]?reply|out of office) ?:/i.test(headers.get('subject'))
   );
 }
 

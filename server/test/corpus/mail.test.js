@@ -74,11 +74,15 @@ const ASSERTIONS = {
 
   auto_submitted: message => assert.equal(message.isAutomatic, true),
 
-  tags: (message, tags) =>
+  tags(message, tags) {
+    const isBounce =
+      tags.includes('dsn') || tags.includes('bounce-without-dsn');
+    assert.equal(message.deliveryReport.length > 0, isBounce);
     assert.equal(
-      message.deliveryReport.length > 0,
-      tags.includes('dsn') || tags.includes('bounce-without-dsn'),
-    ),
+      message.isAutomatic,
+      isBounce || tags.includes('auto-reply') || tags.includes('mdn'),
+    );
+  },
 };
 
 for (const [fileName, expected] of Object.entries(files).filter(([name]) =>

@@ -10,6 +10,10 @@ import {
 
 export const title = 'Received';
 
+/** Viewing a message here must not load its tracking pixel. */
+const IMAGE_POLICY =
+  '<meta http-equiv="Content-Security-Policy" content="img-src data:">';
+
 const BODY_STYLE =
   '<style>body{font:14px/1.45 system-ui,sans-serif}img{max-width:100%}</style><base target="_blank">';
 
@@ -25,7 +29,7 @@ function createFileLink({filename, content}) {
   );
 }
 
-function createReplyCard({id, recipients}) {
+function createReplyCard({id, recipients, html}) {
   const replyInput = createElement('textarea', {
     rows: 3,
     value: 'Thanks, that works for me.',
@@ -34,6 +38,11 @@ function createReplyCard({id, recipients}) {
   async function sendReply() {
     await callApi(`/external-messages/${id}/reply`, {text: replyInput.value});
     return 'Reply delivered';
+  }
+
+  async function loadPixel() {
+    await callApi(`/external-messages/${id}/open`, {});
+    return 'Read receipt sent';
   }
 
   async function sendBounce() {
@@ -46,6 +55,8 @@ function createReplyCard({id, recipients}) {
     createField(`Reply as ${recipients[0]}`, replyInput),
     createActions(
       createButton('Reply', sendReply, 'primary'),
+      html.includes('/receipts/') &&
+        createButton('Trigger read receipt', loadPixel),
       createButton('Bounce', sendBounce),
     ),
   );
@@ -60,7 +71,7 @@ function createMessageCard(message) {
     createElement('iframe', {
       title: 'Message body',
       sandbox: 'allow-popups',
-      srcdoc: message.html + BODY_STYLE,
+      srcdoc: IMAGE_POLICY + message.html + BODY_STYLE,
     }),
     message.attachments.length > 0 &&
       createActions(...message.attachments.map(createFileLink)),

@@ -77,7 +77,7 @@ export async function storeAttachments({db, clock}, mailboxId, parts) {
     });
     attachments.push({...attachment, isInline});
   }
-  if (attachments.length > 0) {
+  if (attachments.some(({scanStatus}) => scanStatus === 'pending')) {
     await enqueueScan(db, attachments);
   }
   return attachments;

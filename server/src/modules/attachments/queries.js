@@ -1,7 +1,10 @@
 import {sql} from 'kysely';
 import {isAnyOf} from '../../db/expressions.js';
 
-const IS_UNUSED = sql`not exists (select from message_attachments where attachment_id = attachments.id)`;
+const IS_UNUSED = sql`
+  not exists (select from message_attachments where attachment_id = attachments.id)
+  and not exists (select from signatures where photo_id = attachments.id)
+`;
 
 function selectAttachments(db, attachmentIds) {
   return db

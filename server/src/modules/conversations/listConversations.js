@@ -1,5 +1,6 @@
 import {FOLDERS} from '@firmpost/common/folders';
-import {createPage, decodeCursor} from '../../pagination.js';
+import {createTimePage, decodeTimeCursor} from '../../pagination.js';
+import {serializeFollowUp} from '../messages/index.js';
 import {searchMessages} from '../search/index.js';
 import {
   listConversationsByMessage,
@@ -8,15 +9,17 @@ import {
 } from './queries.js';
 
 const PAGE_SIZE = 50;
-const SORT_KEY_PATTERN = /^\d{1,14} [0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-function getSortKey({receivedAt, id}) {
-  return `${receivedAt.getTime()} ${id}`;
-}
-
-function parseCursor(cursor) {
-  const [epochMs, id] = decodeCursor(cursor, SORT_KEY_PATTERN).split(' ');
-  return {receivedAt: new Date(Number(epochMs)), id};
+function serializeConversation({
+  followUpId,
+  followUpDueAt,
+  followUpStatus,
+  ...fields
+}) {
+  return {
+    ...fields,
+    followUp: serializeFollowUp(followUpId, {followUpDueAt, followUpStatus}),
+  };
 }
 
 /** In search results, a conversation is summarized by its newest matching message. */
@@ -27,7 +30,7 @@ export async function listConversations(
 ) {
   const range = {
     filter,
-    before: cursor ? parseCursor(cursor) : undefined,
+    before: decodeTimeCursor(cursor, 'receivedAt'),
     limit: PAGE_SIZE + 1,
   };
   const rows = query
@@ -40,7 +43,11 @@ export async function listConversations(
         ...range,
         folder: folder ?? 'inbox',
       });
-  return createPage(rows, PAGE_SIZE, getSortKey);
+  return createTimePage(
+    rows.map(serializeConversation),
+    PAGE_SIZE,
+    'receivedAt',
+  );
 }
 
 export async function listFolders({db}, mailboxId) {

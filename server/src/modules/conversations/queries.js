@@ -15,6 +15,9 @@ const CONVERSATION_COLUMNS = [
     field => `messages.${field}`,
   ),
   ...TOTAL_FIELDS.map(field => `conversations.${field}`),
+  'conversations.followUpId',
+  'awaited.followUpDueAt',
+  'awaited.followUpStatus',
 ];
 
 /** Each is the predicate of a partial index. */
@@ -22,6 +25,8 @@ const FILTER_CONDITIONS = {
   unread: sql`conversations.unread_count > 0`,
   starred: sql`conversations.is_starred`,
   attachments: sql`conversations.attachment_count > 0`,
+  opened: sql`conversations.is_opened`,
+  waiting: sql`conversations.follow_up_id is not null`,
 };
 
 export function listFolderConversations(
@@ -66,6 +71,7 @@ export function listConversationsByMessage(db, mailboxId, messageIds) {
 
 function selectNewestFirst(query) {
   return query
+    .leftJoin('messages as awaited', 'awaited.id', 'conversations.followUpId')
     .select(CONVERSATION_COLUMNS)
     .orderBy('messages.receivedAt', 'desc')
     .orderBy('messages.id', 'desc')

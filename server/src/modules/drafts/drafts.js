@@ -23,6 +23,9 @@ export async function readDraft({db}, mailboxId, messageId) {
   return {
     ...serializeSummary(message),
     bodyHtml: message.draftHtml,
+    signatureId: message.signatureId,
+    followUpDays: message.followUpDays,
+    followUpAt: message.followUpAt,
     replyToMessageId:
       message.sourceRelation === 'reply' ? message.sourceMessageId : null,
     forwardMessageId:

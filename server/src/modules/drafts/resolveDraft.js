@@ -5,6 +5,7 @@ import {cleanLine} from '../../text/cleanText.js';
 import {getAttachments, sumAttachmentSizes} from '../attachments/index.js';
 import {listSenderIdentities} from '../mailboxes/index.js';
 import {getMessageWithContent} from '../messages/index.js';
+import {findSignature} from '../signatures/index.js';
 
 async function findSource(db, mailboxId, {replyToMessageId, forwardMessageId}) {
   const messageId = replyToMessageId ?? forwardMessageId;
@@ -21,7 +22,8 @@ async function findSource(db, mailboxId, {replyToMessageId, forwardMessageId}) {
 function selectIdentity(identities, fromAddress, source) {
   const address = fromAddress || (source?.deliveredTo ?? source?.fromAddress);
   const identity = identities.find(candidate => candidate.address === address);
-  if (fromAddress && !identity) {
+  // Falling back from a disabled alias to the primary address would reveal that address.
+  if ((fromAddress || source?.deliveredTo) && !identity) {
     throw new InvalidInputError(
       'from_address_not_allowed',
       'fromAddress does not belong to the mailbox',
@@ -50,7 +52,7 @@ function selectDisplayNames({to, cc, bcc, displayNames}, identity) {
 
 /**
  * Checks a draft's references against the mailbox. Adds the sender `identity`, the `attachments`, and
- * the `source` message that it answers or forwards.
+ * the `source` message that it answers or forwards. It has a `signature` only if that still exists.
  */
 export async function resolveDraft({db}, mailboxId, input) {
   const source = await findSource(db, mailboxId, input);
@@ -67,8 +69,12 @@ export async function resolveDraft({db}, mailboxId, input) {
       {field: 'attachmentIds'},
     );
   }
+  const signature =
+    input.signatureId &&
+    (await findSignature(db, mailboxId, input.signatureId));
   return {
     ...input,
+    signature,
     mailboxId,
     source,
     identity,

@@ -59,12 +59,16 @@ export async function writeDraft(transaction, draft, {text, html}, columns) {
       fromAddress: identity.address,
       receivedAt: clock.getCurrentTime(),
       isRead: true,
+      trackReceipt: draft.trackReceipt,
       sizeBytes,
     },
     content: {
       text,
       html,
       draftHtml: draft.bodyHtml,
+      signatureId: draft.signature?.id ?? null,
+      followUpDays: draft.followUpDays,
+      followUpAt: draft.followUpAt,
       referenceIds: source
         ? trimReferenceIds([...source.referenceIds, source.internetMessageId])
         : [],

@@ -1,8 +1,10 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {parseMessage} from '../../mime/parseMessage.js';
 import {recordContacts} from '../contacts/index.js';
+import {cancelAnsweredFollowUps} from '../followUps/index.js';
 import {resolveRecipient} from '../mailboxes/index.js';
 import {isDuplicateMessageError, storeMessage} from '../messages/index.js';
+import {pushNewMail} from '../notifications/index.js';
 import {applyDeliveryReport} from '../outbound/index.js';
 import {findSpamReason} from '../spam/index.js';
 import {isMailboxFull} from '../storage/index.js';
@@ -59,6 +61,15 @@ async function deliverToMailbox(
     if (!spamReason && !parsedMessage.isAutomatic) {
       await recordContacts(transaction, message, [message.fromAddress]);
     }
+    const isHumanReply =
+      parsedMessage.referenceIds.length > 0 && !parsedMessage.isAutomatic;
+    if (isHumanReply && !verdict.failsDmarcPolicy) {
+      await cancelAnsweredFollowUps(transaction, message);
+    }
+    // A bounce is pushed as a failed send instead.
+    if (!spamReason && parsedMessage.deliveryReport.length === 0) {
+      pushNewMail(transaction, message);
+    }
   });
 }
 
@@ -75,7 +86,11 @@ export async function receiveMessage(context, raw, envelope) {
   // RFC 5321 section 4.5.5: only notices are sent with an empty reverse path.
   parsedMessage.isAutomatic ||= envelope.sender === '';
 
-  for (const recipient of envelope.recipients) {
+  // Aliases first, so that mail to an alias and its own mailbox is answered from the alias.
+  const recipients = envelope.recipients.toSorted(
+    (first, second) => (second.kind === 'alias') - (first.kind === 'alias'),
+  );
+  for (const recipient of recipients) {
     try {
       await deliverToMailbox(context, recipient, parsedMessage, {
         failsDmarcPolicy,

@@ -39,7 +39,7 @@ export async function claimAddress({db, clock}, address, {isAdmin}) {
   }
   const row = await upsertAddress(
     db,
-    {...address, isEnabled: true, createdAt: clock.getCurrentTime()},
+    {isEnabled: true, ...address, createdAt: clock.getCurrentTime()},
     {canReuseReleased: isAdmin},
   );
   if (!row) {

@@ -8,6 +8,7 @@ export {
   findReceivingAddress,
   getMailbox,
   listAccountMailboxes,
+  listMailboxAddresses,
   listSenderIdentities,
   selectMailboxes,
   transferAddresses,

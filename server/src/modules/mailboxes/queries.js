@@ -57,15 +57,25 @@ export function upsertAddress(db, address, {canReuseReleased}) {
     .insertInto('addresses')
     .values(address)
     .onConflict(conflict =>
-      canReuseReleased
-        ? conflict
-            .columns(['domainId', 'localPart'])
-            .doUpdateSet(address)
-            .where('addresses.mailboxId', 'is', null)
-        : conflict.doNothing(),
+      conflict
+        .columns(['domainId', 'localPart'])
+        .doUpdateSet({...address, releasedByMailboxId: null})
+        .where('addresses.mailboxId', 'is', null)
+        .where(
+          sql`(${canReuseReleased} or addresses.released_by_mailbox_id = excluded.mailbox_id)`,
+        ),
     )
     .returningAll()
     .executeTakeFirst();
+}
+
+/** All of the mailbox's addresses, disabled ones too, oldest first. */
+export function listMailboxAddresses(db, mailboxId) {
+  return selectAssignedAddresses(db)
+    .selectAll('addresses')
+    .where('addresses.mailboxId', '=', mailboxId)
+    .orderBy('addresses.createdAt')
+    .execute();
 }
 
 /** An enabled address on a domain whose ownership is proven. */

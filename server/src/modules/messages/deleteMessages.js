@@ -1,3 +1,4 @@
+import {emitToMailbox} from '../../liveEvents.js';
 import {
   deleteUnusedAttachments,
   listMessageAttachments,
@@ -30,4 +31,6 @@ export async function deleteMessages(transaction, mailboxId, messageIds) {
   );
   await deleteEmptyThreadReferences(db, mailboxId, threadIds);
   await refreshThreads(transaction, mailboxId, threadIds);
+  // Their notifications were deleted by cascade.
+  emitToMailbox(transaction, mailboxId, {topic: 'notifications'});
 }

@@ -3,14 +3,18 @@ export {
   findMessage,
   getMessageWithContent,
   isVisibleFromFolder,
-  listRecipients,
   revertPendingMessages,
   updateMessages,
 } from './queries.js';
+export {listRecipients} from './recipientQueries.js';
 export {refreshThreads} from './refreshThreads.js';
 export {registerRoutes} from './routes.js';
 export {isDuplicateMessageError, storeMessage} from './storeMessage.js';
-export {serializeSummary, SUMMARY_FIELDS} from './summary.js';
+export {
+  serializeFollowUp,
+  serializeSummary,
+  SUMMARY_FIELDS,
+} from './summary.js';
 export {assignThread} from './threading.js';
 export {transferMail} from './transferMail.js';
 export {writeMessage} from './writeMessage.js';

@@ -62,6 +62,9 @@ export function getMessageWithContent(db, mailboxId, messageId) {
     'draftHtml',
     'sourceMessageId',
     'sourceRelation',
+    'signatureId',
+    'followUpDays',
+    'followUpAt',
   ]);
   return getById(query, messageId);
 }
@@ -76,15 +79,6 @@ export function listReadableMessages(db, mailboxId, threadId, folder) {
     .where(isVisibleFromFolder(folder))
     .orderBy('receivedAt')
     .orderBy('id')
-    .execute();
-}
-
-export function listRecipients(db, messageIds) {
-  return db
-    .selectFrom('messageRecipients')
-    .selectAll()
-    .where(isAnyOf('messageId', messageIds))
-    .orderBy('sortIndex')
     .execute();
 }
 
@@ -172,6 +166,8 @@ export async function revertPendingMessages(db, mailboxId, columnValues = {}) {
       sendRequestId: null,
       claimedAt: null,
       internetMessageId: null,
+      followUpDueAt: null,
+      followUpStatus: null,
     })
     .where(({and}) => and({...columnValues, mailboxId, state: 'pending_send'}))
     .returning('id')

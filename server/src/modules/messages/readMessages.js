@@ -4,11 +4,8 @@ import {
   serializeAttachment,
 } from '../attachments/index.js';
 import {createImageEmbedder} from './createImageEmbedder.js';
-import {
-  getReadableMessage,
-  listReadableMessages,
-  listRecipients,
-} from './queries.js';
+import {getReadableMessage, listReadableMessages} from './queries.js';
+import {listRecipients} from './recipientQueries.js';
 import {renderBody} from './renderBody.js';
 import {serializeSummary} from './summary.js';
 
@@ -37,6 +34,14 @@ function serializeMessage(
     // Mail that no filter put in Spam was moved there by its reader.
     spamReason:
       message.folder === 'spam' ? (message.spamReason ?? 'reported') : null,
+    receipts: recipients
+      .filter(({openCount}) => openCount > 0)
+      .map(({address, openedAt, lastOpenedAt, openCount}) => ({
+        recipient: address,
+        openedAt,
+        lastOpenedAt,
+        openCount,
+      })),
     recipients: recipients.map(({address, status, failureMessage}) => ({
       address,
       status,

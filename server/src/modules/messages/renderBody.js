@@ -1,7 +1,9 @@
 import {SANITIZER_VERSION} from '../../html/createHtmlSanitizer.js';
 import {linkifyText} from '../../html/textConversion.js';
+import {extractPixelTokens, removePixels} from '../../html/trackingPixel.js';
 import {splitQuotedText} from '../../text/quotedText.js';
 import {getMessageWithContent, updateSanitizedBody} from './queries.js';
+import {listOwnPixelTokens} from './recipientQueries.js';
 
 /** Clients mark up a forwarded message like quoted history, but it is what the reader came for. */
 const FORWARD_SUBJECT_PATTERN = /^(fwd?|wg|tr|rv) ?:/i;
@@ -58,8 +60,17 @@ export async function renderBody(
   const body =
     (await htmlSanitizer.sanitizeHtml(html, options)) ??
     renderPlainText(text, options);
+  if (allowRemoteImages) {
+    // A reply or a bounce can quote the reader's own tracking pixel.
+    const ownTokens = await listOwnPixelTokens(
+      db,
+      message.mailboxId,
+      extractPixelTokens(body.html),
+    );
+    return {...body, html: removePixels(body.html, ownTokens)};
+  }
   const isEditable = ['draft', 'pending_send'].includes(message.state);
-  if (!allowRemoteImages && !isEditable) {
+  if (!isEditable) {
     await updateSanitizedBody(db, message.id, body, SANITIZER_VERSION);
   }
   return body;

@@ -1,4 +1,4 @@
-/** The fields that every message has in the API. Each is also a column of `messages`. */
+/** The columns of `messages` that every message has as fields in the API. */
 export const SUMMARY_FIELDS = [
   'id',
   'threadId',
@@ -16,10 +16,20 @@ export const SUMMARY_FIELDS = [
   'sendAt',
   'isRead',
   'isStarred',
+  'trackReceipt',
+  'openCount',
 ];
 
+/** A follow-up is two columns of its message, and has that message's id. */
+export function serializeFollowUp(messageId, {followUpDueAt, followUpStatus}) {
+  return followUpStatus
+    ? {id: messageId, dueAt: followUpDueAt, status: followUpStatus}
+    : null;
+}
+
 export function serializeSummary(message) {
-  return Object.fromEntries(
-    SUMMARY_FIELDS.map(field => [field, message[field]]),
-  );
+  return {
+    ...Object.fromEntries(SUMMARY_FIELDS.map(field => [field, message[field]])),
+    followUp: serializeFollowUp(message.id, message),
+  };
 }

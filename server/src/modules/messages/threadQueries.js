@@ -63,7 +63,10 @@ function selectConversationRows(isSelectedThread) {
       count(*) filter (where not is_read) over visible as unread_count,
       bool_or(is_starred) over visible as is_starred,
       sum(attachment_count) over visible as attachment_count,
-      first_value(attachment_name) over visible as attachment_name
+      first_value(attachment_name) over visible as attachment_name,
+      open_count > 0 as is_opened,
+      (array_agg(id) filter (where follow_up_status in ('waiting', 'due')) over visible)[1]
+        as follow_up_id
     from messages
     where ${isSelectedThread}
     window visible as (
@@ -94,7 +97,9 @@ export async function rebuildConversations(db, mailboxId, threadIds) {
         unread_count = excluded.unread_count,
         is_starred = excluded.is_starred,
         attachment_count = excluded.attachment_count,
-        attachment_name = excluded.attachment_name
+        attachment_name = excluded.attachment_name,
+        is_opened = excluded.is_opened,
+        follow_up_id = excluded.follow_up_id
     ),
     differences as (
       select folder, unread_count, 1 as delta from new_rows

@@ -4,10 +4,12 @@ import {
   escapeHtml,
   linkifyText,
 } from '../../html/textConversion.js';
+import {removePixels} from '../../html/trackingPixel.js';
 import {
   listMessageAttachments,
   sumAttachmentSizes,
 } from '../attachments/index.js';
+import {renderSignature} from '../signatures/index.js';
 
 /** The sender's time zone is unknown here, so the zone is named. */
 const DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
@@ -35,7 +37,7 @@ async function toSafeHtml({htmlSanitizer}, {html, text}) {
   const sanitized =
     html && (await htmlSanitizer.sanitizeHtml(html, SANITIZER_OPTIONS));
   return sanitized
-    ? sanitized.html
+    ? removePixels(sanitized.html)
     : linkifyText((text ?? convertHtmlToText(html)).trimEnd()).replaceAll(
         '\n',
         '<br>',
@@ -88,19 +90,31 @@ async function listQuotedImages(db, {mailboxId, source, attachments}) {
     : [];
 }
 
-/** Joins what was typed with the quoted or forwarded source. Resolves to `{html, text, inlineImages}`. */
+/** Joins what was typed, the signature, and the quoted or forwarded source into `{html, text, inlineImages}`. */
 export async function composeBody(context, draft) {
-  // The editor writes each line as a paragraph, which mail clients would space apart.
+  // The editor shows paragraphs and lists without the margins that mail clients give them.
   const typedHtml = await toSafeHtml(context, {
-    html: draft.bodyHtml.replaceAll('<p>', '<p style="margin:0">'),
+    html: draft.bodyHtml.replace(/<(p|ul|ol)>/g, '<$1 style="margin:0">'),
   });
+  const signature = draft.signature
+    ? await renderSignature(context, draft.mailboxId, draft.signature)
+    : {html: '', images: []};
   const sourceHtml = draft.source
     ? renderSource(draft.source, await toSafeHtml(context, draft.source))
     : '';
-  const html = `<div dir="auto">${typedHtml}</div>${sourceHtml}`;
+  const html = `<div dir="auto">${typedHtml}</div>${signature.html}${sourceHtml}`;
+
+  // The history can hold an earlier copy of the signature's photo.
+  const images = [
+    ...(await listQuotedImages(context.db, draft)),
+    ...signature.images,
+  ];
+  const imagesByContentId = new Map(
+    images.map(image => [image.contentId, image]),
+  );
   return {
     html,
     text: convertHtmlToText(html, {includeLinkUrls: true}),
-    inlineImages: await listQuotedImages(context.db, draft),
+    inlineImages: [...imagesByContentId.values()],
   };
 }

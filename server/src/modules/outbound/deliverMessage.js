@@ -1,4 +1,6 @@
+import {renderPixelHtml} from '../../html/trackingPixel.js';
 import {extractStatusCode} from '../../mime/parseDeliveryReport.js';
+import {enqueueReminder} from '../followUps/index.js';
 import {listSenderIdentities} from '../mailboxes/index.js';
 import {
   getMessageWithContent,
@@ -28,6 +30,9 @@ function claimForDelivery(context, delivery) {
     );
     if (!claim) {
       return undefined;
+    }
+    if (claim.followUpStatus === 'waiting') {
+      await enqueueReminder(transaction, claim);
     }
     await refreshThreads(transaction, mailboxId, [claim.threadId]);
     return getMessageWithContent(transaction.db, mailboxId, messageId);
@@ -77,6 +82,16 @@ async function attemptDelivery(
   }));
 }
 
+/** A tracked message is one copy for each recipient. The pixel comes first, since clients fold or cut the end. */
+function listCopies({config}, {html, trackReceipt}, recipients) {
+  return trackReceipt
+    ? recipients.map(({address, pixelToken}) => ({
+        addresses: [address],
+        html: renderPixelHtml(config, pixelToken) + html,
+      }))
+    : [{addresses: recipients.map(({address}) => address), html}];
+}
+
 /** Hands a message to the relay. A retry resumes with the recipients that have no final result. */
 export async function deliverMessage(context, delivery, attempt) {
   const message = await claimForDelivery(context, delivery);
@@ -89,14 +104,18 @@ export async function deliverMessage(context, delivery, attempt) {
   if (recipients.length === 0) {
     return;
   }
-  const results = await attemptDelivery(
-    context,
-    message,
-    recipients.map(recipient => recipient.address),
-    attempt,
-  );
-  await recordDeliveryResults(context, message, results);
-  if (results.some(isAwaitingDelivery)) {
+  let isDelayed = false;
+  for (const {addresses, html} of listCopies(context, message, recipients)) {
+    const results = await attemptDelivery(
+      context,
+      {...message, html},
+      addresses,
+      attempt,
+    );
+    await recordDeliveryResults(context, message, results);
+    isDelayed ||= results.some(isAwaitingDelivery);
+  }
+  if (isDelayed) {
     throw new Error(
       `The relay was unreachable or delayed recipients of message ${message.id}`,
     );

@@ -4,6 +4,10 @@ import {
   refreshThreads,
   updateMessages,
 } from '../messages/index.js';
+import {
+  deleteNotifications,
+  notifyAboutMessage,
+} from '../notifications/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {findSentMessage, updateRecipients} from './deliveryQueries.js';
 import {describeFailure, UNKNOWN_ADDRESS_MESSAGE} from './failureMessages.js';
@@ -20,13 +24,29 @@ function listAddresses(recipients) {
   return recipients.map(recipient => recipient.address);
 }
 
+/** A message has one failure notification, for its latest failure. */
+async function reportFailure(transaction, message, address, recipients) {
+  const {id, mailboxId, followUpStatus} = message;
+  const isReplyImpossible =
+    followUpStatus === 'waiting' && recipients.every(isFailed);
+  await updateMessages(transaction.db, mailboxId, [id], {
+    isRead: false,
+    ...(isReplyImpossible && {followUpStatus: 'cancelled'}),
+  });
+  await deleteNotifications(transaction, mailboxId, {
+    kind: 'failure',
+    refId: id,
+  });
+  await notifyAboutMessage(transaction, message, address, {kind: 'failure'});
+}
+
 /** Records `{address, status, failureMessage?}` results, and derives the message's state from them. */
 export async function recordDeliveryResults(context, message, results) {
   const {id, mailboxId, threadId, claimedAt} = message;
 
   await runWithMailboxLock(context, mailboxId, async transaction => {
     const {db} = transaction;
-    await updateRecipients(db, id, results);
+    const newFailure = (await updateRecipients(db, id, results)).find(isFailed);
     const recipients = await listRecipients(db, [id]);
     const hasFailure = recipients.some(isFailed);
     if (hasFailure || !recipients.some(isAwaitingDelivery)) {
@@ -34,9 +54,10 @@ export async function recordDeliveryResults(context, message, results) {
         state: hasFailure ? 'failed' : 'sent',
         sentAt: claimedAt,
         sendAt: null,
-        // A new failure marks the message unread, so that its sender notices.
-        ...(hasFailure && results.some(isFailed) && {isRead: false}),
       });
+    }
+    if (newFailure) {
+      await reportFailure(transaction, message, newFailure.address, recipients);
     }
 
     await recordContacts(

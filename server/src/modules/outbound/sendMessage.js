@@ -1,24 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {
-  MAX_SCHEDULE_AHEAD_MS,
-  UNDO_WINDOW_MS,
-} from '@firmpost/common/limits/mail';
+import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
 import {DAY_MS} from '@firmpost/common/units';
-import {
-  ConflictError,
-  InvalidInputError,
-  RateLimitError,
-} from '../../errors.js';
+import {generatePixelToken} from '../../html/trackingPixel.js';
 import {enqueueJob} from '../../jobs/enqueueJob.js';
 import {addMilliseconds} from '../../time.js';
-import {assertAttachmentClean} from '../attachments/index.js';
+import {concealRealAddresses} from '../aliases/index.js';
 import {resolveDraft, writeDraft} from '../drafts/index.js';
+import {assertFollowUpTime} from '../followUps/index.js';
 import {assignThread, serializeSummary} from '../messages/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {composeBody} from './composeBody.js';
 import {insertRecipients} from './deliveryQueries.js';
+import {assertSendable, assertWithinDailyLimit} from './sendChecks.js';
 import {
-  countRecipientsSince,
   deleteSendRequestsBefore,
   findSendResponse,
   insertSendRequest,
@@ -27,55 +21,27 @@ import {
 /** How long a phone can stay offline and still retry a send without repeating it. */
 const SEND_REQUEST_LIFETIME_MS = 30 * DAY_MS;
 
-function assertSendable({clock}, {identity, attachments, sendAt}) {
-  if (identity.domainStatus !== 'active') {
-    throw new ConflictError(
-      'domain_not_active',
-      `Domain ${identity.domainName} has status ${identity.domainStatus}`,
-    );
+function toFollowUpColumns({followUpDays, followUpAt}, sendAt) {
+  const followUpDueAt = followUpDays
+    ? addMilliseconds(sendAt, followUpDays * DAY_MS)
+    : followUpAt;
+  if (!followUpDueAt) {
+    return {};
   }
-  if (sendAt && sendAt - clock.getCurrentTime() > MAX_SCHEDULE_AHEAD_MS) {
-    throw new InvalidInputError(
-      'send_time_too_far',
-      `sendAt is more than ${MAX_SCHEDULE_AHEAD_MS} ms ahead`,
-      {field: 'sendAt'},
-    );
-  }
-  attachments.forEach(assertAttachmentClean);
-}
-
-async function assertWithinDailyLimit(
-  {config, db, clock},
-  {mailboxId, identity},
-  recipientCount,
-) {
-  const {dailyRecipients, dailyRecipientsOnFreeDomain} = config.rateLimits;
-  const maxCount =
-    identity.domainSource === 'free'
-      ? dailyRecipientsOnFreeDomain
-      : dailyRecipients;
-  const usedCount = await countRecipientsSince(
-    db,
-    mailboxId,
-    addMilliseconds(clock.getCurrentTime(), -DAY_MS),
-  );
-  if (usedCount + recipientCount > maxCount) {
-    throw new RateLimitError(
-      'daily_recipient_limit',
-      `Mailbox ${mailboxId} has used ${usedCount} of ${maxCount} daily recipients`,
-    );
-  }
+  assertFollowUpTime(followUpDueAt, sendAt, 'followUpAt');
+  return {followUpDueAt, followUpStatus: 'waiting'};
 }
 
 /** A `sendAt` that has passed, as after time offline, sends with the usual undo window. */
-async function queueMessage(transaction, draft, body, idempotencyKey) {
+async function queueMessage(transaction, {draft, body}, idempotencyKey) {
   const {db, clock} = transaction;
-  const {mailboxId, identity, sendAt} = draft;
+  const {mailboxId, identity, trackReceipt} = draft;
   const recipients = [...new Set([...draft.to, ...draft.cc, ...draft.bcc])];
   await assertWithinDailyLimit(transaction, draft, recipients.length);
 
   const now = clock.getCurrentTime();
-  const delayMs = Math.max(sendAt ? sendAt - now : 0, UNDO_WINDOW_MS);
+  const delayMs = Math.max((draft.sendAt ?? now) - now, UNDO_WINDOW_MS);
+  const sendAt = addMilliseconds(now, delayMs);
   const sendRequestId = randomUUID();
   const message = await writeDraft(
     transaction,
@@ -85,7 +51,8 @@ async function queueMessage(transaction, draft, body, idempotencyKey) {
       id: draft.draftId ?? randomUUID(),
       state: 'pending_send',
       folder: delayMs > UNDO_WINDOW_MS ? 'scheduled' : 'sent',
-      sendAt: addMilliseconds(now, delayMs),
+      sendAt,
+      ...toFollowUpColumns(draft, sendAt),
       sendRequestId,
       internetMessageId: `<${sendRequestId}@${identity.domainName}>`,
     },
@@ -96,7 +63,14 @@ async function queueMessage(transaction, draft, body, idempotencyKey) {
     [message.internetMessageId],
     message.threadId,
   );
-  await insertRecipients(db, message.id, recipients);
+  await insertRecipients(
+    db,
+    message.id,
+    recipients.map(address => ({
+      address,
+      pixelToken: trackReceipt ? generatePixelToken() : null,
+    })),
+  );
 
   const response = serializeSummary(message);
   await insertSendRequest(db, {
@@ -128,7 +102,11 @@ export async function sendMessage(context, mailboxId, input, idempotencyKey) {
   }
   const draft = await resolveDraft(context, mailboxId, input);
   assertSendable(context, draft);
-  const body = await composeBody(context, draft);
+  const composed = {draft, body: await composeBody(context, draft)};
+  const outgoing =
+    draft.identity.kind === 'alias'
+      ? await concealRealAddresses(context, composed)
+      : composed;
 
   return runWithMailboxLock(context, mailboxId, async transaction => {
     const concurrentResponse = await findSendResponse(
@@ -137,8 +115,7 @@ export async function sendMessage(context, mailboxId, input, idempotencyKey) {
       idempotencyKey,
     );
     return (
-      concurrentResponse ??
-      queueMessage(transaction, draft, body, idempotencyKey)
+      concurrentResponse ?? queueMessage(transaction, outgoing, idempotencyKey)
     );
   });
 }

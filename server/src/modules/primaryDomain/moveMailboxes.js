@@ -1,6 +1,7 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError} from '../../errors.js';
 import {emitAccountChange, lockAccount} from '../accounts/index.js';
+import {copyAliasesToDomain} from '../aliases/index.js';
 import {
   findAccountDomain,
   getDomain,
@@ -11,6 +12,7 @@ import {
   listAccountMailboxes,
   replacePrimaryAddress,
 } from '../mailboxes/index.js';
+import {replaceSignatureAddress} from '../signatures/index.js';
 
 async function moveMailbox(transaction, {id: mailboxId, localPart}, domainId) {
   try {
@@ -27,15 +29,26 @@ export function moveMailboxes(context, accountId, domainId) {
   return runInTransaction(context, async transaction => {
     const {db} = transaction;
     await lockAccount(db, accountId);
-    const {status} = await getDomain(transaction, accountId, domainId);
+    const {name, status} = await getDomain(transaction, accountId, domainId);
     if (status !== 'active') {
       throw new ConflictError(
         'domain_not_ready',
         `Domain ${domainId} has status ${status}`,
       );
     }
-    for (const mailbox of await listAccountMailboxes(db, accountId)) {
+    const mailboxes = await listAccountMailboxes(db, accountId);
+    for (const mailbox of mailboxes) {
       await moveMailbox(transaction, mailbox, domainId);
+    }
+    // After every primary address, so that no alias can take the name of one.
+    for (const {id, address, localPart} of mailboxes) {
+      await copyAliasesToDomain(transaction, id, domainId);
+      await replaceSignatureAddress(
+        transaction,
+        id,
+        address,
+        `${localPart}@${name}`,
+      );
     }
     await setPrimaryDomain(db, accountId, domainId);
     emitAccountChange(transaction, accountId);

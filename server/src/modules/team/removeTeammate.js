@@ -1,9 +1,13 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError, InvalidInputError} from '../../errors.js';
+import {emitToMailbox} from '../../liveEvents.js';
 import {deleteUser, emitAccountChange, lockAccount} from '../accounts/index.js';
 import {revokeUserSessions} from '../auth/index.js';
 import {transferAddresses} from '../mailboxes/index.js';
 import {transferMail} from '../messages/index.js';
+import {transferMailNotifications} from '../notifications/index.js';
+import {runWithMailboxLock} from '../storage/index.js';
+import {transferTemplates} from '../templates/index.js';
 import {getTeammate} from './queries.js';
 import {assertNotCaller, assertOtherAdminExists} from './roles.js';
 
@@ -17,6 +21,11 @@ async function transferMailbox(transaction, source, target) {
   }
   await transferAddresses(transaction.db, source.id, target.id);
   await transferMail(transaction, source.id, target.id);
+  await transferMailNotifications(transaction.db, source.id, target.id);
+  await transferTemplates(transaction, source.id, target.id);
+  for (const topic of ['aliases', 'notifications']) {
+    emitToMailbox(transaction, target.id, {topic});
+  }
 }
 
 export function removeTeammate(
@@ -48,7 +57,10 @@ export function removeTeammate(
       );
     }
     await revokeUserSessions(transaction, teammate.userId);
-    await deleteUser(db, teammate.userId);
+    // Without the lock, the cascade can deadlock with a delivery in progress.
+    await runWithMailboxLock(transaction, mailboxId, () =>
+      deleteUser(db, teammate.userId),
+    );
     emitAccountChange(transaction, accountId);
   });
 }

@@ -1,0 +1,3 @@
+export {copyAliasesToDomain, createAlias} from './aliases.js';
+export {concealRealAddresses} from './concealRealAddresses.js';
+export {registerRoutes} from './routes.js';

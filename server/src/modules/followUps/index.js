@@ -1,0 +1,4 @@
+export {assertFollowUpTime, cancelAnsweredFollowUps} from './followUps.js';
+export {jobs} from './jobs.js';
+export {enqueueReminder} from './reminders.js';
+export {registerRoutes} from './routes.js';

@@ -1,0 +1,3 @@
+import {sendFollowUpReminder} from './reminders.js';
+
+export const jobs = {sendFollowUpReminder};

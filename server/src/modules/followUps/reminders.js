@@ -1,0 +1,42 @@
+import {enqueueJob} from '../../jobs/enqueueJob.js';
+import {refreshThreads, updateMessages} from '../messages/index.js';
+import {notifyAboutMessage} from '../notifications/index.js';
+import {runWithMailboxLock} from '../storage/index.js';
+import {findWaitingMessage} from './queries.js';
+
+/** The payload names no mailbox, because the message can be transferred before the job runs. */
+export async function enqueueReminder({db, clock}, {id, followUpDueAt}) {
+  await enqueueJob(
+    db,
+    'sendFollowUpReminder',
+    {messageId: id},
+    {delayMs: followUpDueAt - clock.getCurrentTime()},
+  );
+}
+
+async function markDue(transaction, message) {
+  const {id, mailboxId, threadId, to, cc, bcc, followUpDueAt} = message;
+  await updateMessages(transaction.db, mailboxId, [id], {
+    followUpStatus: 'due',
+  });
+  await notifyAboutMessage(transaction, message, [...to, ...cc, ...bcc][0], {
+    kind: 'followup',
+    createdAt: followUpDueAt,
+  });
+  await refreshThreads(transaction, mailboxId, [threadId]);
+}
+
+export async function sendFollowUpReminder(context, {messageId}) {
+  const {mailboxId} = (await findWaitingMessage(context.db, messageId)) ?? {};
+  if (!mailboxId) {
+    return;
+  }
+  await runWithMailboxLock(context, mailboxId, async transaction => {
+    const message = await findWaitingMessage(transaction.db, messageId);
+    if (message?.followUpDueAt > context.clock.getCurrentTime()) {
+      await enqueueReminder(transaction, message);
+    } else if (message) {
+      await markDue(transaction, message);
+    }
+  });
+}

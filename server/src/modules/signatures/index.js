@@ -1,0 +1,8 @@
+export {uploadSignaturePhoto} from './photos.js';
+export {findSignature} from './queries.js';
+export {registerRoutes} from './routes.js';
+export {
+  createSignature,
+  renderSignature,
+  replaceSignatureAddress,
+} from './signatures.js';

@@ -1,0 +1,2 @@
+export {registerRoutes} from './routes.js';
+export {createTemplate, transferTemplates} from './templates.js';
