@@ -102,6 +102,7 @@ const sharedTokens = {
     touchTarget: 44,
   },
   motionDurationMs: 200,
+  maxFontScale: 2,
 };
 
 /** A tone is the pair of color names that tags, tiles and notices use for one meaning. */

@@ -26,6 +26,12 @@ async function createSalesAlias() {
   return {owner, aliasAddress};
 }
 
+async function deleteAlias(aliasAddress) {
+  await pressControl(`Options for ${aliasAddress}`);
+  await pressControl('Delete alias');
+  await pressControl('Delete');
+}
+
 async function returnToInbox() {
   await pressControl('Back');
   await pressControl('Mail', 'tab');
@@ -66,12 +72,25 @@ test('mail to an alias that is switched off is rejected', async () => {
   );
 });
 
+test('a reply to mail for a deleted alias is not sent from the real address unasked', async () => {
+  const {owner, aliasAddress} = await createSalesAlias();
+  await receiveMessage(owner, {to: aliasAddress});
+  await deleteAlias(aliasAddress);
+  await screen.findByText('Alias deleted');
+  await returnToInbox();
+  await openConversation();
+
+  await pressControl('Reply');
+
+  expect(
+    await screen.findByText(/This address can’t send any more/),
+  ).toBeOnTheScreen();
+});
+
 test('a deleted alias leaves the list', async () => {
   const {aliasAddress} = await createSalesAlias();
 
-  await pressControl(`Options for ${aliasAddress}`);
-  await pressControl('Delete alias');
-  await pressControl('Delete');
+  await deleteAlias(aliasAddress);
 
   expect(
     await screen.findByText('One inbox, many addresses'),

@@ -23,6 +23,7 @@ export default function ConfirmDialog({
   return (
     <Dialog
       {...dialogProps}
+      needsConnection={Boolean(action)}
       error={mutation.error?.message}
       isLoading={mutation.isPending}
       onConfirm={() => mutation.mutate(undefined, {onSuccess: onClose})}

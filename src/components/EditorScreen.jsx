@@ -46,6 +46,7 @@ export default function EditorScreen({
         />
       )}
       <Button
+        needsConnection
         isCompact
         variant="accent"
         label={t('common.save')}

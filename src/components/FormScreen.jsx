@@ -23,6 +23,7 @@ export default function FormScreen({
     <>
       <FormError message={form.formError} />
       <Button
+        needsConnection
         label={submitLabel}
         variant={submitVariant}
         isLoading={form.isSubmitting}

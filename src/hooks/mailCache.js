@@ -8,6 +8,7 @@ import {
 export const MAIL_KEYS = {
   folders: ['mail', 'folders'],
   lists: ['mail', 'list'],
+  localLists: ['mail', 'localList'],
   threads: ['mail', 'thread'],
   messages: ['mail', 'message'],
   drafts: ['mail', 'draft'],
@@ -23,6 +24,7 @@ export function invalidateMail(queryClient, {threadIds} = {}) {
   return Promise.all([
     queryClient.invalidateQueries({queryKey: MAIL_KEYS.folders}),
     queryClient.invalidateQueries({queryKey: MAIL_KEYS.lists}),
+    queryClient.invalidateQueries({queryKey: MAIL_KEYS.localLists}),
     queryClient.invalidateQueries({
       queryKey: MAIL_KEYS.threads,
       predicate: ({queryKey: [, , threadId]}) =>
@@ -41,7 +43,7 @@ function updateQueries(queryClient, queryKey, updateData) {
 }
 
 /** Writes a confirmed command into the cache, so that its effect stays until the refetch arrives. */
-export function commitCommand(queryClient, command) {
+export function commitCommand(queryClient, command, result) {
   updateQueries(queryClient, MAIL_KEYS.lists, (data, [, , view]) =>
     applyCommandToList(data, command, view),
   );
@@ -51,6 +53,10 @@ export function commitCommand(queryClient, command) {
   updateQueries(queryClient, MAIL_KEYS.threads, data =>
     applyCommandToThread(data, command),
   );
+
+  if (command.type === 'saveDraft') {
+    queryClient.setQueryData([...MAIL_KEYS.drafts, result.id], result);
+  }
 
   const {conversations, draft} = command.payload;
   const threadIds = (conversations ?? (draft && [draft]))?.map(

@@ -17,6 +17,7 @@ export function useFreeDomainAvailability(name, {enabled}) {
   const client = useApiClient();
   return useQuery({
     queryKey: ['freeDomainAvailability', name],
+    meta: {isMemoryOnly: true},
     queryFn: () => domainService.checkFreeDomain(client, name),
     enabled,
   });

@@ -9,6 +9,7 @@ import {
 import {useStore} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
 import {useSync} from '../context/SyncContext';
+import {isConnectionError} from '../services/ApiError';
 import {fetchContacts, fetchDraft} from '../services/draftService';
 import {selectCommands} from '../store/commandsSlice';
 import {createDraft} from '../utils/drafts';
@@ -22,9 +23,16 @@ export function getDraftOptions(client, messageId) {
   return queryOptions({
     queryKey: [...MAIL_KEYS.drafts, messageId],
     queryFn: () => fetchDraft(client, messageId),
-    // Editing an outdated copy would overwrite changes made on another device.
-    staleTime: 0,
   });
+}
+
+/** Editing an outdated copy would overwrite another device's changes, so the cache comes second. */
+function fetchCurrentDraft(client, queryClient, messageId) {
+  return fetchDraft(client, messageId).catch(error =>
+    isConnectionError(error)
+      ? queryClient.ensureQueryData(getDraftOptions(client, messageId))
+      : Promise.reject(error),
+  );
 }
 
 /** Each function resolves once the change is stored on the device. */
@@ -57,9 +65,7 @@ export function useLoadDraft() {
       );
       return (
         queuedCommand?.payload.draft ??
-        createDraft(
-          await queryClient.fetchQuery(getDraftOptions(client, messageId)),
-        )
+        createDraft(await fetchCurrentDraft(client, queryClient, messageId))
       );
     },
     [client, queryClient, store],
@@ -88,6 +94,7 @@ export function useContactSuggestions(text) {
     queryFn: () => fetchContacts(client, searchText),
     enabled: searchText !== '',
     placeholderData: keepPreviousData,
+    meta: {isMemoryOnly: true},
   });
   return text.trim() === '' || searchText === '' ? [] : data;
 }

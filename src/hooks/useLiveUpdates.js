@@ -7,34 +7,41 @@ import {usePlatform} from '../context/PlatformContext';
 import {openSocket} from '../services/socket';
 import {selectUserId} from '../store/sessionSlice';
 import {invalidateMail} from './mailCache';
+import {useIsOnline} from './useIsOnline';
 
-/** While signed in, invalidates the queries whose key starts with the topic of each `change` event. */
+/** While signed in and online, invalidates the queries whose key starts with each `change` event's topic. */
 export function useLiveUpdates() {
   const client = useApiClient();
   const {push} = usePlatform();
   const queryClient = useQueryClient();
   const userId = useSelector(selectUserId);
+  const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (!userId) {
+    if (!userId || !isOnline) {
       return undefined;
     }
-    const socket = openSocket(client, {
+    const handlers = {
       onConnect: () => queryClient.invalidateQueries(),
       onPush: push.receiveMessage,
       onChange: event =>
         event.topic === 'mail'
           ? invalidateMail(queryClient, event)
           : queryClient.invalidateQueries({queryKey: [event.topic]}),
-    });
+    };
+    let socket = openSocket(client, handlers);
+
+    // A suspended app's socket can be dead without having closed, so it is replaced.
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        socket.reconnect();
+        socket.close();
+        socket = openSocket(client, handlers);
+        queryClient.invalidateQueries();
       }
     });
     return () => {
       subscription.remove();
       socket.close();
     };
-  }, [client, push, queryClient, userId]);
+  }, [client, push, queryClient, userId, isOnline]);
 }

@@ -5,6 +5,7 @@ import {
   queryOptions,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
@@ -16,8 +17,12 @@ import {
   applyCommandToThread,
 } from '../utils/commandEffects';
 import {sortConversations} from '../utils/conversations';
+import {findMatchingRows} from '../utils/localSearch';
 import {MAIL_KEYS, getThreadScope} from './mailCache';
+import {useIsOnline} from './useIsOnline';
 import {useServiceMutation} from './useServiceMutation';
+
+const getRows = list => list.pages.flatMap(page => page.items);
 
 export function getFoldersOptions(client) {
   return queryOptions({
@@ -33,6 +38,7 @@ export function getConversationsOptions(client, view) {
       mailService.fetchConversations(client, view, pageParam),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
+    meta: {isMemoryOnly: Boolean(view.q || view.filter)},
   });
 }
 
@@ -65,18 +71,37 @@ export function useFolderCounts() {
   return Object.fromEntries(folders.map(counts => [counts.folder, counts]));
 }
 
+/** Builds a search or a filtered list from the folders and conversations in the cache. */
+function buildListFromCache(queryClient, view) {
+  const readData = queryKey =>
+    queryClient.getQueriesData({queryKey}).flatMap(([, data]) => data ?? []);
+  const rows = readData(MAIL_KEYS.lists).flatMap(getRows);
+  return {
+    pages: [{items: findMatchingRows(rows, readData(MAIL_KEYS.threads), view)}],
+  };
+}
+
 /** `view` is a memoized `{folder, filter, q}`. `data` is the rows of all loaded pages. */
 export function useConversations(view) {
+  const queryClient = useQueryClient();
+  const usesCache = !useIsOnline() && Boolean(view.q || view.filter);
   const query = useInfiniteQuery({
     ...getConversationsOptions(useApiClient(), view),
     enabled: Boolean(view.folder || view.q),
     placeholderData: view.q ? keepPreviousData : undefined,
   });
-  const list = useOptimisticData(query.data, applyCommandToList, view);
-  const data = useMemo(
-    () => list && sortConversations(list.pages.flatMap(page => page.items)),
-    [list],
-  );
+  const cacheQuery = useQuery({
+    queryKey: [...MAIL_KEYS.localLists, view],
+    queryFn: () => buildListFromCache(queryClient, view),
+    enabled: usesCache,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    gcTime: 0,
+    meta: {isMemoryOnly: true},
+  });
+  const storedList = usesCache ? cacheQuery.data : query.data;
+  const list = useOptimisticData(storedList, applyCommandToList, view);
+  const data = useMemo(() => list && sortConversations(getRows(list)), [list]);
   return {...query, data};
 }
 
@@ -91,6 +116,7 @@ export function useMessage(messageId, {remoteImages = false, enabled}) {
     queryKey: [...MAIL_KEYS.messages, messageId, {remoteImages}],
     queryFn: () => mailService.fetchMessage(client, messageId, {remoteImages}),
     enabled,
+    meta: {isMemoryOnly: true},
   });
 }
 

@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
 import {useSync} from '../context/SyncContext';
 import {selectCommands} from '../store/commandsSlice';
+import {selectUpload} from '../store/uploadsSlice';
 import {useDraftActions} from './useDrafts';
 
 function selectOutbox(state) {
@@ -14,16 +15,28 @@ export function useOutbox() {
   return useSelector(selectOutbox, shallowEqual);
 }
 
+/** The number of messages and drafts that exist only on this device. */
+export function useUnsentMailCount() {
+  return useSelector(selectCommands).filter(({payload}) => payload.draft)
+    .length;
+}
+
 export function useOutboxActions() {
   const navigation = useNavigation();
-  const {queue} = useSync();
+  const store = useStore();
+  const {queue, uploader} = useSync();
   const {saveDraft, discardDraft} = useDraftActions();
 
   return useMemo(() => {
     const cancelSend = draft =>
       queue.enqueueCommand('cancelSend', {messageId: draft.id});
     return {
-      retrySend: queue.retryCommand,
+      retrySend(command) {
+        command.payload.draft.attachments
+          .filter(({localId}) => selectUpload(store.getState(), localId)?.error)
+          .forEach(uploader.startUpload);
+        queue.retryCommand(command);
+      },
       async editSend({payload: {draft}, rejection}) {
         await Promise.all([cancelSend(draft), saveDraft(draft)]);
         navigation.navigate('Compose', {
@@ -34,5 +47,5 @@ export function useOutboxActions() {
       discardSend: ({payload: {draft}}) =>
         Promise.all([cancelSend(draft), discardDraft(draft)]),
     };
-  }, [navigation, queue, saveDraft, discardDraft]);
+  }, [navigation, store, queue, uploader, saveDraft, discardDraft]);
 }

@@ -1,5 +1,4 @@
 import {useCallback, useEffect} from 'react';
-import {AppState} from 'react-native';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
 import {usePlatform} from '../context/PlatformContext';
@@ -35,17 +34,12 @@ export function usePushRouting() {
 /** Returns `granted`, `denied` or `undetermined`, or undefined while it is being read. */
 export function usePushPermission() {
   const {push} = usePlatform();
-  const {data, refetch} = useQuery({
+  const {data} = useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: push.getPermission,
     staleTime: 0,
+    meta: {isMemoryOnly: true},
   });
-
-  // The user can change it in the system settings.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => refetch());
-    return () => subscription.remove();
-  }, [refetch]);
 
   return data;
 }

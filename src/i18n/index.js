@@ -13,6 +13,7 @@ import domains from './en/domains.json';
 import followUps from './en/followUps.json';
 import mail from './en/mail.json';
 import notifications from './en/notifications.json';
+import offline from './en/offline.json';
 import onboarding from './en/onboarding.json';
 import settings from './en/settings.json';
 import signatures from './en/signatures.json';
@@ -32,6 +33,7 @@ const translation = {
   followUps,
   mail,
   notifications,
+  offline,
   onboarding,
   settings,
   signatures,

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useUnreadNotificationCount} from '../hooks/useNotifications';
+import {usePrefetch} from '../hooks/usePrefetch';
 import {usePushRouting} from '../hooks/usePush';
 import BusinessScreen from '../screens/business/BusinessScreen';
 import MailListScreen from '../screens/mail/MailListScreen';
@@ -16,6 +17,7 @@ function renderTabBar(props) {
 export default function TabNavigator() {
   const {t} = useTranslation();
   const unreadCount = useUnreadNotificationCount();
+  usePrefetch();
   usePushRouting();
 
   return (

@@ -3,9 +3,11 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {WebView} from 'react-native-webview';
+import {connectivity} from './connectivity';
 import DateTimePicker from './DateTimePicker';
 import {device} from './device';
 import {documentPicker, documentViewer} from './documents';
+import {fileStore} from './fileStore';
 import {fileTransfer} from './fileTransfer';
 import {imagePicker} from './imagePicker';
 import {keychain} from './keychain';
@@ -18,9 +20,11 @@ const storage = createAsyncStorage('firmpost');
 /** Every device service that the app uses. Components read it with `usePlatform()`. */
 export const platform = {
   clipboard: {setString: text => Clipboard.setString(text)},
+  connectivity,
   device,
   documentPicker,
   documentViewer,
+  fileStore,
   fileTransfer,
   imagePicker,
   keychain,

@@ -1,5 +1,21 @@
 import i18n from '../i18n';
 
+const CONNECTION_ERROR_CODES = ['offline', 'network_error', 'timeout'];
+const GATEWAY_ERROR_STATUSES = [408, 502, 503, 504];
+
+/** Whether the request failed on its way to or from the server. */
+export function isConnectionError({code, status}) {
+  return (
+    CONNECTION_ERROR_CODES.includes(code) ||
+    GATEWAY_ERROR_STATUSES.includes(status)
+  );
+}
+
+/** Whether the request may succeed unchanged once the connection or the session is back. */
+export function isTransientError(error) {
+  return isConnectionError(error) || error.status === 401;
+}
+
 /** A failed request. `message` is always worded for the user; `status` is 0 when no response arrived. */
 export class ApiError extends Error {
   constructor({status = 0, code, message, fieldErrors}) {

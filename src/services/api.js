@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {ApiError} from './ApiError';
+import {ApiError, isConnectionError} from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -17,12 +17,15 @@ function convertAxiosError(error) {
 /**
  * Creates the API client. Its `get`, `post`, `put`, `patch` and `delete` have
  * axios's signatures and results, and reject with an `ApiError`.
+ * While `hasNetwork()` is false, requests fail at once.
  * `onSessionExpired` is called when the server rejects the refresh token.
  */
 export function createApiClient({
   apiUrl,
   sessionStorage,
   fileTransfer,
+  hasNetwork,
+  onConnectionError,
   onSessionExpired,
 }) {
   const http = axios.create({
@@ -30,9 +33,21 @@ export function createApiClient({
     timeout: REQUEST_TIMEOUT_MS,
     transitional: {clarifyTimeoutError: true},
   });
-  http.interceptors.response.use(undefined, error =>
-    Promise.reject(convertAxiosError(error)),
-  );
+
+  async function sendHttpRequest(config) {
+    if (!hasNetwork()) {
+      throw new ApiError({code: 'offline'});
+    }
+    try {
+      return await http.request(config);
+    } catch (axiosError) {
+      const error = convertAxiosError(axiosError);
+      if (isConnectionError(error)) {
+        onConnectionError();
+      }
+      throw error;
+    }
+  }
 
   let pendingRefresh = null;
 
@@ -40,8 +55,10 @@ export function createApiClient({
     // A sign-out during the request must not be undone by its response.
     const isCurrent = () => sessionStorage.getSession() === session;
     try {
-      const {data} = await http.post('/auth/refresh', {
-        refreshToken: session.refreshToken,
+      const {data} = await sendHttpRequest({
+        method: 'post',
+        url: '/auth/refresh',
+        data: {refreshToken: session.refreshToken},
       });
       if (isCurrent()) {
         await sessionStorage.saveSession(data);
@@ -87,10 +104,10 @@ export function createApiClient({
 
   function sendJsonRequest(config) {
     if (config.url.startsWith('/auth/')) {
-      return http.request(config);
+      return sendHttpRequest(config);
     }
     return sendAuthorized(headers =>
-      http.request({...config, headers: {...config.headers, ...headers}}),
+      sendHttpRequest({...config, headers: {...config.headers, ...headers}}),
     );
   }
 
@@ -103,6 +120,8 @@ export function createApiClient({
   return {
     apiUrl,
     fileTransfer,
+    hasNetwork,
+    reportConnectionError: onConnectionError,
     getSession: sessionStorage.getSession,
     refreshSession,
     sendAuthorized,

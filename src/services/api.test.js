@@ -12,7 +12,13 @@ async function createClient({apiUrl = server.apiUrl, ...sessionChanges} = {}) {
   jest.spyOn(sessionStorage, 'saveSession');
   const onSessionExpired = jest.fn();
   return {
-    client: createApiClient({apiUrl, sessionStorage, onSessionExpired}),
+    client: createApiClient({
+      apiUrl,
+      sessionStorage,
+      hasNetwork: () => true,
+      onConnectionError: () => {},
+      onSessionExpired,
+    }),
     sessionStorage,
     onSessionExpired,
   };

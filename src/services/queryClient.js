@@ -1,7 +1,11 @@
+import {DAY_MS} from '@firmpost/common/units';
 import {QueryClient} from '@tanstack/react-query';
 
 // Live updates invalidate queries, so this only bounds staleness without a socket.
 const STALE_TIME_MS = 30_000;
+
+// Offline search reads the prefetched mail from memory.
+const GC_TIME_MS = DAY_MS;
 
 /** A rejection would repeat, and a timeout has already kept the user waiting. */
 function shouldRetryQuery(failureCount, error) {
@@ -12,7 +16,11 @@ function shouldRetryQuery(failureCount, error) {
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      queries: {staleTime: STALE_TIME_MS, retry: shouldRetryQuery},
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: GC_TIME_MS,
+        retry: shouldRetryQuery,
+      },
     },
   });
 }

@@ -1,16 +1,14 @@
 import {io} from 'socket.io-client';
-
-const MIN_RECONNECT_DELAY_MS = 250;
-const MAX_RECONNECT_DELAY_MS = 30_000;
+import {getRetryDelayMs} from '../utils/backoff';
 
 /**
- * Connects to the server's live updates. Returns `{reconnect, close}`.
+ * Connects to the server's live updates. Returns `{close}`.
  * `onConnect` runs on every connection, since events are not replayed.
  */
 export function openSocket(client, {onConnect, onChange, onPush}) {
   let handshakeSession = null;
   let reconnectTimer = null;
-  let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+  let failureCount = 0;
   let isClosed = false;
 
   const socket = io(client.apiUrl, {
@@ -24,19 +22,22 @@ export function openSocket(client, {onConnect, onChange, onPush}) {
 
   /** socket.io retries network failures itself, but stops when the server rejects or drops the socket. */
   async function handleConnectionLoss() {
+    client.reportConnectionError();
     if (socket.active || !handshakeSession) {
       return;
     }
     // A revoked session ends here through `onSessionExpired`; any other failure is retried.
     await client.refreshSession(handshakeSession).catch(() => {});
     if (!isClosed) {
-      reconnectTimer = setTimeout(() => socket.connect(), reconnectDelayMs);
-      reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(
+        () => socket.connect(),
+        getRetryDelayMs(failureCount++),
+      );
     }
   }
 
   socket.on('connect', () => {
-    reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+    failureCount = 0;
     onConnect();
   });
   socket.on('change', onChange);
@@ -45,7 +46,6 @@ export function openSocket(client, {onConnect, onChange, onPush}) {
   socket.on('disconnect', handleConnectionLoss);
 
   return {
-    reconnect: () => socket.connect(),
     close() {
       isClosed = true;
       clearTimeout(reconnectTimer);

@@ -1,13 +1,15 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {commandsSlice} from './commandsSlice';
+import {connectivitySlice} from './connectivitySlice';
 import {preferencesSlice, restorePreferences} from './preferencesSlice';
 import {restoreSession, sessionSlice} from './sessionSlice';
 import {uploadsSlice} from './uploadsSlice';
 
-/** `dependencies` (`{platform, sessionStorage, queryClient}`) is the third argument of every thunk. */
+/** `dependencies` (`{platform, sessionStorage, queryPersistence}`) is the third argument of every thunk. */
 export function createStore(dependencies) {
   return configureStore({
     reducer: combineSlices(
+      connectivitySlice,
       sessionSlice,
       preferencesSlice,
       commandsSlice,

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {clearUnsentMail} from '../services/sync/commandStorage';
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -22,27 +23,43 @@ const {sessionChanged} = sessionSlice.actions;
 export const {selectIsSessionRestored, selectUserId, selectSessionEndReason} =
   sessionSlice.selectors;
 
+function enterSession(userId) {
+  return (dispatch, getState, {queryPersistence}) => {
+    if (userId) {
+      queryPersistence.openCache(userId);
+    }
+    dispatch(sessionChanged({userId}));
+  };
+}
+
 export function restoreSession() {
   return async (dispatch, getState, {sessionStorage}) => {
     const session = await sessionStorage.loadSession();
-    dispatch(sessionChanged({userId: session?.userId}));
+    dispatch(enterSession(session?.userId));
   };
 }
 
 export function startSession(session) {
   return async (dispatch, getState, {sessionStorage}) => {
     await sessionStorage.saveSession(session);
-    dispatch(sessionChanged({userId: session.userId}));
+    dispatch(enterSession(session.userId));
   };
 }
 
-/** Wipes the user's tokens and cached data. `endReason` is `signedOut`, `expired` or `deleted`. */
+/**
+ * Wipes the user's tokens and cached data. `endReason` is `signedOut`, `expired` or `deleted`.
+ * Unsent mail is wiped too, unless the session expired.
+ */
 export function endSession(endReason) {
   return async (dispatch, getState, dependencies) => {
-    const {sessionStorage, queryClient, platform} = dependencies;
+    const {sessionStorage, queryPersistence, platform} = dependencies;
+    const userId = selectUserId(getState());
     await sessionStorage.clearSession();
     dispatch(sessionChanged({endReason}));
-    queryClient.clear();
-    await platform.fileTransfer.clearDownloads();
+    await Promise.all([
+      queryPersistence.clearCache(),
+      platform.fileTransfer.clearDownloads(),
+      endReason !== 'expired' && clearUnsentMail(platform, userId),
+    ]);
   };
 }

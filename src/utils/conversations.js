@@ -33,7 +33,9 @@ export function summarizeThread({messages}, folder) {
 }
 
 export function getDisplayName({displayNames}, address) {
-  return displayNames[address] || address;
+  return (
+    (Object.hasOwn(displayNames, address) && displayNames[address]) || address
+  );
 }
 
 /** The first name, or the local part of an address that has no name. */

@@ -41,11 +41,9 @@ function addSubjectPrefix(subject, prefix, existingPrefixPattern) {
     : `${prefix}: ${subject}`.trim();
 }
 
-/** The address that `message` reached or left from, while the mailbox can still send from it. */
-function findOwnAddress(message, ownAddresses) {
-  const address =
-    message.state === 'received' ? message.deliveredTo : message.fromAddress;
-  return ownAddresses.includes(address) ? address : null;
+/** The address that `message` reached or left from. Compose asks before it uses another. */
+function getOwnAddress({state, deliveredTo, fromAddress}) {
+  return state === 'received' ? deliveredTo : fromAddress;
 }
 
 function getPrimaryRecipients(message) {
@@ -79,7 +77,7 @@ export function createReplyDraft(
 ) {
   return createDraft({
     threadId: message.threadId,
-    fromAddress: findOwnAddress(message, ownAddresses),
+    fromAddress: getOwnAddress(message),
     to: getPrimaryRecipients(message),
     cc: isReplyAll ? getOtherParticipants(message, ownAddresses) : [],
     displayNames: message.displayNames,
@@ -88,15 +86,13 @@ export function createReplyDraft(
   });
 }
 
-/** Keeps attachments that are still being scanned, so that none is dropped without a reason. */
-export function createForwardDraft(message, ownAddresses) {
+/** Keeps blocked attachments too, so that Compose says why they cannot be sent. */
+export function createForwardDraft(message) {
   return createDraft({
-    fromAddress: findOwnAddress(message, ownAddresses),
+    fromAddress: getOwnAddress(message),
     subject: addSubjectPrefix(message.subject, 'Fwd', /^fwd?:/i),
     forwardMessageId: message.id,
-    attachments: message.attachments.filter(({scanStatus}) =>
-      ['clean', 'pending'].includes(scanStatus),
-    ),
+    attachments: message.attachments,
   });
 }
 

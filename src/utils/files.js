@@ -23,3 +23,7 @@ export function formatFileSize(byteCount, t) {
     ? t('common.kilobytes', {size: Math.ceil(byteCount / KIBIBYTE)})
     : t('common.megabytes', {size: Number((byteCount / MEBIBYTE).toFixed(1))});
 }
+
+export function isBlockedFile({scanStatus}) {
+  return scanStatus === 'infected' || scanStatus === 'unscannable';
+}

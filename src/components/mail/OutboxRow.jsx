@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {summarizeDraftCommand} from '../../utils/drafts';
 import FieldError from '../ui/FieldError';
 import Touchable from '../ui/Touchable';
@@ -8,11 +9,12 @@ import TagLine from './TagLine';
 
 export default function OutboxRow({command, onPress}) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const conversation = summarizeDraftCommand(command);
   const {rejection} = command;
   const status = rejection
     ? t('compose.notSent', {reason: rejection.message})
-    : t('mail.status.sending');
+    : t(isOnline ? 'mail.status.sending' : 'offline.outboxStatus');
 
   return (
     <Touchable
@@ -25,7 +27,15 @@ export default function OutboxRow({command, onPress}) {
         {rejection ? (
           <Reason message={status} />
         ) : (
-          <TagLine tags={[{icon: 'tray-arrow-up', label: status}]} />
+          <TagLine
+            tags={[
+              {
+                tone: isOnline ? 'neutral' : 'warning',
+                icon: 'tray-arrow-up',
+                label: status,
+              },
+            ]}
+          />
         )}
       </ConversationSummary>
     </Touchable>

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {getRadius, getSpacing} from '../../theme';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -12,7 +13,7 @@ const VARIANTS = {
   danger: {background: 'danger', border: 'danger', color: 'onPrimary'},
 };
 
-/** While `isLoading`, it shows a spinner and ignores presses. */
+/** While `isLoading`, it shows a spinner and ignores presses. `needsConnection` disables it offline. */
 export default function Button({
   label,
   onPress,
@@ -20,13 +21,17 @@ export default function Button({
   icon,
   isCompact = false,
   isLoading = false,
+  needsConnection = false,
+  disabled = false,
   ...touchableProps
 }) {
+  const isOnline = useIsOnline();
   const colors = VARIANTS[variant];
   return (
     <Container
       label={label}
       aria-busy={isLoading}
+      disabled={disabled || (needsConnection && !isOnline)}
       onPress={isLoading ? undefined : () => onPress()}
       $colors={colors}
       $size={isCompact ? 'touchTarget' : 'button'}

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import {getColor, getRadius, getSpacing} from '../../theme';
 import Button from './Button';
 import FormError from './FormError';
+import OfflineBanner from './OfflineBanner';
 import Overlay from './Overlay';
 import Stack from './Stack';
 import Text from './Text';
@@ -18,6 +19,7 @@ export default function Dialog({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
+  needsConnection = false,
   onConfirm,
   onClose,
   onHidden,
@@ -47,11 +49,13 @@ export default function Dialog({
             </Stack>
             {children}
             <FormError message={error} />
+            {needsConnection && <OfflineBanner isInset={false} />}
             <Stack gap="sm">
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'danger' : 'primary'}
                 isLoading={isLoading}
+                needsConnection={needsConnection}
                 onPress={onConfirm}
               />
               <Button

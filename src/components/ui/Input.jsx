@@ -6,6 +6,7 @@ export default function Input({label, ...inputProps}) {
   const theme = useTheme();
   return (
     <ThemedInput
+      maxFontSizeMultiplier={theme.maxFontScale}
       aria-label={label}
       keyboardAppearance={theme.colorScheme}
       placeholderTextColor={theme.colors.textSecondary}

@@ -5,19 +5,23 @@ import Stack from './Stack';
 import Text from './Text';
 import TextButton from './TextButton';
 
-/** An inline banner. `action` is `{label, onPress}` beside the text; `children` go below it. */
+/**
+ * An inline banner. `action` is `{label, onPress}` beside the text; `children` go below it.
+ * `isInset` gives it margins where its parent has no padding.
+ */
 export default function Notice({
   tone = 'neutral',
   icon,
   title,
   message,
   action,
+  isInset = false,
   style,
   children,
 }) {
   const {color, background} = TONES[tone];
   return (
-    <Container $background={background} style={style}>
+    <Container $background={background} $isInset={isInset} style={style}>
       <Stack horizontal gap="sm">
         <Content horizontal fill gap="sm" align="flex-start">
           {icon && <Icon name={icon} size={18} color={color} />}
@@ -51,6 +55,8 @@ export default function Notice({
 }
 
 const Container = styled.View`
+  margin: ${({theme, $isInset}) => ($isInset ? theme.spacing.md : 0)}px;
+  margin-bottom: 0;
   padding: 0 ${getSpacing('md')};
   border-radius: ${getRadius('control')};
   background-color: ${({theme, $background}) => theme.colors[$background]};

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {getColor, getSpacing} from '../../theme';
+import OfflineBanner from './OfflineBanner';
 import Stack from './Stack';
 
 const SCROLL_CONTENT_STYLE = {flexGrow: 1};
@@ -26,6 +27,7 @@ export default function Screen({
   layout = 'form',
   background = 'background',
   isHeaderScrollable = false,
+  offlineMessage,
   refreshControl,
   scrollRef,
   children,
@@ -42,10 +44,16 @@ export default function Screen({
     marginBottom: footer ? 0 : bottomInset,
   };
   const footerOverlap = footer ? footerHeight - insets.bottom : 0;
+  const top = header && (
+    <>
+      {header}
+      <OfflineBanner message={offlineMessage} />
+    </>
+  );
 
   return (
     <Container $background={background}>
-      {!isHeaderScrollable && header}
+      {!isHeaderScrollable && top}
       {layout === 'list' ? (
         <Stack fill>{children}</Stack>
       ) : (
@@ -56,7 +64,7 @@ export default function Screen({
           contentContainerStyle={SCROLL_CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}>
-          {isHeaderScrollable && header}
+          {isHeaderScrollable && top}
           <Stack gap={spacing} style={contentStyle}>
             {children}
           </Stack>

@@ -18,5 +18,11 @@ export default function Text({
     color: theme.colors[color],
     textAlign: align,
   };
-  return <NativeText style={[themeStyle, style]} {...textProps} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={theme.maxFontScale}
+      style={[themeStyle, style]}
+      {...textProps}
+    />
+  );
 }

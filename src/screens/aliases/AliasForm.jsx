@@ -42,6 +42,7 @@ export default function AliasForm({onCreated}) {
       <FormError message={form.formError} />
       <Button
         label={t('aliases.create')}
+        needsConnection
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />

@@ -1,12 +1,14 @@
 import {magicVerifySchema} from '@firmpost/common/schemas/auth';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import CodeField from '../../components/CodeField';
 import FormScreen from '../../components/FormScreen';
 import {useRequestMagicLink, useSignInWithCode} from '../../hooks/useAuth';
 import {useForm} from '../../hooks/useForm';
 
-/** `code` comes from a deep link, which can also arrive while the screen is open. */
+/**
+ * `code` comes from a deep link, which can also arrive while the screen is open.
+ * The user confirms it, since any web page can open a link to someone else's account.
+ */
 export default function SignInCodeScreen({route}) {
   const {email, code = ''} = route.params;
   return <SignInCodeForm key={code} email={email} linkCode={code} />;
@@ -21,13 +23,6 @@ function SignInCodeForm({email, linkCode}) {
     schema: magicVerifySchema,
     onSubmit: values => signIn.mutateAsync(values),
   });
-  const {submitForm} = form;
-
-  useEffect(() => {
-    if (linkCode) {
-      submitForm();
-    }
-  }, [linkCode, submitForm]);
 
   return (
     <FormScreen

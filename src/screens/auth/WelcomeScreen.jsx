@@ -9,6 +9,7 @@ import Button from '../../components/ui/Button';
 import EmailField from '../../components/ui/EmailField';
 import FormError from '../../components/ui/FormError';
 import Notice from '../../components/ui/Notice';
+import OfflineBanner from '../../components/ui/OfflineBanner';
 import PasswordField from '../../components/ui/PasswordField';
 import Screen from '../../components/ui/Screen';
 import Stack from '../../components/ui/Stack';
@@ -44,6 +45,7 @@ export default function WelcomeScreen({navigation}) {
     <Screen layout="plain" background="surface" isHeaderScrollable>
       <WelcomeHero />
       <Panel gap="md">
+        <OfflineBanner isInset={false} message={t('offline.signIn')} />
         {['expired', 'deleted'].includes(endReason) && (
           <Notice
             tone="info"

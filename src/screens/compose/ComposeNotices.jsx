@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import Notice from '../../components/ui/Notice';
 import NoticeActions from '../../components/ui/NoticeActions';
 import TextButton from '../../components/ui/TextButton';
 import {useProfile} from '../../hooks/useAccount';
-import {getSpacing} from '../../theme';
 
 export default function ComposeNotices({error, previousSendAt}) {
   const {t} = useTranslation();
@@ -14,7 +12,8 @@ export default function ComposeNotices({error, previousSendAt}) {
   return (
     <>
       {!canSend && (
-        <InsetNotice
+        <Notice
+          isInset
           tone="warning"
           icon="web-clock"
           message={t('compose.domainInactive')}>
@@ -25,17 +24,19 @@ export default function ComposeNotices({error, previousSendAt}) {
               onPress={() => navigation.navigate('DomainRecords')}
             />
           </NoticeActions>
-        </InsetNotice>
+        </Notice>
       )}
       {Boolean(error) && (
-        <InsetNotice
+        <Notice
+          isInset
           tone="danger"
           icon="alert-circle-outline"
           message={error}
         />
       )}
       {Boolean(previousSendAt) && (
-        <InsetNotice
+        <Notice
+          isInset
           tone="info"
           icon="clock-edit-outline"
           message={t('compose.noLongerScheduled')}
@@ -44,7 +45,3 @@ export default function ComposeNotices({error, previousSendAt}) {
     </>
   );
 }
-
-const InsetNotice = styled(Notice)`
-  margin: ${getSpacing('md')} ${getSpacing('lg')} 0;
-`;

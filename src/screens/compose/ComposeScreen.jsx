@@ -43,6 +43,7 @@ export default function ComposeScreen({route}) {
   return (
     <Screen
       layout="plain"
+      offlineMessage={t('offline.compose')}
       background="surface"
       scrollRef={scrollRef}
       header={
@@ -83,6 +84,7 @@ export default function ComposeScreen({route}) {
             form.setFieldValue('attachments', attachments)
           }
         />
+        <FieldError message={form.getFieldError('attachments')} />
         {quotedMessageId && <QuotedMessage messageId={quotedMessageId} />}
       </Body>
       <BlankArea

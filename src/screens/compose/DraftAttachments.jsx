@@ -4,8 +4,9 @@ import FileCard from '../../components/mail/FileCard';
 import IconButton from '../../components/ui/IconButton';
 import ProgressBar from '../../components/ui/ProgressBar';
 import {useSync} from '../../context/SyncContext';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {selectUpload} from '../../store/uploadsSlice';
-import {formatFileSize} from '../../utils/files';
+import {formatFileSize, isBlockedFile} from '../../utils/files';
 
 /** Each of `attachments` is the server's attachment, or a local file with a `localId`. */
 export default function DraftAttachments({attachments, onChange}) {
@@ -28,11 +29,9 @@ export default function DraftAttachments({attachments, onChange}) {
 
 function DraftAttachment({file, onRetry, onRemove}) {
   const {t} = useTranslation();
-  const {
-    progress,
-    error,
-    attachment = file,
-  } = useSelector(state => selectUpload(state, file.localId)) ?? {};
+  const upload = useSelector(state => selectUpload(state, file.localId));
+  // Offline, the file waits on the device like the rest of the message.
+  const {progress, error, attachment = file} = (useIsOnline() && upload) || {};
   const {name} = file;
   const {scanStatus = 'clean'} = attachment;
   const status =
@@ -44,9 +43,7 @@ function DraftAttachment({file, onRetry, onRemove}) {
     <FileCard
       file={file}
       status={error?.message ?? status}
-      hasError={
-        Boolean(error) || ['infected', 'unscannable'].includes(scanStatus)
-      }
+      hasError={Boolean(error) || isBlockedFile(attachment)}
       actions={
         <>
           {error && (

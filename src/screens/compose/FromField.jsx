@@ -30,7 +30,9 @@ export default function FromField({address, onChange}) {
   );
 
   return (
-    <FieldLine label={t('mail.fields.from')}>
+    <FieldLine
+      label={t('mail.fields.from')}
+      error={!fromAddresses.includes(address) && t('compose.fromUnavailable')}>
       <Stack fill>
         {hasChoice ? (
           <Touchable

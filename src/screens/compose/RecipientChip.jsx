@@ -42,7 +42,7 @@ export default function RecipientChip({address, name, onEdit, onRemove}) {
             variant="detail"
             color={isValid ? 'text' : 'danger'}
             numberOfLines={1}>
-            {(isValid && name) || address}
+            {isValid ? name : address}
           </Label>
         </Pill>
       </TouchTarget>

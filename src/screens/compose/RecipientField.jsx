@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import ContactSuggestions from '../../components/mail/ContactSuggestions';
 import Input from '../../components/ui/Input';
 import Stack from '../../components/ui/Stack';
+import {getDisplayName} from '../../utils/conversations';
 import {
   addRecipients,
   isRecipientComplete,
@@ -77,7 +78,7 @@ export default function RecipientField({
             <RecipientChip
               key={address}
               address={address}
-              name={form.values.displayNames[address]}
+              name={getDisplayName(form.values, address)}
               onEdit={() => editAddress(address)}
               onRemove={() =>
                 updateField({removedAddress: address, newText: text})

@@ -43,6 +43,7 @@ export default function SaveTemplateForm({
       />
       <Button
         label={t('templates.save')}
+        needsConnection
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />

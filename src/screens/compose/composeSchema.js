@@ -1,4 +1,6 @@
 import {sendMessageSchema} from '@firmpost/common/schemas/messages';
+import {array, string} from 'yup';
+import {isBlockedFile} from '../../utils/files';
 import {addRecipients, parseRecipients} from '../../utils/recipients';
 
 export const NO_TYPED_RECIPIENTS = {to: '', cc: '', bcc: ''};
@@ -12,4 +14,14 @@ export function getDraft({typedRecipients = {}, ...draft}) {
   );
 }
 
-export const composeSchema = sendMessageSchema.transform(getDraft);
+/** The server's rules for a send, plus those that it checks against the mailbox. */
+export function createComposeSchema(fromAddresses) {
+  return sendMessageSchema.transform(getDraft).shape({
+    fromAddress: string().oneOf(fromAddresses, 'compose.fromUnavailable'),
+    attachments: array().test(
+      'scan',
+      'compose.attachments.removeBlocked',
+      files => !files.some(isBlockedFile),
+    ),
+  });
+}

@@ -8,7 +8,6 @@ import {useSync} from '../../context/SyncContext';
 import {formatFileSize} from '../../utils/files';
 import {showPickerError} from '../../utils/pickerErrors';
 import {showErrorToast} from '../../utils/toast';
-import {createUuid} from '../../utils/uuid';
 
 const sumSizes = files => files.reduce((total, {size}) => total + size, 0);
 
@@ -31,7 +30,7 @@ export function useAttachmentPicker(form) {
     return null;
   }
 
-  function attachFiles(pickedFiles) {
+  async function attachFiles(pickedFiles) {
     const newFiles = [];
     for (const file of pickedFiles) {
       const message = findLimitError(file, [
@@ -41,10 +40,9 @@ export function useAttachmentPicker(form) {
       if (message) {
         showErrorToast({message});
       } else {
-        newFiles.push({...file, localId: createUuid()});
+        newFiles.push(await uploader.importFile(file));
       }
     }
-    newFiles.forEach(uploader.startUpload);
     form.setValues(values => ({
       ...values,
       attachments: [...values.attachments, ...newFiles],

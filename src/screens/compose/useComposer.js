@@ -9,14 +9,18 @@ import {useSignatures} from '../../hooks/useSignatures';
 import {createDraft} from '../../utils/drafts';
 import {findPlaceholders} from '../../utils/placeholders';
 import {showErrorToast, showToast} from '../../utils/toast';
-import {NO_TYPED_RECIPIENTS, composeSchema, getDraft} from './composeSchema';
+import {
+  NO_TYPED_RECIPIENTS,
+  createComposeSchema,
+  getDraft,
+} from './composeSchema';
 import {useAutosave} from './useAutosave';
 
 /** The form behind Compose: it saves `initialDraft` as it changes, then sends or discards it. */
 export function useComposer(initialDraft) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {mailbox} = useProfile().data;
+  const {mailbox, fromAddresses} = useProfile().data;
   const {sendDraft, discardDraft} = useDraftActions();
   const signatures = useSignatures().data ?? [];
   const placeholderDialog = useDisclosure();
@@ -33,7 +37,7 @@ export function useComposer(initialDraft) {
       signatureId,
       typedRecipients: NO_TYPED_RECIPIENTS,
     },
-    schema: composeSchema,
+    schema: createComposeSchema(fromAddresses),
     onSubmit: values =>
       findPlaceholders(values).length > 0
         ? placeholderDialog.open()

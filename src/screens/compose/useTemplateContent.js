@@ -1,13 +1,14 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useProfile} from '../../hooks/useAccount';
+import {getDisplayName} from '../../utils/conversations';
 import {extractText} from '../../utils/html';
 import {fillPlaceholders, getFirstName} from '../../utils/placeholders';
 
 /** Returns `insertTemplate`, and fills in placeholders as soon as their values are known. */
 export function useTemplateContent(form, editor) {
   const {account, mailbox} = useProfile().data;
-  const {to, displayNames, subject, bodyHtml} = form.values;
-  const firstName = getFirstName(displayNames[to[0]]);
+  const {to, subject, bodyHtml} = form.values;
+  const firstName = getFirstName(getDisplayName(form.values, to[0]));
   const placeholderValues = new Map([
     ['first name', firstName],
     ['my name', mailbox.displayName],

@@ -79,6 +79,7 @@ function Conversation({thread, folder, navigation}) {
   return (
     <Screen
       layout="cards"
+      offlineMessage={t('offline.queued')}
       header={<Header actions={actions} />}
       footer={newestMessage && <ReplyBar message={newestMessage} />}>
       <SubjectLine horizontal align="flex-start">

@@ -28,7 +28,7 @@ export function useReplyActions(message) {
   const forward = {
     icon: 'share',
     label: t('mail.message.forward'),
-    onPress: () => openCompose(createForwardDraft(message, fromAddresses)),
+    onPress: () => openCompose(createForwardDraft(message)),
   };
   const hasOtherParticipants =
     getOtherParticipants(message, fromAddresses).length > 0;

@@ -104,6 +104,7 @@ function VerifyButtons({domain, isOnboarding}) {
               : t('domains.records.verify')
           }
           variant={domain.status === 'active' ? 'secondary' : 'primary'}
+          needsConnection
           isLoading={verifyDomain.isPending}
           onPress={() =>
             verifyDomain.mutateAsync(domain.id).then(showResult, showErrorToast)

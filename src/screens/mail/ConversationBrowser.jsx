@@ -5,6 +5,7 @@ import DayList from '../../components/DayList';
 import DeleteForeverDialog from '../../components/mail/DeleteForeverDialog';
 import Screen from '../../components/ui/Screen';
 import {useConfirmedThreadActions} from '../../hooks/useConfirmedThreadActions';
+import {useDateFormat} from '../../hooks/useDateFormat';
 import {useOpenDraft} from '../../hooks/useDrafts';
 import {useConversations} from '../../hooks/useMail';
 import ConversationRow from './ConversationRow';
@@ -25,6 +26,7 @@ export default function ConversationBrowser({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {formatDayAndTime} = useDateFormat();
   const {folder} = view;
   const query = useConversations(view);
   const selection = useSelection(view, query.data);
@@ -41,6 +43,15 @@ export default function ConversationBrowser({
         : navigation.navigate('Conversation', {threadId, folder}),
     [folder, navigation, openDraft],
   );
+
+  function describeOfflineState() {
+    if (view.q || placeholder) {
+      return t('offline.search');
+    }
+    return query.dataUpdatedAt > 0
+      ? t('offline.savedMail', {time: formatDayAndTime(query.dataUpdatedAt)})
+      : t('offline.queued');
+  }
 
   function renderRow(conversation) {
     return (
@@ -66,6 +77,7 @@ export default function ConversationBrowser({
   return (
     <Screen
       layout="list"
+      offlineMessage={describeOfflineState()}
       header={selection.isActive ? selectionHeader : header}
       overlay={overlay}>
       {placeholder || (

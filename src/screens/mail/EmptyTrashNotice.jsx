@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import DeleteForeverDialog from '../../components/mail/DeleteForeverDialog';
 import Notice from '../../components/ui/Notice';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useEmptyTrash} from '../../hooks/useMail';
-import {getSpacing} from '../../theme';
 import {showToast} from '../../utils/toast';
 
 export default function EmptyTrashNotice({conversationCount = 0}) {
@@ -15,7 +13,8 @@ export default function EmptyTrashNotice({conversationCount = 0}) {
   return (
     <>
       {conversationCount > 0 && (
-        <InsetNotice
+        <Notice
+          isInset
           icon="trash-can-outline"
           message={t('mail.trash.notice')}
           action={{label: t('mail.trash.empty'), onPress: dialog.open}}
@@ -30,7 +29,3 @@ export default function EmptyTrashNotice({conversationCount = 0}) {
     </>
   );
 }
-
-const InsetNotice = styled(Notice)`
-  margin: ${getSpacing('md')} ${getSpacing('md')} 0;
-`;

@@ -1,9 +1,7 @@
 import {Linking} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import Notice from '../../components/ui/Notice';
 import {usePushPermission, useRequestPushPermission} from '../../hooks/usePush';
-import {getSpacing} from '../../theme';
 
 export default function PermissionNotice() {
   const {t} = useTranslation();
@@ -24,14 +22,11 @@ export default function PermissionNotice() {
     return null;
   }
   return (
-    <InsetNotice
+    <Notice
+      isInset
       icon="bell-off-outline"
       message={t(`notifications.permission.${permission}`)}
       action={actions[permission]}
     />
   );
 }
-
-const InsetNotice = styled(Notice)`
-  margin: ${getSpacing('md')} ${getSpacing('md')} 0;
-`;

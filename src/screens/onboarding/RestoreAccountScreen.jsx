@@ -30,6 +30,7 @@ export default function RestoreAccountScreen() {
         deletion.canCancel && (
           <Button
             label={t('onboarding.restore.submit')}
+            needsConnection
             isLoading={cancelDeletion.isPending}
             onPress={handleRestore}
           />

@@ -26,6 +26,7 @@ export default function SenderForm({submitLabel, onSubmit}) {
       <FormError message={form.formError} />
       <Button
         label={submitLabel}
+        needsConnection
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />

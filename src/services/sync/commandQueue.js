@@ -4,16 +4,10 @@ import {
   commandsReplaced,
   selectCommands,
 } from '../../store/commandsSlice';
+import {selectSessionEndReason} from '../../store/sessionSlice';
+import {getRetryDelayMs} from '../../utils/backoff';
 import {createUuid} from '../../utils/uuid';
-import {ApiError} from '../ApiError';
-
-const RETRY_DELAY_MS = 3000;
-const TRANSIENT_STATUSES = [0, 401, 408, 502, 503, 504];
-
-/** Whether the request may succeed unchanged once the connection or the session is back. */
-export function isTransientError(error) {
-  return TRANSIENT_STATUSES.includes(error.status) && error.code !== 'canceled';
-}
+import {ApiError, isTransientError} from '../ApiError';
 
 /** A command that carries a draft is replaced by any later command for that draft. */
 function isSupersededBy(command, laterCommand) {
@@ -40,11 +34,15 @@ export function createCommandQueue({
   let isStarted = false;
   let isFlushing = false;
   let retryTimer = null;
+  let failureCount = 0;
   let lastCreatedAt = 0;
 
   const getCommands = () => selectCommands(store.getState());
   const isQueued = command =>
     isStarted && getCommands().some(({id}) => id === command.id);
+  // Compose saves its draft when a session's end closes it. Only an expired session keeps that draft.
+  const isSignedOut = () =>
+    ['signedOut', 'deleted'].includes(selectSessionEndReason(store.getState()));
   const getNextCommand = () =>
     isStarted && getCommands().find(({rejection}) => !rejection);
 
@@ -101,7 +99,9 @@ export function createCommandQueue({
     }
     isFlushing = false;
     if (getNextCommand()) {
-      retryTimer = setTimeout(flushCommands, RETRY_DELAY_MS);
+      retryTimer = setTimeout(flushCommands, getRetryDelayMs(failureCount++));
+    } else {
+      failureCount = 0;
     }
   }
 
@@ -110,6 +110,9 @@ export function createCommandQueue({
    * `outcome.wasAttempted` and `outcome.result`.
    */
   async function enqueueCommand(type, payload) {
+    if (isSignedOut()) {
+      return {};
+    }
     lastCreatedAt = Math.max(Date.now(), lastCreatedAt + 1);
     const command = {id: createUuid(), type, payload, createdAt: lastCreatedAt};
     try {
@@ -142,6 +145,7 @@ export function createCommandQueue({
     }
   }
 
+  /** Resolves with the commands that were stored. */
   async function startQueue() {
     isStarted = true;
     const commands = await storage.loadCommands();
@@ -150,6 +154,7 @@ export function createCommandQueue({
       store.dispatch(commandsReplaced(commands));
       flushCommands();
     }
+    return commands;
   }
 
   function stopQueue() {

@@ -27,6 +27,8 @@ export function createCommandStorage(storage, userId) {
   }
 
   return {
+    clearCommands: async () =>
+      Promise.all((await listKeys()).map(key => storage.removeItem(key))),
     loadCommands: () => runInOrder(readCommands),
     saveCommand: command =>
       runInOrder(() =>
@@ -35,4 +37,9 @@ export function createCommandStorage(storage, userId) {
     removeCommand: commandId =>
       runInOrder(() => storage.removeItem(keyPrefix + commandId)),
   };
+}
+
+export async function clearUnsentMail({storage, fileStore}, userId) {
+  await createCommandStorage(storage, userId).clearCommands();
+  await fileStore.removeCopies(userId, () => true);
 }

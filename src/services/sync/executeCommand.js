@@ -1,7 +1,6 @@
-import {ApiError} from '../ApiError';
+import {ApiError, isTransientError} from '../ApiError';
 import * as draftService from '../draftService';
 import * as mailService from '../mailService';
-import {isTransientError} from './commandQueue';
 
 const getThreadIds = conversations =>
   conversations.map(({threadId}) => threadId);

@@ -1,4 +1,6 @@
 import {jest} from '@jest/globals';
+import {createFakeConnectivity} from '../createFakeConnectivity';
+import {createFakeFileStore} from '../createFakeFileStore';
 import {createFakeKeychain} from '../createFakeKeychain';
 import {createFakePushService} from '../createFakePushService';
 import FakeDateTimePicker from './FakeDateTimePicker';
@@ -21,6 +23,7 @@ function createMemoryStorage() {
 export function createFakePlatform({pushPromptResult} = {}) {
   return {
     clipboard: {setString: jest.fn()},
+    connectivity: createFakeConnectivity(),
     device: {
       getName: () => 'Test phone',
       getAppVersion: () => '1.0.0 (1)',
@@ -34,6 +37,7 @@ export function createFakePlatform({pushPromptResult} = {}) {
     },
     documentPicker: {pickDocuments: jest.fn(async () => [])},
     documentViewer: {openFile: jest.fn(async () => {})},
+    fileStore: createFakeFileStore(),
     fileTransfer: {
       uploadFile: jest.fn(uploadFile),
       downloadFile: jest.fn(downloadFile),

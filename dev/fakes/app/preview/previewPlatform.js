@@ -1,5 +1,7 @@
 import {version} from '../../../../package.json';
 import {getFirstDayOfWeek} from '../../../../src/platform/firstDayOfWeek';
+import {createFakeConnectivity} from '../createFakeConnectivity';
+import {createFakeFileStore} from '../createFakeFileStore';
 import {createFakeKeychain} from '../createFakeKeychain';
 import {fileTransfer, pickFiles, saveFile} from './browserFiles';
 import FakeDateTimePicker from './FakeDateTimePicker';
@@ -14,6 +16,11 @@ const storage = {
   removeItem: async key => localStorage.removeItem(key),
   getAllKeys: async () => Object.keys(localStorage),
 };
+
+// The browser's offline mode, in its developer tools, acts as airplane mode.
+const connectivity = createFakeConnectivity();
+window.addEventListener('online', () => connectivity.setHasNetwork(true));
+window.addEventListener('offline', () => connectivity.setHasNetwork(false));
 
 function getLocale() {
   const {locale, hour12, timeZone} = new Intl.DateTimeFormat(undefined, {
@@ -34,6 +41,7 @@ function copyText(text) {
 /** The device services of src/platform, built on browser APIs. Sharing copies text and saves files. */
 export const previewPlatform = {
   clipboard: {setString: copyText},
+  connectivity,
   device: {
     getName: () => 'Browser preview',
     getAppVersion: () => version,
@@ -42,6 +50,7 @@ export const previewPlatform = {
   },
   documentPicker: {pickDocuments: () => pickFiles({accept: '', limit: 0})},
   documentViewer: {openFile: saveFile},
+  fileStore: createFakeFileStore(),
   fileTransfer,
   imagePicker: {pickImages: ({limit}) => pickFiles({accept: 'image/*', limit})},
   keychain: createFakeKeychain(storage),
