@@ -42,3 +42,7 @@ export function decodeTimeCursor(cursor, timeField) {
   const [epochMs, id] = decodeCursor(cursor, TIME_SORT_KEY_PATTERN).split(' ');
   return {[timeField]: new Date(Number(epochMs)), id};
 }
+
+export function createSinglePage(items) {
+  return {items, nextCursor: null};
+}

@@ -42,7 +42,10 @@ export async function runSeedStep({context}) {
   const photo = await uploadSignaturePhoto(context, maya.mailboxId, [
     await sharp(Buffer.from(PORTRAIT_SVG)).png().toBuffer(),
   ]);
-  const links = [maya.address.split('@')[1], `mailto:${maya.address}`];
+  const links = [
+    maya.address.split('@')[1],
+    'instagram.com/harborpine.example',
+  ];
 
   for (const fields of [
     {layout: 'classic', photoId: photo.id, links, isDefault: true},

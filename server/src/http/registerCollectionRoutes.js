@@ -1,3 +1,4 @@
+import {createSinglePage} from '../pagination.js';
 import {MAILBOX_ROUTE} from './access.js';
 import {validateInput} from './validateInput.js';
 
@@ -7,10 +8,9 @@ export function registerCollectionRoutes(
   context,
   {path, schema, listRecords, createRecord, updateRecord, deleteRecord},
 ) {
-  app.get(path, MAILBOX_ROUTE, async ({caller}) => ({
-    items: await listRecords(context, caller.mailboxId),
-    nextCursor: null,
-  }));
+  app.get(path, MAILBOX_ROUTE, async ({caller}) =>
+    createSinglePage(await listRecords(context, caller.mailboxId)),
+  );
 
   app.post(path, MAILBOX_ROUTE, ({caller, body}, reply) => {
     reply.code(201);

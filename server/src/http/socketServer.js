@@ -31,12 +31,13 @@ export function createSocketServer(pool, logger) {
   });
 }
 
-function listRoomNames({sessionId, userId, accountId, mailboxId}) {
+function listRoomNames({sessionId, userId, accountId, mailboxId, restriction}) {
   return Object.entries({
     session: sessionId,
     user: userId,
     account: accountId,
-    mailbox: mailboxId,
+    // Pushes carry senders and subjects, which a restricted session may not read.
+    mailbox: restriction ? null : mailboxId,
   })
     .filter(([, id]) => id)
     .map(([recordType, id]) => getRoomName(recordType, id));

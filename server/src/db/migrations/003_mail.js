@@ -188,10 +188,11 @@ const POLICY_TABLES = sql`
     idempotency_key text,
     recipient_count integer not null,
     response json not null,
+    send_at timestamptz,
     created_at timestamptz not null,
     unique (idempotency_key, mailbox_id)
   );
-  create index on send_requests (mailbox_id, created_at);
+  create index on send_requests (mailbox_id, coalesce(send_at, created_at));
 
   create table spam_settings (
     mailbox_id uuid primary key references mailboxes on delete cascade,

@@ -1,6 +1,7 @@
 import {aliasSchema, aliasToggleSchema} from '@firmpost/common/schemas/aliases';
 import {MAILBOX_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
+import {createSinglePage} from '../../pagination.js';
 import {
   createAlias,
   deleteAlias,
@@ -9,10 +10,9 @@ import {
 } from './aliases.js';
 
 export function registerRoutes(app, context) {
-  app.get('/aliases', MAILBOX_ROUTE, async ({caller}) => ({
-    items: await listAliases(context, caller.mailboxId),
-    nextCursor: null,
-  }));
+  app.get('/aliases', MAILBOX_ROUTE, async ({caller}) =>
+    createSinglePage(await listAliases(context, caller.mailboxId)),
+  );
 
   app.post('/aliases', MAILBOX_ROUTE, ({caller, body}, reply) => {
     const {localPart} = validateInput(aliasSchema, body);

@@ -6,6 +6,7 @@ import {
 } from '@firmpost/common/schemas/accounts';
 import {RESTRICTED_SESSION_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
+import {createSinglePage} from '../../pagination.js';
 import {changePassword, replaceTemporaryPassword} from './passwordChange.js';
 import {
   confirmRecoveryEmail,
@@ -51,10 +52,9 @@ export function registerCredentialRoutes(app, context) {
     return reply.code(204).send();
   });
 
-  app.get('/sessions', async request => ({
-    items: await listSessions(context, request.caller),
-    nextCursor: null,
-  }));
+  app.get('/sessions', async request =>
+    createSinglePage(await listSessions(context, request.caller)),
+  );
 
   app.delete('/sessions/:id', async (request, reply) => {
     await revokeSession(context, request.caller.userId, request.params.id);

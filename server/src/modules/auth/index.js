@@ -4,6 +4,7 @@ export {
   authenticateCaller,
   createSession,
   revokeUserSessions,
+  subscribeIfUnrestricted,
 } from './sessions.js';
 export {confirmPassword} from './passwordChange.js';
 export {enqueueAdminResetMail} from './signIn.js';

@@ -8,7 +8,7 @@ import {
   verifyPassword,
 } from '../accounts/index.js';
 import {limitSignInFailures} from './rateLimits.js';
-import {revokeUserSessions} from './sessions.js';
+import {revokeUserSessions, subscribeIfUnrestricted} from './sessions.js';
 
 /** Throws `wrong_password` for `field`. Failures are limited for the user, from whichever IP address. */
 export async function confirmPassword(
@@ -68,4 +68,5 @@ export async function replaceTemporaryPassword(context, caller, password) {
     );
   }
   await savePassword(context, caller, password);
+  await subscribeIfUnrestricted(context, caller);
 }

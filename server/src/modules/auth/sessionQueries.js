@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
 /** The error code with which most routes reject the session, or null. */
-const RESTRICTION = sql`
+const RESTRICTION_COLUMN = sql`
   case
     when coalesce(accounts.deletion_requested_at, users.deletion_requested_at) is not null then 'deletion_pending'
     when users.is_password_temporary then 'password_change_required'
@@ -25,7 +25,7 @@ export function findSessionByAccessToken(db, accessTokenHash, refreshedAfter) {
       'users.accountId',
       'users.role',
       'mailboxes.id as mailboxId',
-      RESTRICTION,
+      RESTRICTION_COLUMN,
     ])
     .where('sessions.accessTokenHash', '=', accessTokenHash)
     .where('sessions.refreshedAt', '>', refreshedAfter)
@@ -102,4 +102,13 @@ export function deleteSession(db, userId, sessionId) {
     .where('id', '=', sessionId)
     .returning('id')
     .executeTakeFirst();
+}
+
+export function getUserRestriction(db, userId) {
+  return db
+    .selectFrom('users')
+    .innerJoin('accounts', 'accounts.id', 'users.accountId')
+    .select(RESTRICTION_COLUMN)
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
 }

@@ -3,7 +3,7 @@ import {
   SESSION_IDLE_LIFETIME_MS,
 } from '@firmpost/common/limits/accounts';
 import {NotFoundError, UnauthorizedError} from '../../errors.js';
-import {disconnectSession} from '../../liveEvents.js';
+import {disconnectSession, subscribeUserToMailbox} from '../../liveEvents.js';
 import {generateToken, hashSecret} from '../../secrets.js';
 import {addMilliseconds} from '../../time.js';
 import {deleteUserCodes} from './codeQueries.js';
@@ -13,6 +13,7 @@ import {
   deleteSessionsByToken,
   deleteUserSessions,
   findSessionByAccessToken,
+  getUserRestriction,
   insertSession,
   listUserSessions,
   rotateSessionTokens,
@@ -130,4 +131,12 @@ export async function revokeSession(context, userId, sessionId) {
     throw new NotFoundError('Session', sessionId);
   }
   disconnectSession(context, session.id);
+}
+
+/** Call it after lifting a restriction. The user's open sockets get mail events once none is left. */
+export async function subscribeIfUnrestricted(context, {userId, mailboxId}) {
+  const {restriction} = await getUserRestriction(context.db, userId);
+  if (mailboxId && !restriction) {
+    subscribeUserToMailbox(context, userId, mailboxId);
+  }
 }

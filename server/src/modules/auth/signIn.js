@@ -78,14 +78,17 @@ export async function requestSignInCode(context, {email, purpose}, ip) {
 }
 
 /** True when the recovery address has come to be hosted here, in someone else's mailbox. */
-async function isRecoveryEmailCaptured(context, user) {
+async function isRecoveryEmailInOtherMailbox(context, user) {
   const recipient = await resolveRecipient(context, user.recoveryEmail);
   return Boolean(recipient) && recipient.userId !== user.id;
 }
 
 export async function sendSignInCode(context, {email, purpose, isAdminReset}) {
   const user = await findUserByEmail(context.db, email);
-  if (!user?.recoveryEmail || (await isRecoveryEmailCaptured(context, user))) {
+  if (
+    !user?.recoveryEmail ||
+    (await isRecoveryEmailInOtherMailbox(context, user))
+  ) {
     return;
   }
   const code = await issueCode(

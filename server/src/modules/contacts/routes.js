@@ -1,15 +1,17 @@
 import {searchQuerySchema} from '@firmpost/common/schemas/conversations';
 import {MAILBOX_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
+import {createSinglePage} from '../../pagination.js';
 import {suggestContacts} from './contacts.js';
 
 export function registerRoutes(app, context) {
-  app.get('/contacts', MAILBOX_ROUTE, async ({caller, query}) => ({
-    items: await suggestContacts(
-      context,
-      caller,
-      validateInput(searchQuerySchema, query).q,
+  app.get('/contacts', MAILBOX_ROUTE, async ({caller, query}) =>
+    createSinglePage(
+      await suggestContacts(
+        context,
+        caller,
+        validateInput(searchQuerySchema, query).q,
+      ),
     ),
-    nextCursor: null,
-  }));
+  );
 }

@@ -1,5 +1,9 @@
 import {FOLDERS} from '@firmpost/common/folders';
-import {createTimePage, decodeTimeCursor} from '../../pagination.js';
+import {
+  createSinglePage,
+  createTimePage,
+  decodeTimeCursor,
+} from '../../pagination.js';
 import {serializeFollowUp} from '../messages/index.js';
 import {searchMessages} from '../search/index.js';
 import {
@@ -60,5 +64,5 @@ export async function listFolders({db}, mailboxId) {
         unreadCount: 0,
       },
   );
-  return {items, nextCursor: null};
+  return createSinglePage(items);
 }

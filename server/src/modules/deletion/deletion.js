@@ -11,7 +11,11 @@ import {
   updateAccount,
   updateUser,
 } from '../accounts/index.js';
-import {confirmPassword, revokeUserSessions} from '../auth/index.js';
+import {
+  confirmPassword,
+  revokeUserSessions,
+  subscribeIfUnrestricted,
+} from '../auth/index.js';
 import {enqueueNotice} from '../systemMail/index.js';
 
 const PURGE_DELAY_MS = DELETION_GRACE_DAY_COUNT * DAY_MS;
@@ -67,7 +71,7 @@ export async function requestDeletion(
   });
 }
 
-export function cancelDeletion(context, {accountId, userId, role}) {
+export function cancelDeletion(context, {accountId, userId, mailboxId, role}) {
   return runInTransaction(context, async transaction => {
     const {db} = transaction;
     if (role === 'admin') {
@@ -76,6 +80,7 @@ export function cancelDeletion(context, {accountId, userId, role}) {
       throw new ForbiddenError('forbidden', `User ${userId} is not an admin`);
     }
     await updateUser(db, userId, {deletionRequestedAt: null});
+    await subscribeIfUnrestricted(transaction, {userId, mailboxId});
     emitAccountChange(transaction, accountId);
   });
 }

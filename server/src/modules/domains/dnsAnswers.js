@@ -1,7 +1,7 @@
 import {DKIM_SELECTOR} from './dkimKeys.js';
 
 /** The labels that each record's name has before the domain. */
-export const PREFIXES = {
+export const RECORD_NAME_PREFIXES = {
   dkim: `${DKIM_SELECTOR}._domainkey`,
   dmarc: '_dmarc',
   website: 'www',
@@ -39,9 +39,21 @@ export async function fetchDnsAnswers(dnsResolver, domainName) {
   const [mx, txt, dkim, dmarc, website] = await Promise.all([
     queryRecords(dnsResolver, domainName, 'MX'),
     queryRecords(dnsResolver, domainName, 'TXT'),
-    queryRecords(dnsResolver, `${PREFIXES.dkim}.${domainName}`, 'TXT'),
-    queryRecords(dnsResolver, `${PREFIXES.dmarc}.${domainName}`, 'TXT'),
-    queryRecords(dnsResolver, `${PREFIXES.website}.${domainName}`, 'CNAME'),
+    queryRecords(
+      dnsResolver,
+      `${RECORD_NAME_PREFIXES.dkim}.${domainName}`,
+      'TXT',
+    ),
+    queryRecords(
+      dnsResolver,
+      `${RECORD_NAME_PREFIXES.dmarc}.${domainName}`,
+      'TXT',
+    ),
+    queryRecords(
+      dnsResolver,
+      `${RECORD_NAME_PREFIXES.website}.${domainName}`,
+      'CNAME',
+    ),
   ]);
   return {
     mx: mx.values,

@@ -1,5 +1,5 @@
 import {getSubdomain} from 'tldts';
-import {PREFIXES} from './dnsAnswers.js';
+import {RECORD_NAME_PREFIXES} from './dnsAnswers.js';
 import {
   checkCname,
   checkDkim,
@@ -91,8 +91,8 @@ export function listRecords(config, domain) {
       return {
         ...record,
         ...result,
-        name: joinLabels(PREFIXES[record.kind], domain.name),
-        host: joinLabels(PREFIXES[record.kind], subdomain) || '@',
+        name: joinLabels(RECORD_NAME_PREFIXES[record.kind], domain.name),
+        host: joinLabels(RECORD_NAME_PREFIXES[record.kind], subdomain) || '@',
         isRequired: !OPTIONAL_KINDS.includes(record.kind),
         ok: result.state === 'found',
       };

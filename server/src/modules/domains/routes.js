@@ -4,6 +4,7 @@ import {
 } from '@firmpost/common/schemas/domains';
 import {ADMIN_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
+import {createSinglePage} from '../../pagination.js';
 import {
   connectDomain,
   getDomain,
@@ -20,10 +21,9 @@ export function registerRoutes(app, context) {
     return checkFreeDomain(context, name);
   });
 
-  app.get('/domains', ADMIN_ROUTE, async ({caller}) => ({
-    items: await listDomains(context, caller.accountId),
-    nextCursor: null,
-  }));
+  app.get('/domains', ADMIN_ROUTE, async ({caller}) =>
+    createSinglePage(await listDomains(context, caller.accountId)),
+  );
 
   app.post('/domains', ADMIN_ROUTE, ({caller, body}, reply) => {
     const {name} = validateInput(connectedDomainSchema, body);

@@ -4,6 +4,7 @@ import {
   countRows,
   getFolderCounts,
   listSubjects,
+  moveThread,
   queueMessage,
   receiveMessage,
   saveDraft,
@@ -133,4 +134,19 @@ test("PUT /drafts/:id returns 404 for a teammate's draft and leaves it unchanged
     (await teammate.client.get(`/messages/${draft.id}/draft`)).body,
     draft,
   );
+});
+
+test('a reply can be sent after the message that it answers was deleted', async () => {
+  const owner = await server.createOwner();
+  const original = await receiveMessage(server, owner);
+  await moveThread(owner, original, 'trash');
+  await owner.client.delete('/folders/trash/messages');
+
+  const {state} = await sendMessage(server, owner, {
+    fromAddress: owner.address,
+    replyToMessageId: original.id,
+    bodyHtml: '',
+  });
+
+  assert.equal(state, 'sent');
 });

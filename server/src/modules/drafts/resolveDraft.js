@@ -4,12 +4,13 @@ import {InvalidInputError, TooLargeError} from '../../errors.js';
 import {cleanLine} from '../../text/cleanText.js';
 import {getAttachments, sumAttachmentSizes} from '../attachments/index.js';
 import {listSenderIdentities} from '../mailboxes/index.js';
-import {getMessageWithContent} from '../messages/index.js';
+import {getMessageWithContent, isMessageIdInUse} from '../messages/index.js';
 import {findSignature} from '../signatures/index.js';
 
 async function findSource(db, mailboxId, {replyToMessageId, forwardMessageId}) {
   const messageId = replyToMessageId ?? forwardMessageId;
-  if (!messageId) {
+  // A source that was deleted must not keep the draft from being saved.
+  if (!messageId || !(await isMessageIdInUse(db, messageId))) {
     return undefined;
   }
   return {

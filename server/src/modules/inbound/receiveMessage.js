@@ -11,6 +11,10 @@ import {isMailboxFull} from '../storage/index.js';
 import {checkDmarcFailure} from './checkDmarcFailure.js';
 import {SmtpError} from './SmtpError.js';
 
+/** Every recipient knows a Message-ID, so only a mail system's report about it is believed. */
+const MAIL_SYSTEM_SENDER_PATTERN =
+  /^(mailer-daemon|postmaster|microsoftexchange\w*)?(@|$)/;
+
 /** Resolves to `{mailboxId, address}`, or throws the reply to `RCPT`. */
 export async function acceptRecipient(context, address) {
   const recipient = await resolveRecipient(context, address);
@@ -57,7 +61,12 @@ async function deliverToMailbox(
       spamScore: verdict.spamScore,
       spamReason,
     });
-    await applyDeliveryReport(transaction, message, parsedMessage);
+    const isDeliveryReport =
+      parsedMessage.deliveryReport.length > 0 &&
+      MAIL_SYSTEM_SENDER_PATTERN.test(message.fromAddress);
+    if (isDeliveryReport && !verdict.failsDmarcPolicy) {
+      await applyDeliveryReport(transaction, message, parsedMessage);
+    }
     if (!spamReason && !parsedMessage.isAutomatic) {
       await recordContacts(transaction, message, [message.fromAddress]);
     }
@@ -67,7 +76,7 @@ async function deliverToMailbox(
       await cancelAnsweredFollowUps(transaction, message);
     }
     // A bounce is pushed as a failed send instead.
-    if (!spamReason && parsedMessage.deliveryReport.length === 0) {
+    if (!spamReason && !isDeliveryReport) {
       pushNewMail(transaction, message);
     }
   });

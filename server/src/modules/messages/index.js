@@ -2,6 +2,7 @@ export {deleteMessages} from './deleteMessages.js';
 export {
   findMessage,
   getMessageWithContent,
+  isMessageIdInUse,
   isVisibleFromFolder,
   revertPendingMessages,
   updateMessages,

@@ -47,6 +47,16 @@ export function findMessage(db, mailboxId, messageId) {
     .executeTakeFirst();
 }
 
+export async function isMessageIdInUse(db, messageId) {
+  return Boolean(
+    await db
+      .selectFrom('messages')
+      .select('id')
+      .where('id', '=', messageId)
+      .executeTakeFirst(),
+  );
+}
+
 function getById(query, messageId) {
   return query
     .where('id', '=', messageId)

@@ -6,7 +6,9 @@ import {
   getFolderCounts,
   listSubjects,
   queueMessage,
+  readMessage,
   receiveMessage,
+  sendMessage,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 import {transferMail} from './transferMail.js';
@@ -50,6 +52,7 @@ test('transferMail keeps both mailboxes consistent when they hold the same messa
 
   await runTransfer();
 
+  assert.deepEqual(await getFolderCounts(target), {inbox: [1, 1]});
   await assertMailboxConsistent(server, source);
   await assertMailboxConsistent(server, target);
 });
@@ -63,4 +66,21 @@ test('transferMail turns unsent mail into a draft', async () => {
 
   assert.deepEqual(await getFolderCounts(target), {drafts: [1, 0]});
   assert.deepEqual(await server.externalMail.listMessages(to[0]), []);
+});
+
+test('transferMail keeps the record of a partly delivered message', async () => {
+  const {source, target, runTransfer} = await createTransfer();
+  server.sink.rejectAddress('slow@external.example', 451);
+  const {id} = await sendMessage(server, source, {
+    to: ['fast@external.example', 'slow@external.example'],
+    bodyHtml: '',
+  });
+
+  await runTransfer();
+
+  const {recipients} = await readMessage(target, id);
+  assert.deepEqual(
+    recipients.map(({status}) => status),
+    ['accepted', 'failed'],
+  );
 });

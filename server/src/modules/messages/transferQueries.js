@@ -60,3 +60,36 @@ export async function deleteDerivedRows(db, mailboxId) {
     storageBytes: usage?.storageBytes ?? 0,
   };
 }
+
+export async function failUnfinishedDeliveries(db, mailboxId, failureMessage) {
+  await sql`
+    with failed as (
+      update message_recipients set status = 'failed', failure_message = ${failureMessage}
+      where status in ('pending', 'delayed')
+        and message_id in (select id from messages where mailbox_id = ${mailboxId})
+      returning message_id
+    )
+    update messages set state = 'failed', sent_at = claimed_at, send_at = null
+    where id in (select message_id from failed)
+  `.execute(db);
+}
+
+/** Gives each source thread that shares a Message-ID with a target thread its id, and returns those ids. */
+export async function adoptSharedThreads(db, sourceMailboxId, targetMailboxId) {
+  const buildUpdate = tableName => sql`
+    update ${sql.table(tableName)} set thread_id = new_id from pairs
+    where mailbox_id = ${sourceMailboxId} and thread_id = old_id
+  `;
+  const {rows} = await sql`
+    with pairs as (
+      select distinct on (source.thread_id) source.thread_id as old_id, target.thread_id as new_id
+      from thread_references as source
+      join thread_references as target using (internet_message_id)
+      where source.mailbox_id = ${sourceMailboxId} and target.mailbox_id = ${targetMailboxId}
+    ),
+    message_rows as (${buildUpdate('messages')}),
+    reference_rows as (${buildUpdate('thread_references')})
+    select new_id from pairs
+  `.execute(db);
+  return rows.map(row => row.newId);
+}

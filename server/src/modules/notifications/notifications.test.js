@@ -107,3 +107,28 @@ test('the feed pages through notifications with their own details', async () => 
     ['Sam'],
   );
 });
+
+test('a session with a temporary password gets pushes only after replacing it', async () => {
+  const teammate = await server.createTeammate(await server.createOwner());
+  await server.context.db
+    .updateTable('users')
+    .set({isPasswordTemporary: true})
+    .where('id', '=', teammate.userId)
+    .execute();
+  const {socket} = await server.connectSocket(teammate.session.accessToken);
+  const firstPush = once(socket, 'push');
+
+  await server.externalMail.sendMessage({
+    to: teammate.address,
+    subject: 'Before',
+  });
+  await teammate.client.put('/me/initial-password', {
+    password: 'a new password',
+  });
+  await server.externalMail.sendMessage({
+    to: teammate.address,
+    subject: 'After',
+  });
+
+  assert.equal((await firstPush)[0].body, 'After');
+});

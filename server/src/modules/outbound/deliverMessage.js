@@ -12,7 +12,7 @@ import {buildMime} from './buildMime.js';
 import {claimMessage} from './deliveryQueries.js';
 import {isAwaitingDelivery, recordDeliveryResults} from './deliveryResults.js';
 import {
-  describeFailure,
+  createFailureResult,
   EXPIRED_MESSAGE,
   SENDER_UNAVAILABLE_MESSAGE,
 } from './failureMessages.js';
@@ -72,14 +72,11 @@ async function attemptDelivery(
     recipients,
     raw,
   });
-  return results.map(({address, status, diagnostic}) => ({
-    address,
-    status,
-    failureMessage:
-      status === 'failed'
-        ? describeFailure(extractStatusCode(diagnostic))
-        : null,
-  }));
+  return results.map(({address, status, diagnostic}) =>
+    status === 'failed'
+      ? createFailureResult(address, extractStatusCode(diagnostic))
+      : {address, status},
+  );
 }
 
 /** A tracked message is one copy for each recipient. The pixel comes first, since clients fold or cut the end. */

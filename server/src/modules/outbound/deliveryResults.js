@@ -10,7 +10,7 @@ import {
 } from '../notifications/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {findSentMessage, updateRecipients} from './deliveryQueries.js';
-import {describeFailure, UNKNOWN_ADDRESS_MESSAGE} from './failureMessages.js';
+import {createFailureResult} from './failureMessages.js';
 
 export function isAwaitingDelivery({status}) {
   return status === 'pending' || status === 'delayed';
@@ -25,7 +25,7 @@ function listAddresses(recipients) {
 }
 
 /** A message has one failure notification, for its latest failure. */
-async function reportFailure(transaction, message, address, recipients) {
+async function reportFailures(transaction, message, failures, recipients) {
   const {id, mailboxId, followUpStatus} = message;
   const isReplyImpossible =
     followUpStatus === 'waiting' && recipients.every(isFailed);
@@ -37,7 +37,14 @@ async function reportFailure(transaction, message, address, recipients) {
     kind: 'failure',
     refId: id,
   });
-  await notifyAboutMessage(transaction, message, address, {kind: 'failure'});
+  await notifyAboutMessage(transaction, message, failures[0].address, {
+    kind: 'failure',
+  });
+  await deleteContacts(
+    transaction.db,
+    mailboxId,
+    listAddresses(failures.filter(failure => failure.isUnknownAddress)),
+  );
 }
 
 /** Records `{address, status, failureMessage?}` results, and derives the message's state from them. */
@@ -46,7 +53,12 @@ export async function recordDeliveryResults(context, message, results) {
 
   await runWithMailboxLock(context, mailboxId, async transaction => {
     const {db} = transaction;
-    const newFailure = (await updateRecipients(db, id, results)).find(isFailed);
+    const changedAddresses = listAddresses(
+      await updateRecipients(db, id, results),
+    );
+    const newFailures = results.filter(
+      result => isFailed(result) && changedAddresses.includes(result.address),
+    );
     const recipients = await listRecipients(db, [id]);
     const hasFailure = recipients.some(isFailed);
     if (hasFailure || !recipients.some(isAwaitingDelivery)) {
@@ -56,23 +68,14 @@ export async function recordDeliveryResults(context, message, results) {
         sendAt: null,
       });
     }
-    if (newFailure) {
-      await reportFailure(transaction, message, newFailure.address, recipients);
+    if (newFailures.length > 0) {
+      await reportFailures(transaction, message, newFailures, recipients);
     }
 
     await recordContacts(
       transaction,
       message,
       listAddresses(results.filter(result => result.status === 'accepted')),
-    );
-    await deleteContacts(
-      db,
-      mailboxId,
-      listAddresses(
-        recipients.filter(
-          recipient => recipient.failureMessage === UNKNOWN_ADDRESS_MESSAGE,
-        ),
-      ),
     );
     await refreshThreads(transaction, mailboxId, [threadId]);
   });
@@ -88,11 +91,9 @@ export async function applyDeliveryReport(
   const results = deliveryReport
     .filter(entry => entry.action === 'failed')
     .flatMap(({recipient, originalRecipient, status}) =>
-      [recipient, originalRecipient].map(address => ({
-        address,
-        status: 'failed',
-        failureMessage: describeFailure(status),
-      })),
+      [recipient, originalRecipient]
+        .filter(Boolean)
+        .map(address => createFailureResult(address, status)),
     );
   if (results.length === 0 || !reportedMessageId) {
     return;

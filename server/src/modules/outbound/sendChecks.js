@@ -8,12 +8,17 @@ import {
 } from '../../errors.js';
 import {addMilliseconds} from '../../time.js';
 import {assertAttachmentClean} from '../attachments/index.js';
-import {countRecipientsSince} from './sendRequestQueries.js';
+import {countRecipientsBetween} from './sendRequestQueries.js';
 
-export function assertSendable(
-  {clock},
-  {identity, attachments, sendAt, signatureId, signature},
-) {
+export function assertSendable({clock}, draft) {
+  const {identity, attachments, sendAt, signatureId, signature} = draft;
+  // A reply can go without its quote, unless its From address was to be taken from there.
+  const requiredSourceId =
+    draft.forwardMessageId ??
+    (draft.fromAddress ? null : draft.replyToMessageId);
+  if (requiredSourceId && !draft.source) {
+    throw new NotFoundError('Message', requiredSourceId);
+  }
   if (identity.domainStatus !== 'active') {
     throw new ConflictError(
       'domain_not_active',
@@ -35,20 +40,23 @@ export function assertSendable(
   attachments.forEach(assertAttachmentClean);
 }
 
+/** Counts mail that leaves within a day of `sendAt`, so that scheduling cannot save up the allowance. */
 export async function assertWithinDailyLimit(
   {config, db, clock},
   {mailboxId, identity},
   recipientCount,
+  sendAt = clock.getCurrentTime(),
 ) {
   const {dailyRecipients, dailyRecipientsOnFreeDomain} = config.rateLimits;
   const maxCount =
     identity.domainSource === 'free'
       ? dailyRecipientsOnFreeDomain
       : dailyRecipients;
-  const usedCount = await countRecipientsSince(
+  const usedCount = await countRecipientsBetween(
     db,
     mailboxId,
-    addMilliseconds(clock.getCurrentTime(), -DAY_MS),
+    addMilliseconds(sendAt, -DAY_MS),
+    addMilliseconds(sendAt, DAY_MS),
   );
   if (usedCount + recipientCount > maxCount) {
     throw new RateLimitError(

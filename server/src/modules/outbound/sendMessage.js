@@ -37,11 +37,12 @@ async function queueMessage(transaction, {draft, body}, idempotencyKey) {
   const {db, clock} = transaction;
   const {mailboxId, identity, trackReceipt} = draft;
   const recipients = [...new Set([...draft.to, ...draft.cc, ...draft.bcc])];
-  await assertWithinDailyLimit(transaction, draft, recipients.length);
 
   const now = clock.getCurrentTime();
   const delayMs = Math.max((draft.sendAt ?? now) - now, UNDO_WINDOW_MS);
   const sendAt = addMilliseconds(now, delayMs);
+  await assertWithinDailyLimit(transaction, draft, recipients.length, sendAt);
+
   const sendRequestId = randomUUID();
   const message = await writeDraft(
     transaction,
@@ -79,6 +80,7 @@ async function queueMessage(transaction, {draft, body}, idempotencyKey) {
     idempotencyKey,
     recipientCount: recipients.length,
     response,
+    sendAt,
     createdAt: now,
   });
   await enqueueJob(

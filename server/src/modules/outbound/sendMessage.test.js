@@ -207,3 +207,16 @@ test('an undone send does not count toward the daily limit', async () => {
 
   assert.equal((await postSend(owner)).status, 201);
 });
+
+test('scheduled mail counts toward the limit of the day that it leaves', async () => {
+  const owner = await server.createOwner();
+  const fields = {
+    to: createAddresses(MAX_RECIPIENT_COUNT),
+    sendAt: getTimeFromNow(5 * DAY_MS),
+  };
+  await queueMessage(owner, fields);
+  await queueMessage(owner, fields);
+  await server.advanceClock(2 * DAY_MS);
+
+  assert.equal((await postSend(owner, fields)).status, 429);
+});

@@ -1,5 +1,7 @@
 import {sql} from 'kysely';
 
+const SEND_TIME = sql`coalesce(send_at, created_at)`;
+
 export async function insertSendRequest(db, sendRequest) {
   await db.insertInto('sendRequests').values(sendRequest).execute();
 }
@@ -17,12 +19,18 @@ export async function findSendResponse(db, mailboxId, idempotencyKey) {
   return row?.response;
 }
 
-export async function countRecipientsSince(db, mailboxId, time) {
+export async function countRecipientsBetween(
+  db,
+  mailboxId,
+  startTime,
+  endTime,
+) {
   const {recipientCount} = await db
     .selectFrom('sendRequests')
     .select(sql`coalesce(sum(recipient_count), 0)`.as('recipientCount'))
     .where('mailboxId', '=', mailboxId)
-    .where('createdAt', '>', time)
+    .where(SEND_TIME, '>', startTime)
+    .where(SEND_TIME, '<', endTime)
     .executeTakeFirstOrThrow();
   return recipientCount;
 }
@@ -36,5 +44,5 @@ export async function clearRecipientCount(db, sendRequestId) {
 }
 
 export async function deleteSendRequestsBefore(db, time) {
-  await db.deleteFrom('sendRequests').where('createdAt', '<', time).execute();
+  await db.deleteFrom('sendRequests').where(SEND_TIME, '<', time).execute();
 }

@@ -5,6 +5,7 @@ import {
 } from '@firmpost/common/schemas/mailboxes';
 import {ADMIN_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
+import {createSinglePage} from '../../pagination.js';
 import {createMailbox} from '../mailboxes/index.js';
 import {addTeammate} from './addTeammate.js';
 import {listTeammates} from './queries.js';
@@ -13,10 +14,9 @@ import {resetTeammatePassword} from './resetTeammatePassword.js';
 import {changeRole} from './roles.js';
 
 export function registerRoutes(app, context) {
-  app.get('/mailboxes', ADMIN_ROUTE, async ({caller}) => ({
-    items: await listTeammates(context.db, caller.accountId),
-    nextCursor: null,
-  }));
+  app.get('/mailboxes', ADMIN_ROUTE, async ({caller}) =>
+    createSinglePage(await listTeammates(context.db, caller.accountId)),
+  );
 
   app.post('/mailboxes', ADMIN_ROUTE, ({caller, body}, reply) => {
     const input = validateInput(mailboxSchema, body);

@@ -1,0 +1,1 @@
+export {cronSchedules, jobs} from './jobs.js';
