@@ -59,13 +59,14 @@ test('the code of a magic link opens the inbox', async () => {
   expect(await screen.findByText('Inbox')).toBeOnTheScreen();
 });
 
-test('a magic link opens the inbox', async () => {
+test('a confirmed magic link opens the inbox', async () => {
   const owner = await server.createOwner({
     email: `${createUniqueName('maya')}+work@external.example`,
   });
   await server.requestApi(null, 'POST', '/auth/magic', owner);
 
   await launchFromLink('sign-in', owner);
+  await pressControl('Sign in');
 
   expect(await screen.findByText('Inbox')).toBeOnTheScreen();
 });

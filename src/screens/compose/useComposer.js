@@ -6,7 +6,6 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDraftActions} from '../../hooks/useDrafts';
 import {useForm} from '../../hooks/useForm';
 import {useSignatures} from '../../hooks/useSignatures';
-import {createDraft} from '../../utils/drafts';
 import {findPlaceholders} from '../../utils/placeholders';
 import {showErrorToast, showToast} from '../../utils/toast';
 import {
@@ -41,7 +40,7 @@ export function useComposer(initialDraft) {
     onSubmit: values =>
       findPlaceholders(values).length > 0
         ? placeholderDialog.open()
-        : queueMessage(values),
+        : queueMessage(),
   });
   const draft = getDraft(form.values);
   const setIsAutosavePaused = useAutosave(draft);
@@ -57,8 +56,8 @@ export function useComposer(initialDraft) {
     }
   }
 
-  function queueMessage(values) {
-    return closeAfter(() => sendDraft(createDraft(values), sendAtRef.current));
+  function queueMessage() {
+    return closeAfter(() => sendDraft(draft, sendAtRef.current));
   }
 
   return {
@@ -67,7 +66,7 @@ export function useComposer(initialDraft) {
     signature: signatures.find(({id}) => id === draft.signatureId),
     placeholderDialogProps: {
       ...placeholderDialog.modalProps,
-      onDone: () => queueMessage(draft).catch(showErrorToast),
+      onDone: () => queueMessage().catch(showErrorToast),
     },
     /** Sends after the undo window, or at the Date `sendAt`. */
     sendMessage(sendAt) {
