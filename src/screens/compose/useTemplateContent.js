@@ -17,7 +17,9 @@ export function useTemplateContent(form, editor) {
 
   function setContent(content) {
     const filledContent = fillPlaceholders(content, placeholderValues);
-    form.setValues(values => ({...values, ...filledContent}));
+    // In a child's effect, Formik's `setValues` would start from the previous render's values.
+    form.setFieldValue('subject', filledContent.subject, false);
+    form.setFieldValue('bodyHtml', filledContent.bodyHtml, false);
     if (filledContent.bodyHtml !== bodyHtml) {
       editor.setHtml(filledContent.bodyHtml);
     }
