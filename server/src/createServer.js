@@ -16,6 +16,9 @@ export async function createServer({pool, ...dependencies}) {
   const context = {
     ...dependencies,
     socketServer: createSocketServer(pool, dependencies.logger),
+    eventChangeHandlers: modules.flatMap(
+      ({handleEventChange}) => handleEventChange ?? [],
+    ),
     rateLimiter: createRateLimiter(pool),
     htmlSanitizer: createHtmlSanitizer(dependencies.logger),
   };

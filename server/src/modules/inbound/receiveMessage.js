@@ -2,13 +2,14 @@ import {runInTransaction} from '../../db/runInTransaction.js';
 import {parseMessage} from '../../mime/parseMessage.js';
 import {recordContacts} from '../contacts/index.js';
 import {cancelAnsweredFollowUps} from '../followUps/index.js';
+import {extractInvitation, receiveInvitation} from '../invitations/index.js';
 import {resolveRecipient} from '../mailboxes/index.js';
 import {isDuplicateMessageError, storeMessage} from '../messages/index.js';
 import {pushNewMail} from '../notifications/index.js';
 import {applyDeliveryReport} from '../outbound/index.js';
 import {findSpamReason} from '../spam/index.js';
 import {isMailboxFull} from '../storage/index.js';
-import {checkDmarcFailure} from './checkDmarcFailure.js';
+import {authenticateSender} from './authenticateSender.js';
 import {SmtpError} from './SmtpError.js';
 
 /** Every recipient knows a Message-ID, so only a mail system's report about it is believed. */
@@ -75,6 +76,11 @@ async function deliverToMailbox(
     if (isHumanReply && !verdict.failsDmarcPolicy) {
       await cancelAnsweredFollowUps(transaction, message);
     }
+    if (parsedMessage.invitation) {
+      await receiveInvitation(transaction, message, parsedMessage.invitation, {
+        isAuthenticated: message.fromAddress === verdict.authenticatedAddress,
+      });
+    }
     // A bounce is pushed as a failed send instead.
     if (!spamReason && !isDeliveryReport) {
       pushNewMail(transaction, message);
@@ -87,13 +93,14 @@ async function deliverToMailbox(
  * retries, and the mailboxes that have it already skip it.
  */
 export async function receiveMessage(context, raw, envelope) {
-  const [failsDmarcPolicy, spamScore] = await Promise.all([
-    checkDmarcFailure(context, raw, envelope),
+  const [authentication, spamScore] = await Promise.all([
+    authenticateSender(context, raw, envelope),
     scoreMessage(context, raw, envelope),
   ]);
   const parsedMessage = await parseMessage(raw);
   // RFC 5321 section 4.5.5: only notices are sent with an empty reverse path.
   parsedMessage.isAutomatic ||= envelope.sender === '';
+  parsedMessage.invitation = await extractInvitation(parsedMessage);
 
   // Aliases first, so that mail to an alias and its own mailbox is answered from the alias.
   const recipients = envelope.recipients.toSorted(
@@ -102,7 +109,7 @@ export async function receiveMessage(context, raw, envelope) {
   for (const recipient of recipients) {
     try {
       await deliverToMailbox(context, recipient, parsedMessage, {
-        failsDmarcPolicy,
+        ...authentication,
         spamScore,
       });
     } catch (error) {

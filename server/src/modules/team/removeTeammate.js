@@ -1,8 +1,9 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError, InvalidInputError} from '../../errors.js';
-import {emitToMailbox} from '../../liveEvents.js';
+import {emitToAccount, emitToMailbox} from '../../liveEvents.js';
 import {deleteUser, emitAccountChange, lockAccount} from '../accounts/index.js';
 import {revokeUserSessions} from '../auth/index.js';
+import {transferEvents} from '../calendar/index.js';
 import {transferAddresses} from '../mailboxes/index.js';
 import {transferMail} from '../messages/index.js';
 import {transferMailNotifications} from '../notifications/index.js';
@@ -23,6 +24,7 @@ async function transferMailbox(transaction, source, target) {
   await transferMail(transaction, source.id, target.id);
   await transferMailNotifications(transaction.db, source.id, target.id);
   await transferTemplates(transaction, source.id, target.id);
+  await transferEvents(transaction, source.id, target.id);
   for (const topic of ['aliases', 'notifications']) {
     emitToMailbox(transaction, target.id, {topic});
   }
@@ -62,5 +64,6 @@ export function removeTeammate(
       deleteUser(db, teammate.userId),
     );
     emitAccountChange(transaction, accountId);
+    emitToAccount(transaction, accountId, {topic: 'calendar'});
   });
 }

@@ -1,0 +1,3 @@
+import {sendEventReminders} from './reminders.js';
+
+export const jobs = {sendEventReminders};

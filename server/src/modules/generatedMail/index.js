@@ -1,0 +1,2 @@
+export {enqueueGeneratedMail} from './generatedMail.js';
+export {jobs} from './jobs.js';

@@ -1,0 +1,3 @@
+import {deliverGeneratedMail} from './generatedMail.js';
+
+export const jobs = {deliverGeneratedMail};

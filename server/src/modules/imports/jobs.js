@@ -1,0 +1,3 @@
+import {runIcsImport} from './icsImport.js';
+
+export const jobs = {runIcsImport};

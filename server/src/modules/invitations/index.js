@@ -1,0 +1,2 @@
+export {extractInvitation, receiveInvitation} from './receiveInvitation.js';
+export {registerRoutes} from './routes.js';

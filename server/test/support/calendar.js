@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import {DAY_MS} from '@firmpost/common/units';
+
+export const JANUARY = {from: '2027-01-01', to: '2027-02-01'};
+
+function expectSuccess({status, body}) {
+  assert.ok(
+    status < 300,
+    `Expected success, received ${status}: ${JSON.stringify(body)}`,
+  );
+  return body;
+}
+
+/** The ISO time of `hour` UTC, `dayCount` days from the server's today. */
+export function getFutureTime({context}, dayCount, hour = 10) {
+  const time = new Date(
+    context.clock.getCurrentTime().getTime() + dayCount * DAY_MS,
+  );
+  return new Date(time.setUTCHours(hour, 0, 0, 0)).toISOString();
+}
+
+export function getFutureHour(server, dayCount, hour = 10) {
+  return {
+    start: getFutureTime(server, dayCount, hour),
+    end: getFutureTime(server, dayCount, hour + 1),
+  };
+}
+
+export function getNextWeeks(server) {
+  return {from: getFutureTime(server, 0), to: getFutureTime(server, 60)};
+}
+
+export function postEvent({client}, fields) {
+  return client.post('/events', {
+    title: 'Quote review',
+    start: '2027-01-04T10:00:00Z',
+    end: '2027-01-04T11:00:00Z',
+    ...fields,
+  });
+}
+
+export async function createEvent(user, fields) {
+  return expectSuccess(await postEvent(user, fields));
+}
+
+export function putEvent({client}, occurrence, changes) {
+  return client.put(`/events/${occurrence.id}`, {...occurrence, ...changes});
+}
+
+export async function updateEvent(user, occurrence, changes) {
+  return expectSuccess(await putEvent(user, occurrence, changes));
+}
+
+export function deleteEvent({client}, {id, recurrenceId}, scope = 'all') {
+  return client.delete(
+    `/events/${id}?${new URLSearchParams({scope, ...(recurrenceId && {recurrenceId})})}`,
+  );
+}
+
+export async function listEvents({client}, range = JANUARY) {
+  return expectSuccess(await client.get('/events', range)).items;
+}
+
+/** The value of `field` in each occurrence. */
+export async function listEventValues(user, field, range) {
+  return (await listEvents(user, range)).map(event => event[field]);
+}
+
+export async function getCalendarId({client}) {
+  return expectSuccess(await client.get('/calendars')).items[0].id;
+}
+
+export async function shareCalendar(owner, {mailboxId}, access) {
+  return owner.client.put(`/calendars/${await getCalendarId(owner)}/shares`, {
+    mailboxId,
+    access,
+  });
+}
+
+export function postIcs({client}, content, timeZone = 'UTC') {
+  const form = new FormData();
+  form.set('file', new Blob([content]), 'calendar.ics');
+  return client.post(`/imports/ics?timeZone=${timeZone}`, form);
+}
+
+/** Resolves to the finished import. */
+export async function importIcs(server, user, content, timeZone) {
+  const {id} = expectSuccess(await postIcs(user, content, timeZone));
+  await server.waitForJobs();
+  return expectSuccess(await user.client.get(`/imports/${id}`));
+}
+
+export async function exportIcs(user) {
+  return expectSuccess(
+    await user.client.get(`/calendars/${await getCalendarId(user)}/export`),
+  ).toString();
+}
