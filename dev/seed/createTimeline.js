@@ -39,6 +39,8 @@ async function toDraftFields(
       chunks: [pdf.content],
     }));
   return {
+    runAt,
+
     ...fields,
     to: to.map(person => person.address),
     cc: cc.map(person => person.address),
