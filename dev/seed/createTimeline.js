@@ -39,8 +39,6 @@ async function toDraftFields(
       chunks: [pdf.content],
     }));
   return {
-    runAt,
-
     ...fields,
     to: to.map(person => person.address),
     cc: cc.map(person => person.address),
@@ -73,6 +71,8 @@ export function createTimeline({context, externalMail, advanceClock}) {
   }
 
   return {
+    runAt,
+
     openAt: (time, {external}) =>
       runAt(time, () => externalMail.loadPixel(external)),
 
