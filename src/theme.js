@@ -66,16 +66,26 @@ const darkColors = {
   dangerBackground: '#44201F',
 };
 
+/** Background and text pairs for calendars and avatars. */
+const lightPalette = {
+  blue: {background: '#DCE8FF', text: '#1F4FB5'},
+  orange: {background: '#FDE4D3', text: '#96440E'},
+  green: {background: '#DDF3E6', text: '#12663F'},
+  purple: {background: '#EBE1FB', text: '#5E35B1'},
+  pink: {background: '#FCE0EA', text: '#A62456'},
+  teal: {background: '#D8F1F4', text: '#0B6470'},
+};
+
+const darkPalette = {
+  blue: {background: '#24407A', text: '#B9D1FF'},
+  orange: {background: '#57341C', text: '#FFC8A0'},
+  green: {background: '#1A4733', text: '#9BE5BD'},
+  purple: {background: '#3F3070', text: '#D5C2FF'},
+  pink: {background: '#5A2640', text: '#FFB8D3'},
+  teal: {background: '#17454E', text: '#97E0EA'},
+};
+
 const sharedTokens = {
-  /** Background and text pairs for avatars and calendars. */
-  palette: [
-    {background: '#DCE8FF', text: '#1F4FB5'},
-    {background: '#FDE4D3', text: '#96440E'},
-    {background: '#DDF3E6', text: '#12663F'},
-    {background: '#EBE1FB', text: '#5E35B1'},
-    {background: '#FCE0EA', text: '#A62456'},
-    {background: '#D8F1F4', text: '#0B6470'},
-  ],
   typography: {
     display: {fontSize: 32, lineHeight: 38, fontWeight: '700'},
     title: {fontSize: 26, lineHeight: 32, fontWeight: '700'},
@@ -120,6 +130,8 @@ export const lightTheme = {
   ...sharedTokens,
   colorScheme: 'light',
   colors: lightColors,
+  calendarColors: lightPalette,
+  palette: Object.values(lightPalette),
   shadows: {
     card: {boxShadow: '0 1px 3px rgba(30, 43, 79, 0.07)'},
     floating: {boxShadow: '0 6px 20px rgba(30, 43, 79, 0.18)'},
@@ -130,6 +142,8 @@ export const darkTheme = {
   ...sharedTokens,
   colorScheme: 'dark',
   colors: darkColors,
+  calendarColors: darkPalette,
+  palette: Object.values(darkPalette),
   shadows: {
     card: {},
     floating: {boxShadow: '0 6px 20px rgba(0, 0, 0, 0.45)'},

@@ -7,12 +7,14 @@ export function useOpenNotification() {
   const navigation = useNavigation();
   const {mutate: markOpened} = useMarkNotificationOpened();
   return useCallback(
-    ({notificationId, threadId, folder}) => {
+    ({notificationId, threadId, folder, eventId, recurrenceId = null}) => {
       if (notificationId) {
         markOpened(notificationId);
       }
       if (threadId) {
         navigation.navigate('Conversation', {threadId, folder});
+      } else if (eventId) {
+        navigation.navigate('Event', {eventId, recurrenceId});
       } else {
         navigation.navigate('Tabs', {screen: 'Notifications'}, {pop: true});
       }

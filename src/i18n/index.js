@@ -7,6 +7,7 @@ import aliases from './en/aliases.json';
 import app from './en/app.json';
 import auth from './en/auth.json';
 import business from './en/business.json';
+import calendar from './en/calendar.json';
 import common from './en/common.json';
 import compose from './en/compose.json';
 import domains from './en/domains.json';
@@ -26,6 +27,7 @@ const translation = {
   app,
   auth,
   business,
+  calendar,
   common,
   compose,
   domains,

@@ -16,6 +16,7 @@ import {
   domainFormScreens,
   settingsScreens,
 } from './accountScreens';
+import calendarScreens from './calendarScreens';
 import mailScreens from './mailScreens';
 import TabNavigator from './TabNavigator';
 import writingScreens from './writingScreens';
@@ -31,6 +32,7 @@ const memberScreens = [
   {name: 'Tabs', component: TabNavigator, options: FADE},
   {name: 'DomainRecords', component: DomainRecordsScreen},
   ...mailScreens,
+  ...calendarScreens,
   ...writingScreens,
   ...settingsScreens,
 ];

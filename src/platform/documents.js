@@ -21,9 +21,9 @@ async function copyToCache(document) {
 
 export const documentPicker = {
   /** Returns `[{uri, name, mime, size}]`, or `[]` when the user cancels. */
-  async pickDocuments() {
+  async pickDocuments({allowsMultiple = true} = {}) {
     try {
-      const documents = await pick({allowMultiSelection: true});
+      const documents = await pick({allowMultiSelection: allowsMultiple});
       return await Promise.all(documents.map(copyToCache));
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) {

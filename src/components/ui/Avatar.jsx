@@ -2,10 +2,12 @@ import styled, {useTheme} from 'styled-components/native';
 import {getRadius} from '../../theme';
 import {getInitials, getPaletteIndex} from '../../utils/avatar';
 
-export default function Avatar({address, name, size}) {
+export default function Avatar({address, name, size, colors: chosenColors}) {
   const theme = useTheme();
   const diameter = size ?? theme.sizes.avatar;
-  const colors = theme.palette[getPaletteIndex(address, theme.palette.length)];
+  const colors =
+    chosenColors ??
+    theme.palette[getPaletteIndex(address, theme.palette.length)];
   return (
     <Circle aria-hidden $diameter={diameter} $color={colors.background}>
       <Initials

@@ -1,0 +1,87 @@
+import {createIcs} from '../../samples/invitations.js';
+import {findConversation, openInbox, waitForModal} from '../mailActions.js';
+
+async function openCalendar({app, signInDemoUser}) {
+  await app.openApp(await signInDemoUser());
+  await app.pressControl('Calendar', 'tab');
+  await app.getControl(/^New event, Today, 0?8:00/).evaluate(element => {
+    element.style.scrollMarginTop = '16px';
+    element.scrollIntoView();
+  });
+  await app.getControl(/^Quote review/).waitFor();
+}
+
+async function chooseOption({app, page}, rowName, optionName) {
+  await app.pressControl(rowName);
+  await app.pressControl(optionName);
+  await page.getByLabel('Dismiss').waitFor({state: 'detached'});
+}
+
+export const scenes = {
+  async layers(context) {
+    const {app, captureStep} = context;
+    await openCalendar(context);
+    await captureStep('day');
+    await app.pressControl('Month', 'tab');
+    await captureStep('month');
+    await app.pressControl('Week', 'tab');
+    await app.getControl(/^Workshop check-in/).scrollIntoViewIfNeeded();
+    await captureStep('week');
+    await app.pressControl('Calendars');
+    await waitForModal(context, 'Share with a teammate');
+  },
+
+  async editor(context) {
+    const {app, captureStep} = context;
+    await openCalendar(context);
+    await app.pressControl(/^Quote review/);
+    await app.waitForText('2 guests');
+    await captureStep('event');
+    await app.pressControl('Edit event');
+    await chooseOption(context, 'Repeat', 'Every week');
+    await chooseOption(context, 'Stop repeating', 'After a number of times');
+    await captureStep('recurrence');
+    await app.getField('Notes').scrollIntoViewIfNeeded();
+  },
+
+  async invitation(context) {
+    const {app, captureStep} = context;
+    await openInbox(context);
+    await findConversation(context, 'Invitation: Garden room visit');
+    await app.waitForText('Clashes with');
+    await captureStep('card');
+    await app.pressControl('Maybe');
+    await app.pressControl('Open in calendar');
+    await app.waitForText('Going?');
+  },
+
+  async import(context) {
+    const {app, page} = context;
+    const content = createIcs([
+      ['SUMMARY:Opening day', 'DTSTART:20190401T090000Z'],
+      ['SUMMARY:Stocktake'],
+    ]);
+    await openCalendar(context);
+    await app.pressControl('Calendars');
+    await app.pressControl('Import and export');
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      app.pressControl('Import a calendar file'),
+    ]);
+    await chooser.setFiles({
+      name: 'old.ics',
+      mimeType: 'text/calendar',
+      buffer: Buffer.from(content),
+    });
+    await app.waitForText('Stocktake');
+  },
+
+  async offline({app, page, server}) {
+    await app.openApp(await server.createOwner());
+    await app.pressControl('Calendar', 'tab');
+    await app.pressControl('Month', 'tab');
+    await app.waitForText('Nothing planned');
+    await page.evaluate(() => globalThis.dispatchEvent(new Event('offline')));
+    await app.waitForText('read-only');
+  },
+};

@@ -1,0 +1,76 @@
+import {screen} from '@testing-library/react-native';
+import {pressControl} from './support/actions';
+import {
+  createEvent,
+  expectServerEvents,
+  getHour,
+  getTime,
+} from './support/calendar';
+import {
+  createExternalAddress,
+  listConversations,
+  openConversation,
+} from './support/mail';
+import {renderApp} from './support/renderApp';
+import {server} from './support/server';
+
+async function receiveInvitation() {
+  const owner = await server.createOwner();
+  const organizer = {name: 'Jonas Weber', address: createExternalAddress()};
+  const receiveVersion = fields =>
+    server.postConsole('/api/inbound-invitations', {
+      from: organizer,
+      to: owner.address,
+      uid: 'site-visit',
+      title: 'Site visit',
+      start: getTime(1, 14),
+      ...fields,
+    });
+  await receiveVersion();
+  return {owner, organizer, receiveVersion};
+}
+
+async function openMessage(user, subject = 'Invitation: Site visit') {
+  await renderApp({user});
+  await openConversation(subject);
+}
+
+test('the card shows the time in the device’s zone, and any conflict', async () => {
+  const {owner} = await receiveInvitation();
+  await createEvent(owner, getHour(1, 14));
+
+  await openMessage(owner);
+
+  expect(
+    await screen.findByText('Clashes with Quote review'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/day, .*14:00 – 15:00/s)).toBeOnTheScreen();
+});
+
+test('Yes answers the organizer and adds the event', async () => {
+  const {owner, organizer} = await receiveInvitation();
+  await openMessage(owner);
+
+  await pressControl('Yes');
+
+  await screen.findByText('Your answer was sent');
+  await expectServerEvents(owner, [{title: 'Site visit', rsvp: 'accepted'}]);
+  expect(await server.listExternalMessages(organizer.address)).toMatchObject([
+    {subject: 'Accepted: Site visit'},
+  ]);
+});
+
+test('the card asks before an unauthenticated cancellation applies', async () => {
+  const {owner, receiveVersion} = await receiveInvitation();
+  const [{id}] = await listConversations(owner, 'inbox');
+  await server.requestApi(owner, 'POST', `/messages/${id}/invitation/rsvp`, {
+    rsvp: 'accepted',
+  });
+  await receiveVersion({method: 'CANCEL', sequence: 1, isAuthenticated: false});
+  await openMessage(owner, 'Canceled: Site visit');
+
+  await pressControl('Remove it anyway');
+
+  await screen.findByText('Calendar updated');
+  await expectServerEvents(owner, []);
+});

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {RSVP_TAGS} from '../../components/calendar/rsvpTags';
+import RowGroup from '../../components/ui/RowGroup';
+import Tag from '../../components/ui/Tag';
+import AttendeeRow from './AttendeeRow';
+
+export default function AttendeeList({event: {organizer, attendees}}) {
+  const {t} = useTranslation();
+  const guests = attendees.filter(
+    ({address}) => address !== organizer?.address,
+  );
+  return (
+    <RowGroup title={t('calendar.event.guestCount', {count: guests.length})}>
+      {organizer && (
+        <AttendeeRow
+          attendee={organizer}
+          trailing={<Tag tone="info" label={t('calendar.event.organizer')} />}
+        />
+      )}
+      {guests.map(guest => (
+        <AttendeeRow
+          key={guest.address}
+          attendee={guest}
+          trailing={
+            <Tag
+              {...RSVP_TAGS[guest.rsvp]}
+              label={t(`calendar.rsvp.states.${guest.rsvp}`)}
+            />
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
