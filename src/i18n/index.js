@@ -21,6 +21,7 @@ import signatures from './en/signatures.json';
 import spam from './en/spam.json';
 import team from './en/team.json';
 import templates from './en/templates.json';
+import website from './en/website.json';
 
 const translation = {
   aliases,
@@ -43,6 +44,7 @@ const translation = {
   team,
   templates,
   validation: validationMessages,
+  website,
 };
 
 const i18n = createInstance();

@@ -19,6 +19,7 @@ import {
 import calendarScreens from './calendarScreens';
 import mailScreens from './mailScreens';
 import TabNavigator from './TabNavigator';
+import websiteScreens from './websiteScreens';
 import writingScreens from './writingScreens';
 
 const FADE = {animation: 'fade'};
@@ -63,5 +64,5 @@ export const SCREENS_BY_STAGE = {
   ],
   createMailbox: [createMailboxScreen],
   member: memberScreens,
-  admin: [...memberScreens, ...adminScreens],
+  admin: [...memberScreens, ...adminScreens, ...websiteScreens],
 };

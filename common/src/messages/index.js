@@ -2,9 +2,10 @@ import * as accounts from './accounts.js';
 import * as calendar from './calendar.js';
 import * as general from './general.js';
 import * as mail from './mail.js';
+import * as websites from './websites.js';
 import * as writing from './writing.js';
 
-const AREAS = [general, accounts, mail, writing, calendar];
+const AREAS = [general, accounts, mail, writing, calendar, websites];
 
 /** English text for each schema message, keyed without the `validation.` prefix. */
 export const validationMessages = Object.assign(
