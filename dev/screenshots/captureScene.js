@@ -2,6 +2,7 @@ import path from 'node:path';
 import {collectConsoleProblems, createAppDriver} from '../preview/browser.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+const DESKTOP_SIZE = {width: 1440, height: 900};
 const ACTION_TIMEOUT_MS = 15_000;
 
 function waitForPaint(page) {
@@ -28,6 +29,22 @@ async function saveScreenshots(page, baseName) {
   }
 }
 
+/** Saves the whole of a public web page at phone and desktop width. */
+async function savePageScreenshots(page, baseName) {
+  const phoneSize = page.viewportSize();
+  for (const size of [DESKTOP_SIZE, phoneSize]) {
+    await page.setViewportSize(size);
+    await page.screenshot({
+      fullPage: true,
+      path: path.join(
+        OUTPUT_DIRECTORY,
+        'pages',
+        `${baseName}-${size.width}.png`,
+      ),
+    });
+  }
+}
+
 /** Runs a scene in a new page and captures its last state. Returns its errors and console warnings. */
 export async function captureScene(
   {area, name, runScene},
@@ -44,6 +61,7 @@ export async function captureScene(
       page,
       app: createAppDriver(page, preview),
       captureStep,
+      capturePage: pageName => savePageScreenshots(page, `${area}-${pageName}`),
     });
   } catch (error) {
     problems.push(error.message);

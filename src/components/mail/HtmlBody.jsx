@@ -1,23 +1,18 @@
 import {useMemo, useState} from 'react';
-import {Linking} from 'react-native';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 import {usePlatform} from '../../context/PlatformContext';
+import {useWebViewLinks} from '../../hooks/useWebViewLinks';
 import {getRadius} from '../../theme';
-import {createMailtoDraft} from '../../utils/mailto';
 import {
   FIT_CONTENT_SCRIPT,
   buildMessageDocument,
   getMessageTheme,
 } from '../../utils/messageDocument';
-import {showErrorToast} from '../../utils/toast';
 
 const INITIAL_HEIGHT = 48;
 // Content sized in viewport units grows with the WebView, so the height needs a bound.
 const MAX_HEIGHT = 30_000;
-// The WebView hands any origin outside this list to the system without asking.
-const ALL_ORIGINS = ['*'];
 
 /** Shows `message.bodyHtml` in a WebView as tall as its content. */
 export default function HtmlBody({
@@ -27,7 +22,7 @@ export default function HtmlBody({
 }) {
   const {t} = useTranslation();
   const theme = useTheme();
-  const navigation = useNavigation();
+  const linkProps = useWebViewLinks();
   const {WebView} = usePlatform();
   const [height, setHeight] = useState(INITIAL_HEIGHT);
 
@@ -43,18 +38,6 @@ export default function HtmlBody({
   );
   const backgroundColor = getMessageTheme(message, theme).colors.surface;
 
-  /** The WebView only ever shows the message. Links open outside it. */
-  function handleNavigation({url}) {
-    if (/^mailto:/i.test(url)) {
-      navigation.navigate('Compose', {draft: createMailtoDraft(url)});
-    } else if (/^(https?|tel):/i.test(url)) {
-      Linking.openURL(url).catch(() =>
-        showErrorToast({message: t('mail.message.cannotOpenLink')}),
-      );
-    }
-    return url.startsWith('about:blank');
-  }
-
   function handleMessage({nativeEvent}) {
     setHeight(Math.min(Number(nativeEvent.data) || 1, MAX_HEIGHT));
   }
@@ -69,13 +52,11 @@ export default function HtmlBody({
           accessibilityLabel={t('mail.message.body')}
           source={source}
           injectedJavaScript={FIT_CONTENT_SCRIPT}
-          originWhitelist={ALL_ORIGINS}
-          allowsLinkPreview={false}
+
           bounces={false}
           nestedScrollEnabled={height === MAX_HEIGHT}
-          setSupportMultipleWindows={false}
           onMessage={handleMessage}
-          onShouldStartLoadWithRequest={handleNavigation}
+          {...linkProps}
           style={{height, backgroundColor}}
         />
       </Viewport>

@@ -5,10 +5,12 @@ import RootHeader from '../../components/ui/RootHeader';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
 import {useProfile} from '../../hooks/useAccount';
 import DomainRow from './DomainRow';
 import MailToolRows from './MailToolRows';
 import TeamRow from './TeamRow';
+import WebsiteTile from './WebsiteTile';
 
 export default function BusinessScreen({navigation}) {
   const {t} = useTranslation();
@@ -26,6 +28,9 @@ export default function BusinessScreen({navigation}) {
         />
       }>
       <RecoveryEmailNotice />
+      <Stack horizontal gap="sm">
+        {isAdmin && <WebsiteTile />}
+      </Stack>
       <MailToolRows />
       <RowGroup title={t('business.yourCompany')}>
         {isAdmin && <TeamRow />}

@@ -1,0 +1,3 @@
+export {uploadLogo} from './logos.js';
+export {registerRoutes} from './routes.js';
+export {publishWebsite, saveWebsite} from './websites.js';

@@ -1,0 +1,3 @@
+export function removeUrlScheme(url) {
+  return url.replace(/^https?:\/\//, '');
+}
