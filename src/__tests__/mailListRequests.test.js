@@ -26,7 +26,7 @@ test('an archived row leaves the list before the server answers', async () => {
 test('an archived row returns when the server rejects the move', async () => {
   const proxy = await startProxy();
   await renderInbox([{}], proxy);
-  proxy.setFault('failRequest', /threads\/move/);
+  proxy.setFault('rejectRequest', /threads\/move/);
 
   await runRowAction('Kitchen quote', 'archive');
 
@@ -36,7 +36,7 @@ test('an archived row returns when the server rejects the move', async () => {
 
 test('a list that failed to load can be tried again', async () => {
   const proxy = await startProxy();
-  proxy.setFault('failRequest', /GET \/(messages|socket.io)/);
+  proxy.setFault('rejectRequest', /GET \/(messages|socket.io)/);
   await renderInbox([{}], proxy);
   await screen.findByText('Couldn’t load your mail');
   proxy.clearFault();

@@ -164,7 +164,7 @@ test('returning to the foreground loads the mail that arrived meanwhile', async 
 
   act(() =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
+      ['background', 'active'].forEach(state => listener(state)),
     ),
   );
 
@@ -174,7 +174,7 @@ test('returning to the foreground loads the mail that arrived meanwhile', async 
 test('another user of the device never sees the first user’s cache', async () => {
   const {platform} = await fillCache();
   const proxy = await startProxy();
-  proxy.setFault('failRequest', /GET \/messages/);
+  proxy.setFault('rejectRequest', /GET \/messages/);
 
   await renderApp({
     user: await server.createOwner(),
@@ -189,7 +189,7 @@ test('another user of the device never sees the first user’s cache', async () 
 test('another app version’s cache is dropped', async () => {
   const {platform} = await fillCache();
   const proxy = await startProxy();
-  proxy.setFault('failRequest', /GET \/messages/);
+  proxy.setFault('rejectRequest', /GET \/messages/);
   platform.device.getAppVersion = () => '2.0.0 (2)';
 
   await renderApp({platform, apiUrl: proxy.apiUrl});

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
 import {composeMessage, deliverPendingMessages} from './support/mail';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
@@ -93,6 +93,19 @@ test('the first name is filled in when the recipient is added later', async () =
   await renderWithTemplate();
   await composeMessage({To: '', Message: ''});
   await insertTemplate();
+
+  await fillFields({To: 'Elena Rossi <elena@rossi.example>'});
+
+  expect(await screen.findByDisplayValue(/^Hi Elena,/)).toBeOnTheScreen();
+});
+
+test('the first name follows a corrected recipient', async () => {
+  await renderWithTemplate();
+  await composeMessage({To: 'Jonas Weber <jonas@weber.example>', Message: ''});
+  await insertTemplate();
+  fireEvent(screen.getByLabelText('To'), 'keyPress', {
+    nativeEvent: {key: 'Backspace'},
+  });
 
   await fillFields({To: 'Elena Rossi <elena@rossi.example>'});
 

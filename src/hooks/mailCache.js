@@ -5,6 +5,8 @@ import {
   applyCommandToThread,
 } from '../utils/commandEffects';
 
+const INVALIDATION_INTERVAL_MS = 300;
+
 export const MAIL_KEYS = {
   folders: ['mail', 'folders'],
   lists: ['mail', 'list'],
@@ -31,6 +33,37 @@ export function invalidateMail(queryClient, {threadIds} = {}) {
         !threadIds || threadIds.includes(threadId),
     }),
   ]);
+}
+
+/** Invalidates at once for the first `change` event of a burst, then once an interval for the rest. */
+export function createMailInvalidator(queryClient) {
+  const pendingChanges = [];
+  let timer = null;
+
+  function flushChanges() {
+    const changes = pendingChanges.splice(0);
+    timer =
+      changes.length > 0
+        ? setTimeout(flushChanges, INVALIDATION_INTERVAL_MS)
+        : null;
+    if (timer) {
+      const threadIds = changes.flatMap(change => change.threadIds);
+      invalidateMail(
+        queryClient,
+        threadIds.includes(undefined) ? {} : {threadIds},
+      );
+    }
+  }
+
+  return {
+    addChange(change) {
+      pendingChanges.push(change);
+      if (!timer) {
+        flushChanges();
+      }
+    },
+    cancelChanges: () => clearTimeout(timer),
+  };
 }
 
 function updateQueries(queryClient, queryKey, updateData) {

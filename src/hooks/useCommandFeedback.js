@@ -12,6 +12,14 @@ const REJECTION_KEYS = {
   saveDraft: 'compose.notSaved',
 };
 
+/** A retried send gets its first response again. Only then is the device's clock, which can be wrong, consulted. */
+function getUndoDurationMs({createdAt}, {sendAt}) {
+  const isRecent = Date.now() - createdAt < UNDO_WINDOW_MS;
+  return isRecent
+    ? UNDO_WINDOW_MS
+    : Math.min(UNDO_WINDOW_MS, Date.parse(sendAt) - Date.now());
+}
+
 /** Returns the toasts that tell the user how a queued command ended. */
 export function useCommandFeedback() {
   const {t} = useTranslation();
@@ -26,13 +34,13 @@ export function useCommandFeedback() {
       );
     }
 
-    function reportSend(message) {
+    function reportSend(message, countdownMs) {
       const name = getCorrespondent(message).label;
       const action = {
         label: t('common.undo'),
         onPress: () => reopenMessage(message),
       };
-      if (message.state !== 'pending_send') {
+      if (countdownMs <= 0) {
         showToast(t('compose.sentTo', {name}));
       } else if (message.folder === 'scheduled') {
         showToast(
@@ -42,7 +50,7 @@ export function useCommandFeedback() {
       } else {
         showToast(t('compose.sendingTo', {name}), {
           action,
-          countdownMs: UNDO_WINDOW_MS,
+          countdownMs,
         });
       }
     }
@@ -50,7 +58,7 @@ export function useCommandFeedback() {
     return {
       reportSuccess(command, result) {
         if (command.type === 'sendMessage') {
-          reportSend(result);
+          reportSend(result, getUndoDurationMs(command, result));
         }
       },
       reportRejection({type, rejection: {message}}) {

@@ -47,6 +47,7 @@ export function useDraftActions() {
       async discardDraft(draft) {
         await queue.enqueueCommand('deleteDraft', {draftId: draft.id});
         draft.attachments.forEach(uploader.cancelUpload);
+        uploader.removeCopiesOf(draft);
       },
     }),
     [queue, uploader],

@@ -6,7 +6,7 @@ import {useApiClient} from '../context/ApiClientContext';
 import {usePlatform} from '../context/PlatformContext';
 import {openSocket} from '../services/socket';
 import {selectUserId} from '../store/sessionSlice';
-import {invalidateMail} from './mailCache';
+import {createMailInvalidator} from './mailCache';
 import {useIsOnline} from './useIsOnline';
 
 /** While signed in and online, invalidates the queries whose key starts with each `change` event's topic. */
@@ -21,19 +21,24 @@ export function useLiveUpdates() {
     if (!userId || !isOnline) {
       return undefined;
     }
+    const mailInvalidator = createMailInvalidator(queryClient);
     const handlers = {
       onConnect: () => queryClient.invalidateQueries(),
       onPush: push.receiveMessage,
       onChange: event =>
         event.topic === 'mail'
-          ? invalidateMail(queryClient, event)
+          ? mailInvalidator.addChange(event)
           : queryClient.invalidateQueries({queryKey: [event.topic]}),
     };
+    let wasSuspended = false;
     let socket = openSocket(client, handlers);
 
     // A suspended app's socket can be dead without having closed, so it is replaced.
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
+      if (appState === 'background') {
+        wasSuspended = true;
+      } else if (appState === 'active' && wasSuspended) {
+        wasSuspended = false;
         socket.close();
         socket = openSocket(client, handlers);
         queryClient.invalidateQueries();
@@ -41,6 +46,7 @@ export function useLiveUpdates() {
     });
     return () => {
       subscription.remove();
+      mailInvalidator.cancelChanges();
       socket.close();
     };
   }, [client, push, queryClient, userId, isOnline]);

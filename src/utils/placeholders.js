@@ -1,6 +1,8 @@
 import {encode} from 'html-entities';
 import {extractText} from './html';
 
+export const FIRST_NAME_PLACEHOLDER = '{first name}';
+
 const PLACEHOLDER_PATTERN = /\{([a-z][a-z ]{0,30})\}/gi;
 const TITLE_PATTERN = /^(dr|mr|mrs|ms|prof)\.? /i;
 
@@ -34,4 +36,11 @@ export function findPlaceholders({subject, bodyHtml}) {
       `${subject} ${extractText(bodyHtml)}`.match(PLACEHOLDER_PATTERN),
     ),
   ];
+}
+
+/** Turns the greeting's `filledName` back into its placeholder, for when the recipient changes. */
+export function restoreNamePlaceholder(bodyHtml, filledName) {
+  return filledName
+    ? bodyHtml.replace(encode(filledName), FIRST_NAME_PLACEHOLDER)
+    : bodyHtml;
 }

@@ -36,8 +36,8 @@ const FAULTS = {
       upstreamResponse.resume().on('end', onDone),
     );
   },
-  failRequest(request, response, onDone) {
-    response.writeHead(500).end();
+  rejectRequest(request, response, onDone) {
+    response.writeHead(400).end();
     onDone();
   },
 };

@@ -24,22 +24,20 @@ export function useAutosave(draft) {
   useEffect(() => {
     const state = stateRef.current;
 
-    function saveChanges() {
+    async function saveChanges() {
       const json = JSON.stringify(state.draft);
       if (state.isPaused || json === state.savedJson) {
         return;
       }
       state.savedJson = json;
       const storeDraft = isDraftEmpty(state.draft) ? discardDraft : saveDraft;
-      storeDraft(state.draft).catch(showErrorToast);
+      await storeDraft(state.draft).catch(error => {
+        state.savedJson = initialJson;
+        showErrorToast(error);
+      });
     }
 
-    const interval = setInterval(saveChanges, AUTOSAVE_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', saveChanges);
-    return () => {
-      clearInterval(interval);
-      subscription.remove();
-      saveChanges();
+    function confirmSave() {
       if (
         !state.isPaused &&
         state.savedJson !== initialJson &&
@@ -47,6 +45,14 @@ export function useAutosave(draft) {
       ) {
         showToast(t('compose.draftSaved'));
       }
+    }
+
+    const interval = setInterval(saveChanges, AUTOSAVE_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', saveChanges);
+    return () => {
+      clearInterval(interval);
+      subscription.remove();
+      saveChanges().then(confirmSave);
     };
   }, [saveDraft, discardDraft, initialJson, t]);
 

@@ -1,13 +1,19 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useProfile} from '../../hooks/useAccount';
 import {getDisplayName} from '../../utils/conversations';
 import {extractText} from '../../utils/html';
-import {fillPlaceholders, getFirstName} from '../../utils/placeholders';
+import {
+  FIRST_NAME_PLACEHOLDER,
+  fillPlaceholders,
+  getFirstName,
+  restoreNamePlaceholder,
+} from '../../utils/placeholders';
 
 /** Returns `insertTemplate`, and fills in placeholders as soon as their values are known. */
 export function useTemplateContent(form, editor) {
   const {account, mailbox} = useProfile().data;
   const {to, subject, bodyHtml} = form.values;
+  const filledNameRef = useRef('');
   const firstName = getFirstName(getDisplayName(form.values, to[0]));
   const placeholderValues = new Map([
     ['first name', firstName],
@@ -16,6 +22,9 @@ export function useTemplateContent(form, editor) {
   ]);
 
   function setContent(content) {
+    if (content.bodyHtml.includes(FIRST_NAME_PLACEHOLDER)) {
+      filledNameRef.current = firstName;
+    }
     const filledContent = fillPlaceholders(content, placeholderValues);
     // In a child's effect, Formik's `setValues` would start from the previous render's values.
     form.setFieldValue('subject', filledContent.subject, false);
@@ -26,7 +35,10 @@ export function useTemplateContent(form, editor) {
   }
 
   const fillCurrentContent = useEffectEvent(() =>
-    setContent({subject, bodyHtml}),
+    setContent({
+      subject,
+      bodyHtml: restoreNamePlaceholder(bodyHtml, filledNameRef.current),
+    }),
   );
   useEffect(() => fillCurrentContent(), [firstName]);
 

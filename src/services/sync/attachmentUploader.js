@@ -33,6 +33,7 @@ export function createAttachmentUploader({client, store, fileStore, userId}) {
     } catch (error) {
       if (isTransientError(error)) {
         uploads.delete(localId);
+        client.reportConnectionError();
       }
       setState({error: {code: error.code, message: error.message}});
       throw error;

@@ -9,6 +9,9 @@ import {getRetryDelayMs} from '../../utils/backoff';
 import {createUuid} from '../../utils/uuid';
 import {ApiError, isTransientError} from '../ApiError';
 
+/** Enough attempts to outlast a database restart, after which a 500 counts as a rejection. */
+const MAX_SERVER_ERROR_COUNT = 6;
+
 /** A command that carries a draft is replaced by any later command for that draft. */
 function isSupersededBy(command, laterCommand) {
   return (
@@ -35,6 +38,7 @@ export function createCommandQueue({
   let isFlushing = false;
   let retryTimer = null;
   let failureCount = 0;
+  let serverErrorCount = 0;
   let lastCreatedAt = 0;
 
   const getCommands = () => selectCommands(store.getState());
@@ -76,7 +80,10 @@ export function createCommandQueue({
         await removeCommand(command);
       }
     } catch (error) {
-      if (isTransientError(error)) {
+      if (
+        isTransientError(error) ||
+        (error.status === 500 && ++serverErrorCount < MAX_SERVER_ERROR_COUNT)
+      ) {
         return false;
       }
       if (isQueued(command)) {
@@ -84,6 +91,7 @@ export function createCommandQueue({
       }
     }
     outcomes.delete(command.id);
+    serverErrorCount = 0;
     return true;
   }
 
