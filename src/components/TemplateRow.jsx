@@ -6,6 +6,7 @@ export default function TemplateRow({template, ...rowProps}) {
     <Row
       icon="text-box-outline"
       tone={template.preloaded ? 'primary' : 'info'}
+      lineCount={1}
       title={template.name}
       subtitle={template.subject || extractText(template.bodyHtml)}
       {...rowProps}

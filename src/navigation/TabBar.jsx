@@ -59,13 +59,14 @@ function Tab({options, isSelected, onPress}) {
         size={24}
         color={color}
       />
-      <Text
+      <TabLabel
         variant="tab"
+        align="center"
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}>
         {title}
-      </Text>
+      </TabLabel>
       {count > 0 && (
         <Badge>
           <Text variant="tab" color="onSolid" allowFontScaling={false}>
@@ -93,11 +94,14 @@ const Pill = styled.View`
 
 const TabButton = styled(Touchable)`
   flex-grow: 1;
-  min-width: 56px;
   align-items: center;
   justify-content: center;
   border-radius: ${getRadius('pill')};
   background-color: ${({theme, $background}) => theme.colors[$background]};
+`;
+
+const TabLabel = styled(Text)`
+  min-width: 60px;
 `;
 
 const Badge = styled.View`

@@ -1,11 +1,10 @@
 import {useId} from 'react';
-import {Platform, View} from 'react-native';
+import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Svg, {Circle, ClipPath, Defs, Image, Rect, Text} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {CANVAS_WIDTH, LINE_HEIGHT, layOutSignature} from './signatureLayout';
 
-const FONT_FAMILY = Platform.select({ios: 'System', default: 'sans-serif'});
 const BASELINE_OFFSET = 14;
 const PAGE_COLORS = {name: 'text', detail: 'textSecondary', link: 'info'};
 const BANNER_COLORS = {
@@ -50,7 +49,6 @@ export default function SignaturePreview({signature}) {
             y={text.y + index * LINE_HEIGHT + BASELINE_OFFSET}
             textAnchor={text.anchor}
             fill={colors[textColors[line.role]]}
-            fontFamily={FONT_FAMILY}
             fontSize={line.fontSize}
             fontWeight={line.role === 'detail' ? '400' : '600'}>
             {line.text}

@@ -35,7 +35,7 @@ export default function AliasRow({alias, onDelete}) {
   return (
     <Container horizontal gap="xs">
       <Stack fill>
-        <Text variant="row" color="textSecondary" numberOfLines={2}>
+        <Text variant="detail" color="textSecondary" numberOfLines={1}>
           <Text weight="semibold" color={enabled ? 'text' : 'textSecondary'}>
             {localPart}
           </Text>

@@ -171,9 +171,9 @@ test('the contact button returns to an admin when its teammate is removed', asyn
   const teammate = await server.createTeammate(owner);
   await publishSite(owner, {contactMailboxId: teammate.mailboxId});
 
-  await owner.client.delete(`/mailboxes/${teammate.mailboxId}`, {
-    confirmAddress: teammate.address,
-  });
+  await owner.client.delete(
+    `/mailboxes/${teammate.mailboxId}?confirmAddress=${teammate.address}`,
+  );
 
   assert.ok((await fetchSite(owner)).html.includes(`mailto:${owner.address}`));
 });
