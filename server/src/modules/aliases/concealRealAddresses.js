@@ -35,6 +35,11 @@ export async function concealRealAddresses({db}, {draft, body}) {
     replaceAddresses(text) !== normalizeAlias(text);
   const dropRevealing = texts =>
     texts.filter(text => text && !revealsAddress(text));
+  // `maya@acme.com` contains `maya@acme.co`, but is someone else.
+  const isOwnRecipient = address =>
+    realAddresses.includes(address) ||
+    (revealsAddress(address) &&
+      !realAddresses.some(real => address.startsWith(real)));
   await assertAttachmentsConceal(
     db,
     [...draft.attachments, ...body.inlineImages],
@@ -57,9 +62,9 @@ export async function concealRealAddresses({db}, {draft, body}) {
         ]),
       ),
       // A copy to oneself is still delivered, as a blind one.
-      to: dropRevealing(to),
-      cc: dropRevealing(cc),
-      bcc: [...bcc, ...[...to, ...cc].filter(revealsAddress)],
+      to: to.filter(address => !isOwnRecipient(address)),
+      cc: cc.filter(address => !isOwnRecipient(address)),
+      bcc: [...bcc, ...[...to, ...cc].filter(isOwnRecipient)],
       source: source && {
         ...source,
         referenceIds: dropRevealing(source.referenceIds),

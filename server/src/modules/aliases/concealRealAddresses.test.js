@@ -105,3 +105,11 @@ test('createAddressReplacer leaves addresses that only end in the real one', () 
     text,
   );
 });
+
+test('a recipient whose address only starts with the real one stays in To', async () => {
+  const to = [`${address}.example`];
+
+  const message = await queueMessage(owner, {fromAddress: alias.address, to});
+
+  assert.deepEqual(message.to, to);
+});

@@ -1,3 +1,3 @@
-export {copyAliasesToDomain, createAlias} from './aliases.js';
+export {copyAliasesToDomain, createAlias, listAliases} from './aliases.js';
 export {concealRealAddresses} from './concealRealAddresses.js';
 export {registerRoutes} from './routes.js';

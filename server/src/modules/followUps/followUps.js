@@ -12,7 +12,7 @@ import {
   markNotificationsRead,
 } from '../notifications/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
-import {listMessagesAwaitingReply} from './queries.js';
+import {listMessagesAwaitingReply, updateFollowUpChoice} from './queries.js';
 import {enqueueReminder} from './reminders.js';
 
 export function assertFollowUpTime(dueAt, earliestTime, field) {
@@ -69,6 +69,7 @@ export function changeFollowUp(context, mailboxId, followUpId, {dueAt}) {
     if (!message?.followUpStatus) {
       throw new NotFoundError('Follow-up', followUpId);
     }
+    await updateFollowUpChoice(transaction.db, message.id, dueAt ?? null);
     return dueAt
       ? postponeFollowUp(transaction, message, dueAt)
       : cancelFollowUp(transaction, message);

@@ -172,3 +172,37 @@ test('a followUpAt before the send time is reported beside its field', async () 
 
   assert.deepEqual(Object.keys(response.body.fieldErrors), ['followUpAt']);
 });
+
+test('a reply from the address without its +tag cancels the follow-up', async () => {
+  const sent = await sendWithFollowUp({to: ['jonas+quotes@external.example']});
+
+  await externalMail.sendReply(sent.message.external, {
+    from: 'jonas@external.example',
+    text: 'Agreed',
+  });
+
+  assert.equal((await getOutcomeAfter(DAY_MS, sent)).status, 'cancelled');
+});
+
+test('a dueAt that is set while the message is scheduled survives its delivery', async () => {
+  const sent = await sendWithFollowUp({sendAt: getFutureTime(HOUR_MS)});
+
+  await sent.owner.client.patch(`/follow-ups/${sent.message.id}`, {
+    dueAt: getFutureTime(7 * DAY_MS),
+  });
+  await advanceClock(HOUR_MS);
+
+  assert.deepEqual(await getOutcomeAfter(2 * DAY_MS, sent), WAITING);
+});
+
+test('the reminder does not name a recipient whose copy bounced', async () => {
+  const {owner, message} = await sendWithFollowUp({
+    to: ['gone@external.example', 'lena@external.example'],
+  });
+  await externalMail.sendDeliveryReport(message.external);
+
+  await advanceClock(DAY_MS);
+
+  const [{contactName}] = await listReminders(owner);
+  assert.equal(contactName, 'lena@external.example');
+});

@@ -1,3 +1,5 @@
+import {sql} from 'kysely';
+
 function selectSentMessages(db, followUpStatuses) {
   return db
     .selectFrom('messages')
@@ -12,16 +14,27 @@ export function findWaitingMessage(db, messageId) {
     .executeTakeFirst();
 }
 
+/** Mail to `name+tag@` is normally answered from `name@`. */
 export function listMessagesAwaitingReply(
   db,
   {mailboxId, threadId, fromAddress},
 ) {
   return selectSentMessages(db, ['waiting', 'due'])
-    .innerJoin(
-      'messageRecipients',
-      'messageRecipients.messageId',
-      'messages.id',
+    .where(({and}) => and({mailboxId, threadId}))
+    .where(
+      sql`exists (
+      select from message_recipients
+      where message_id = messages.id and ${fromAddress} in (address, regexp_replace(address, '[+][^@]*@', '@'))
+    )`,
     )
-    .where(({and}) => and({mailboxId, threadId, address: fromAddress}))
+    .execute();
+}
+
+/** Replaces the choice made in the draft, from which delivery and Undo would restore the old time. */
+export async function updateFollowUpChoice(db, messageId, followUpAt) {
+  await db
+    .updateTable('messageContents')
+    .set({followUpDays: null, followUpAt})
+    .where('messageId', '=', messageId)
     .execute();
 }

@@ -1,5 +1,9 @@
 import {enqueueJob} from '../../jobs/enqueueJob.js';
-import {refreshThreads, updateMessages} from '../messages/index.js';
+import {
+  listRecipients,
+  refreshThreads,
+  updateMessages,
+} from '../messages/index.js';
 import {notifyAboutMessage} from '../notifications/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {findWaitingMessage} from './queries.js';
@@ -15,11 +19,14 @@ export async function enqueueReminder({db, clock}, {id, followUpDueAt}) {
 }
 
 async function markDue(transaction, message) {
-  const {id, mailboxId, threadId, to, cc, bcc, followUpDueAt} = message;
+  const {id, mailboxId, threadId, followUpDueAt} = message;
+  const recipients = await listRecipients(transaction.db, [id]);
+  const {address} =
+    recipients.find(({status}) => status !== 'failed') ?? recipients[0];
   await updateMessages(transaction.db, mailboxId, [id], {
     followUpStatus: 'due',
   });
-  await notifyAboutMessage(transaction, message, [...to, ...cc, ...bcc][0], {
+  await notifyAboutMessage(transaction, message, address, {
     kind: 'followup',
     createdAt: followUpDueAt,
   });
