@@ -33,6 +33,15 @@ export const CODE_LIFETIME_MS = 15 * MINUTE_MS;
 /** Allows for typing errors, and gives a guess at six digits odds of 1 in 200,000. */
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 
+/** Digits, as authenticator apps show. */
+export const TOTP_CODE_LENGTH = 6;
+
+/** Gives someone who has the password odds of about 1 in 1,400 a day. */
+export const MAX_HOURLY_TOTP_FAILURE_COUNT = 10;
+
+/** Enough for years of lost phones, and few enough to write down. */
+export const RECOVERY_CODE_COUNT = 10;
+
 /** The access token is stored outside the keychain, so a leaked copy must expire soon. */
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 

@@ -9,6 +9,7 @@ import {
   MIN_PASSWORD_LENGTH,
   SIGN_IN_CODE_LENGTH,
   SIGNUP_CODE_LENGTH,
+  TOTP_CODE_LENGTH,
 } from '../limits/accounts.js';
 
 export const validation = {
@@ -23,6 +24,7 @@ export const validation = {
   codeRequired: 'Enter the code from the email.',
   signupCodeInvalid: `The code has ${SIGNUP_CODE_LENGTH} digits.`,
   signInCodeInvalid: `The code has ${SIGN_IN_CODE_LENGTH} letters and digits.`,
+  totpCodeInvalid: `Enter the ${TOTP_CODE_LENGTH} digits from your authenticator app.`,
   domainNameRequired: 'Enter a name for your domain.',
   domainNameTooLong: `Use at most ${MAX_DOMAIN_LABEL_LENGTH} characters.`,
   domainNameInvalid:
@@ -48,6 +50,13 @@ export const errors = {
   too_many_sign_in_attempts:
     'Too many failed sign-ins. Wait a while, or sign in with an emailed link.',
   too_many_code_requests: 'Too many emails requested. Try again in an hour.',
+  invalid_totp_code: 'That code is wrong or was already used.',
+  too_many_totp_attempts:
+    'Too many wrong codes. Try again in an hour, or use a recovery code.',
+  totp_challenge_expired: 'This sign-in has expired. Go back and start again.',
+  totp_setup_expired: 'This setup is out of date. Go back and open it again.',
+  totp_enabled: 'Two-step sign-in is already on.',
+  totp_disabled: 'Turn on two-step sign-in first.',
   domain_taken: 'That name is taken.',
   free_domain_limit: 'Your business already has its free domain.',
   domain_required: 'Choose a domain first.',

@@ -31,6 +31,15 @@ export async function upsertCode(db, key, fields) {
     .execute();
 }
 
+export function findCode(db, key, now) {
+  return db
+    .selectFrom('oneTimeCodes')
+    .select('codeHash')
+    .where(({and}) => and(key))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+}
+
 export function incrementCodeAttemptCount(db, key) {
   return db
     .updateTable('oneTimeCodes')

@@ -4,11 +4,12 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGNUP_CODE_LENGTH,
 } from '@firmpost/common/limits/accounts';
-import {InvalidInputError} from '../../errors.js';
+import {InvalidInputError, RateLimitError} from '../../errors.js';
 import {generateCode, hashSecret} from '../../secrets.js';
 import {addMilliseconds} from '../../time.js';
 import {
   deleteCode,
+  findCode,
   incrementCodeAttemptCount,
   upsertCode,
 } from './codeQueries.js';
@@ -30,7 +31,7 @@ export const CODE_JOB_OPTIONS = {maxAttemptCount: 7};
 /** Base32 lacks these digits, so typing one can only mean the letter that it resembles. */
 const LETTERS_BY_SIMILAR_DIGIT = {0: 'O', 1: 'I', 8: 'B'};
 
-function hashCode(config, code) {
+export function hashCode(config, code) {
   return hashSecret(
     config,
     'code',
@@ -68,6 +69,36 @@ export async function consumeCode({config, db, clock}, key, code) {
     stored.attemptCount <= MAX_CODE_ATTEMPT_COUNT &&
     stored.expiresAt > clock.getCurrentTime();
   if (!isUsable || !(await deleteCode(db, key, hashCode(config, code)))) {
+    throw createInvalidCodeError();
+  }
+}
+
+/**
+ * Like `consumeCode`, for a base32 code, which anyone who knows the address can try. Its attempts are
+ * counted for each `ip`, so that a stranger cannot use up the owner's. Its 50 bits make that safe.
+ */
+export async function consumeSignInCode(
+  {config, db, clock, rateLimiter},
+  key,
+  code,
+  ip,
+) {
+  const stored = await findCode(db, key, clock.getCurrentTime());
+  if (!stored) {
+    throw createInvalidCodeError();
+  }
+  try {
+    await rateLimiter.consumeAttempt({
+      name: 'signInCodeAttempts',
+      key: `${stored.codeHash} ${ip}`,
+      maxCount: MAX_CODE_ATTEMPT_COUNT,
+      windowMs: CODE_LIFETIME_MS,
+    });
+  } catch (error) {
+    // A 429 would reveal that the address has an account.
+    throw error instanceof RateLimitError ? createInvalidCodeError() : error;
+  }
+  if (!(await deleteCode(db, key, hashCode(config, code)))) {
     throw createInvalidCodeError();
   }
 }

@@ -9,3 +9,4 @@ export {
 export {confirmPassword} from './passwordChange.js';
 export {enqueueAdminResetMail} from './signIn.js';
 export {consumeCodeMailLimits} from './rateLimits.js';
+export {describeTotp, enableTotp, startTotpSetup} from './totpSettings.js';

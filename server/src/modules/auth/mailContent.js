@@ -4,6 +4,8 @@ import {MINUTE_MS} from '@firmpost/common/units';
 const EXPIRY_TEXT = `It works once, for ${CODE_LIFETIME_MS / MINUTE_MS} minutes.`;
 const FOOTNOTE =
   'If you didn’t ask for this, you can ignore it. Never share a code with anyone.';
+const SECURITY_CHANGE_FOOTNOTE =
+  'If this wasn’t you, change your password in the app now and tell your admin.';
 
 /** Keyed by the code's purpose, which is also the path of its link. */
 export const LINK_TEXTS = {
@@ -77,7 +79,22 @@ export function createRecoveryChangedContent(newEmail) {
   return {
     heading: 'Your Firmpost recovery address was changed',
     paragraphs: [`Sign-in links and password resets now go to ${newEmail}.`],
-    footnote:
-      'If this wasn’t you, change your password in the app now and tell your admin.',
+    footnote: SECURITY_CHANGE_FOOTNOTE,
   };
 }
+
+export const TOTP_ENABLED_CONTENT = {
+  heading: 'Two-step sign-in is on',
+  paragraphs: [
+    'Signing in to Firmpost now also takes a code from your authenticator app, or one of your recovery codes.',
+  ],
+  footnote: SECURITY_CHANGE_FOOTNOTE,
+};
+
+export const TOTP_DISABLED_CONTENT = {
+  heading: 'Two-step sign-in was turned off',
+  paragraphs: [
+    'Signing in to Firmpost no longer takes a code from your authenticator app.',
+  ],
+  footnote: SECURITY_CHANGE_FOOTNOTE,
+};

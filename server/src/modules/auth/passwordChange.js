@@ -7,7 +7,7 @@ import {
   updatePasswordHash,
   verifyPassword,
 } from '../accounts/index.js';
-import {limitSignInFailures} from './rateLimits.js';
+import {limitPasswordFailures} from './rateLimits.js';
 import {revokeUserSessions, subscribeIfUnrestricted} from './sessions.js';
 
 /** Throws `wrong_password` for `field`. Failures are limited for the user, from whichever IP address. */
@@ -17,7 +17,9 @@ export async function confirmPassword(
   password,
   field = 'password',
 ) {
-  await limitSignInFailures(context, {email: userId, ip: 'any'}, async () => {
+  // Counted apart from sign-ins, whose limit a stranger can reach.
+  const key = `confirmation ${userId}`;
+  await limitPasswordFailures(context, {key, ip: 'any'}, async () => {
     const {passwordHash} = await getUser(context.db, userId);
     if (!(await verifyPassword(passwordHash, password))) {
       throw new InvalidInputError(

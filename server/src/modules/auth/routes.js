@@ -22,6 +22,7 @@ import {
   signInWithPassword,
 } from './signIn.js';
 import {resendSignupCode, startSignup, verifySignup} from './signup.js';
+import {registerTotpRoutes} from './totpRoutes.js';
 
 function registerSignupRoutes(app, context) {
   app.post('/auth/signup', PUBLIC_ROUTE, (request, reply) => {
@@ -70,6 +71,7 @@ function registerMailedLinkRoutes(app, context, requestPath, purpose) {
 export function registerRoutes(app, context) {
   registerSignupRoutes(app, context);
   registerCredentialRoutes(app, context);
+  registerTotpRoutes(app, context);
   registerMailedLinkRoutes(app, context, '/auth/magic', 'sign-in');
   registerMailedLinkRoutes(
     app,
@@ -87,13 +89,18 @@ export function registerRoutes(app, context) {
   );
 
   app.post('/auth/magic/verify', PUBLIC_ROUTE, request =>
-    signInWithCode(context, validateInput(magicVerifySchema, request.body)),
+    signInWithCode(
+      context,
+      validateInput(magicVerifySchema, request.body),
+      request.ip,
+    ),
   );
 
   app.post('/auth/password-reset/confirm', PUBLIC_ROUTE, request =>
     resetPassword(
       context,
       validateInput(passwordResetConfirmSchema, request.body),
+      request.ip,
     ),
   );
 

@@ -18,6 +18,7 @@ import {
   listUserSessions,
   rotateSessionTokens,
 } from './sessionQueries.js';
+import {deleteTotpChallenges} from './totpQueries.js';
 
 function hashToken(config, token) {
   return hashSecret(config, 'session token', token ?? '');
@@ -102,13 +103,14 @@ export async function revokeSessionByToken(context, tokens) {
   sessions.forEach(session => disconnectSession(context, session.id));
 }
 
-/** Also invalidates the user's mailed codes, each of which could start a new session. */
+/** Also invalidates the user's mailed codes and TOTP challenges, each of which could start a new session. */
 export async function revokeUserSessions(
   context,
   userId,
   {exceptSessionId} = {},
 ) {
   await deleteUserCodes(context.db, userId);
+  await deleteTotpChallenges(context.db, {userId});
   const sessions = await deleteUserSessions(
     context.db,
     userId,

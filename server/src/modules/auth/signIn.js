@@ -1,4 +1,3 @@
-import {runInTransaction} from '../../db/runInTransaction.js';
 import {UnauthorizedError} from '../../errors.js';
 import {enqueueJob} from '../../jobs/enqueueJob.js';
 import {splitAddress} from '../../mime/addresses.js';
@@ -6,7 +5,6 @@ import {
   findUserByRecoveryEmail,
   getUser,
   hashPassword,
-  updatePasswordHash,
   verifyPassword,
 } from '../accounts/index.js';
 import {findReceivingAddress, resolveRecipient} from '../mailboxes/index.js';
@@ -14,13 +12,13 @@ import {sendSystemMail} from '../systemMail/index.js';
 import {
   BASE32_CODE_FORMAT,
   CODE_JOB_OPTIONS,
-  consumeCode,
+  consumeSignInCode,
   createInvalidCodeError,
   issueCode,
 } from './codes.js';
 import {ADMIN_RESET_CONTENT, createSignInCodeContent} from './mailContent.js';
-import {consumeCodeMailLimits, limitSignInFailures} from './rateLimits.js';
-import {createSession, revokeUserSessions} from './sessions.js';
+import {consumeCodeMailLimits, limitPasswordFailures} from './rateLimits.js';
+import {createSessionOrChallenge} from './totpChallenges.js';
 
 /** Finds a user by recovery address, or by a business address other than an alias. */
 async function findUserByEmail(db, email) {
@@ -34,24 +32,12 @@ async function findUserByEmail(db, email) {
     : undefined;
 }
 
-async function authenticateWithCode(context, {email, code, purpose}) {
+async function authenticateWithCode(context, {email, code, purpose}, ip) {
   const user = await findUserByEmail(context.db, email);
   if (!user) {
     throw createInvalidCodeError();
   }
-  await consumeCode(context, {userId: user.id, purpose}, code);
-  return user;
-}
-
-async function authenticateWithPassword({db}, {email, password}) {
-  const user = await findUserByEmail(db, email);
-  if (!(await verifyPassword(user?.passwordHash, password))) {
-    throw new UnauthorizedError(
-      'invalid_credentials',
-      'email is unknown or password is wrong',
-      {field: 'password'},
-    );
-  }
+  await consumeSignInCode(context, {userId: user.id, purpose}, code, ip);
   return user;
 }
 
@@ -60,10 +46,22 @@ export async function signInWithPassword(
   {email, password, deviceName},
   ip,
 ) {
-  const user = await limitSignInFailures(context, {email, ip}, () =>
-    authenticateWithPassword(context, {email, password}),
+  const user = await findUserByEmail(context.db, email);
+  // All of a user's addresses share one limit.
+  await limitPasswordFailures(
+    context,
+    {key: user?.id ?? email, ip},
+    async () => {
+      if (!(await verifyPassword(user?.passwordHash, password))) {
+        throw new UnauthorizedError(
+          'invalid_credentials',
+          'email is unknown or password is wrong',
+          {field: 'password'},
+        );
+      }
+    },
   );
-  return createSession(context, user.id, deviceName);
+  return createSessionOrChallenge(context, {userId: user.id, deviceName});
 }
 
 /** Only the job looks `email` up, so neither the response nor its timing reveals an account. */
@@ -108,30 +106,29 @@ export async function sendSignInCode(context, {email, purpose, isAdminReset}) {
   );
 }
 
-export async function signInWithCode(context, {email, code, deviceName}) {
-  const user = await authenticateWithCode(context, {
-    email,
-    code,
-    purpose: 'sign-in',
-  });
-  return createSession(context, user.id, deviceName);
+export async function signInWithCode(context, {email, code, deviceName}, ip) {
+  const user = await authenticateWithCode(
+    context,
+    {email, code, purpose: 'sign-in'},
+    ip,
+  );
+  return createSessionOrChallenge(context, {userId: user.id, deviceName});
 }
 
 export async function resetPassword(
   context,
   {email, code, password, deviceName},
+  ip,
 ) {
-  const user = await authenticateWithCode(context, {
-    email,
-    code,
-    purpose: 'reset-password',
-  });
-  const passwordHash = await hashPassword(password);
-
-  return runInTransaction(context, async transaction => {
-    await updatePasswordHash(transaction.db, user.id, passwordHash);
-    await revokeUserSessions(transaction, user.id);
-    return createSession(transaction, user.id, deviceName);
+  const user = await authenticateWithCode(
+    context,
+    {email, code, purpose: 'reset-password'},
+    ip,
+  );
+  return createSessionOrChallenge(context, {
+    userId: user.id,
+    deviceName,
+    newPasswordHash: await hashPassword(password),
   });
 }
 

@@ -1,1 +1,2 @@
+export {getProfile} from './getProfile.js';
 export {registerRoutes} from './routes.js';
