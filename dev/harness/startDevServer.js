@@ -25,6 +25,7 @@ function createFakeAdapters(config) {
   return {
     dnsResolver,
     clock: createFakeClock(),
+    imapPolicy: {isAddressAllowed: address => address === LOOPBACK},
     mailTransport: createSmtpRelay(config),
     spamScanner: createFakeSpamScanner(),
     virusScanner: createFakeVirusScanner(),

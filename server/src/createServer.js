@@ -8,8 +8,8 @@ import {createRateLimiter} from './rateLimiter.js';
 
 /**
  * Wires HTTP, SMTP and the job runner around one `context`, which every operation takes first.
- * `dependencies` is `{config, logger, db, clock, dnsResolver, mailTransport, spamScanner,
- * virusScanner}`, and `pool` is the connection pool under `db`.
+ * `dependencies` is `{config, logger, db, clock, dnsResolver, imapPolicy, mailTransport,
+ * spamScanner, virusScanner}`, and `pool` is the connection pool under `db`.
  */
 export async function createServer({pool, ...dependencies}) {
   const modules = await loadModules();

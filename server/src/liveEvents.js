@@ -19,6 +19,11 @@ export function emitToAccount(context, accountId, change) {
   emitChange(context, getRoomName('account', accountId), change);
 }
 
+/** Returns a copy of `transaction` whose events are dropped, for bulk work that emits one at its end. */
+export function muteLiveEvents(transaction) {
+  return {...transaction, commitCallbacks: []};
+}
+
 /** Subscribes the sockets that connected before the user's mailbox existed. */
 export function subscribeUserToMailbox(context, userId, mailboxId) {
   runAfterCommit(context, () =>

@@ -1,5 +1,6 @@
 import {createClamdScanner} from './adapters/clamd.js';
 import {createDnsResolver} from './adapters/dnsResolver.js';
+import {PUBLIC_IMAP_POLICY} from './adapters/imapPolicy.js';
 import {createRspamdScanner} from './adapters/rspamd.js';
 import {createSmtpRelay} from './adapters/smtpRelay.js';
 import {loadConfig} from './config.js';
@@ -19,6 +20,7 @@ runProcess(async () => {
     pool,
     clock: {getCurrentTime: () => new Date()},
     dnsResolver: createDnsResolver(config),
+    imapPolicy: PUBLIC_IMAP_POLICY,
     mailTransport: createSmtpRelay(config),
     spamScanner: createRspamdScanner(config),
     virusScanner: createClamdScanner(config),

@@ -81,7 +81,7 @@ export function getDownloadHeaders({name, mime, size}) {
   );
   return {
     'Content-Type': mime,
-    'Content-Length': size,
+    ...(size !== undefined && {'Content-Length': size}),
     'Content-Disposition': `attachment; filename="${asciiName}"; filename*=UTF-8''${encodedName}`,
     'Content-Security-Policy': "default-src 'none'; sandbox",
   };

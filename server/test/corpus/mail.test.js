@@ -3,7 +3,12 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {test} from 'node:test';
 import {JSDOM} from 'jsdom';
-import {readNewestMessage} from '../support/mail.js';
+import {
+  listConversations,
+  readMessage,
+  readNewestMessage,
+} from '../support/mail.js';
+import {importMbox} from '../support/portability.js';
 import {startTestServer} from '../support/testServer.js';
 
 assert.ok(
@@ -85,9 +90,19 @@ const ASSERTIONS = {
   },
 };
 
-for (const [fileName, expected] of Object.entries(files).filter(([name]) =>
-  name.endsWith('.eml'),
-)) {
+function assertExpectedValues(message, expected) {
+  for (const field of Object.keys(ASSERTIONS).filter(
+    name => name in expected,
+  )) {
+    ASSERTIONS[field](message, expected[field]);
+  }
+}
+
+function listFiles(extension) {
+  return Object.entries(files).filter(([name]) => name.endsWith(extension));
+}
+
+for (const [fileName, expected] of listFiles('.eml')) {
   test(`${fileName} is read back with its expected values`, async () => {
     const owner = await server.createOwner();
     const raw = await readFile(path.join(mailDirectory, fileName));
@@ -98,11 +113,27 @@ for (const [fileName, expected] of Object.entries(files).filter(([name]) =>
       raw,
     });
 
-    const message = await readNewestMessage(owner);
-    for (const field of Object.keys(ASSERTIONS).filter(
-      name => name in expected,
-    )) {
-      ASSERTIONS[field](message, expected[field]);
-    }
+    assertExpectedValues(await readNewestMessage(owner), expected);
   });
+}
+
+for (const [fileName, {messages}] of listFiles('.mbox')) {
+  for (const [name, lineEnd] of Object.entries({LF: '\n', CRLF: '\r\n'})) {
+    test(`${fileName} is imported with ${name} line ends`, async () => {
+      const owner = await server.createOwner();
+      const text = await readFile(path.join(mailDirectory, fileName), 'latin1');
+
+      await importMbox(
+        server,
+        owner,
+        Buffer.from(text.replace(/\r?\n/g, lineEnd), 'latin1'),
+      );
+
+      const rows = (await listConversations(owner)).reverse();
+      assert.equal(rows.length, messages.length);
+      for (const [index, {id}] of rows.entries()) {
+        assertExpectedValues(await readMessage(owner, id), messages[index]);
+      }
+    });
+  }
 }

@@ -6,10 +6,11 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after} from 'node:test';
 import {promisify} from 'node:util';
+import {generate as generateCertificate} from 'selfsigned';
 import {EICAR} from '../../../dev/fakes/server/virusScanner.js';
 import {waitUntil} from '../../../dev/harness/waitUntil.js';
 
-/** Debian installs clamd and Postfix in /usr/sbin, which is not on an ordinary user's PATH. */
+/** Debian installs these services in /usr/sbin, which is not on an ordinary user's PATH. */
 const ENVIRONMENT = {...process.env, PATH: `${process.env.PATH}:/usr/sbin`};
 
 export const CLAMD_STREAM_LIMIT_MEBIBYTES = 50;
@@ -155,4 +156,54 @@ export function startPostfix(sinkPort) {
       await runAsRoot('rm', '-r', `${directory}/queue`, `${directory}/data`);
     };
   });
+}
+
+/** Serves IMAP over TLS as `hostname`, to any user name with `password`. Needs root or passwordless sudo. */
+export async function startDovecot(hostname, password) {
+  const pems = await generateCertificate(
+    [{name: 'commonName', value: hostname}],
+    {keySize: 2048, algorithm: 'sha256'},
+  );
+  const getFiles = (directory, port) => ({
+    'tls.pem': `${pems.private}\n${pems.cert}`,
+    'dovecot.conf': `
+      base_dir = ${directory}/data/run
+      state_dir = ${directory}/data/state
+      log_path = ${directory}/data/log
+      mail_location = maildir:~/Maildir
+      mail_fsync = never
+      protocols = imap
+      listen = 127.0.0.1
+      ssl = required
+      ssl_cert = <${directory}/tls.pem
+      ssl_key = <${directory}/tls.pem
+      passdb {
+        driver = static
+        args = password=${password} nodelay=y
+      }
+      userdb {
+        driver = static
+        args = uid=nobody gid=nogroup home=${directory}/data/%u
+      }
+      service imap-login {
+        inet_listener imap {
+          port = 0
+        }
+        inet_listener imaps {
+          port = ${port}
+        }
+      }`,
+  });
+  const service = await startService('dovecot', getFiles, async directory => {
+    const configArguments = ['-c', `${directory}/dovecot.conf`];
+    await mkdir(`${directory}/data`);
+    await chmod(`${directory}/data`, 0o1777);
+    const exit = runAsRoot('dovecot', '-F', ...configArguments);
+    return async () => {
+      await runAsRoot('doveadm', ...configArguments, 'stop');
+      await exit;
+      await runAsRoot('rm', '-r', `${directory}/data`);
+    };
+  });
+  return {...service, certificate: pems.cert};
 }

@@ -60,16 +60,18 @@ export async function storeBlob(db, mailboxId, content) {
 }
 
 /** Yields non-empty chunks, holding no connection between them. Throws if the blob is deleted. */
-export async function* readBlob(db, blobId) {
-  for (let chunkIndex = 0; ; chunkIndex += 1) {
+export async function* readBlob(db, blobId, byteOffset = 0) {
+  const firstChunkIndex = Math.floor(byteOffset / CHUNK_BYTES);
+  for (let chunkIndex = firstChunkIndex; ; chunkIndex += 1) {
     const {bytes} = await db
       .selectFrom('blobChunks')
       .select('bytes')
       .where('blobId', '=', blobId)
       .where('chunkIndex', '=', chunkIndex)
       .executeTakeFirstOrThrow();
-    if (bytes.length > 0) {
-      yield bytes;
+    const startIndex = Math.max(byteOffset - chunkIndex * CHUNK_BYTES, 0);
+    if (bytes.length > startIndex) {
+      yield bytes.subarray(startIndex);
     }
     if (bytes.length < CHUNK_BYTES) {
       return;

@@ -1,0 +1,2 @@
+export {jobs} from './jobs.js';
+export {registerRoutes} from './routes.js';
