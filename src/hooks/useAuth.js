@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
 import {usePlatform} from '../context/PlatformContext';
@@ -5,15 +6,23 @@ import * as authService from '../services/authService';
 import {endSession, startSession} from '../store/sessionSlice';
 import {useServiceMutation} from './useServiceMutation';
 
-/** Signs in with the session that `createSession(client, credentials)` returns. */
+/** Signs in with the session that `createSession(client, credentials)` returns, or asks for the second factor. */
 function useSessionMutation(createSession) {
   const {device} = usePlatform();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
 
   return useServiceMutation(async (client, credentials) => {
     const deviceName = device.getName();
-    const session = await createSession(client, {...credentials, deviceName});
-    await dispatch(startSession(session));
+    const {totpToken, ...session} = await createSession(client, {
+      ...credentials,
+      deviceName,
+    });
+    if (totpToken) {
+      navigation.navigate('TotpSignIn', {totpToken});
+    } else {
+      await dispatch(startSession(session));
+    }
   });
 }
 
@@ -33,6 +42,9 @@ export const useRequestMagicLink = () =>
 
 export const useSignInWithCode = () =>
   useSessionMutation(authService.signInWithCode);
+
+export const useSignInWithTotp = () =>
+  useSessionMutation(authService.signInWithTotp);
 
 export const useRequestPasswordReset = () =>
   useServiceMutation(authService.requestPasswordReset);

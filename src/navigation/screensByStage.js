@@ -2,6 +2,7 @@ import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen';
 import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInCodeScreen from '../screens/auth/SignInCodeScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
+import TotpSignInScreen from '../screens/auth/TotpSignInScreen';
 import VerifySignUpScreen from '../screens/auth/VerifySignUpScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import DomainRecordsScreen from '../screens/domains/DomainRecordsScreen';
@@ -45,6 +46,7 @@ export const SCREENS_BY_STAGE = {
     {name: 'SignUp', component: SignUpScreen},
     {name: 'VerifySignUp', component: VerifySignUpScreen},
     {name: 'SignInCode', component: SignInCodeScreen},
+    {name: 'TotpSignIn', component: TotpSignInScreen},
     {name: 'ForgotPassword', component: ForgotPasswordScreen},
     {name: 'ResetPassword', component: ResetPasswordScreen},
   ],

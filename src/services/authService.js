@@ -31,6 +31,11 @@ export async function signInWithCode(client, credentials) {
   return data;
 }
 
+export async function signInWithTotp(client, {totpToken, code}) {
+  const {data} = await client.post('/auth/totp', {totpToken, code});
+  return data;
+}
+
 export async function requestPasswordReset(client, email) {
   await client.post('/auth/password-reset', {email});
 }

@@ -5,11 +5,13 @@ import FormScreen from '../../components/FormScreen';
 import Card from '../../components/ui/Card';
 import IconTile from '../../components/ui/IconTile';
 import PasswordField from '../../components/ui/PasswordField';
+import Row from '../../components/ui/Row';
+import RowGroup from '../../components/ui/RowGroup';
 import Text from '../../components/ui/Text';
 import {useProfile, useRequestDeletion} from '../../hooks/useAccount';
 import {useForm} from '../../hooks/useForm';
 
-export default function DeleteAccountScreen() {
+export default function DeleteAccountScreen({navigation}) {
   const {t} = useTranslation();
   const {user, account, mailbox} = useProfile().data;
   const requestDeletion = useRequestDeletion();
@@ -44,6 +46,15 @@ export default function DeleteAccountScreen() {
           })}
         </Text>
       </Card>
+      <RowGroup>
+        <Row
+          icon="download-outline"
+          tone="info"
+          title={t('settings.deletion.exportFirst')}
+          subtitle={t(`${textKey}.exportHint`)}
+          onPress={() => navigation.navigate('ExportData')}
+        />
+      </RowGroup>
       <PasswordField
         {...form.getTextFieldProps('password')}
         label={t('settings.recoveryEmail.password')}

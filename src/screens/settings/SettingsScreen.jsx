@@ -15,7 +15,7 @@ import AppearanceRow from './AppearanceRow';
 export default function SettingsScreen({navigation}) {
   const {t} = useTranslation();
   const {device} = usePlatform();
-  const {user, mailbox} = useProfile().data;
+  const {user, mailbox, totp} = useProfile().data;
   const signOutDialog = useDisclosure();
 
   return (
@@ -57,9 +57,27 @@ export default function SettingsScreen({navigation}) {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <Row
+          icon="shield-key-outline"
+          title={t('settings.totp.title')}
+          value={t(totp ? 'settings.totp.on' : 'settings.totp.off')}
+          onPress={() => navigation.navigate('Totp')}
+        />
+        <Row
           icon="cellphone-link"
           title={t('settings.devices.title')}
           onPress={() => navigation.navigate('Devices')}
+        />
+      </RowGroup>
+      <RowGroup title={t('settings.data')}>
+        <Row
+          icon="email-arrow-left-outline"
+          title={t('settings.mailImport.title')}
+          onPress={() => navigation.navigate('ImportMail')}
+        />
+        <Row
+          icon="download-outline"
+          title={t('settings.dataExport.title')}
+          onPress={() => navigation.navigate('ExportData')}
         />
       </RowGroup>
       <RowGroup title={t('settings.account')}>

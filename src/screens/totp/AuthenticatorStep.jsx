@@ -1,0 +1,81 @@
+import {totpCodeSchema} from '@firmpost/common/schemas/totp';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import CodeField from '../../components/CodeField';
+import CopyButton from '../../components/CopyButton';
+import FormScreen from '../../components/FormScreen';
+import QrCode from '../../components/QrCode';
+import Button from '../../components/ui/Button';
+import Card from '../../components/ui/Card';
+import Divider from '../../components/ui/Divider';
+import Stack from '../../components/ui/Stack';
+import Text from '../../components/ui/Text';
+import {useForm} from '../../hooks/useForm';
+import {showErrorToast} from '../../utils/toast';
+
+export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {
+  const {t} = useTranslation();
+  const form = useForm({
+    initialValues: {code: ''},
+    schema: totpCodeSchema,
+    onSubmit: values => onSubmit(values),
+  });
+
+  function openAuthenticator() {
+    Linking.openURL(uri).catch(() =>
+      showErrorToast({message: t('settings.totp.authenticator.missing')}),
+    );
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      isGuarded={false}
+      title={t('settings.totp.setup.title')}
+      submitLabel={t('settings.totp.authenticator.submit')}>
+      <Card gap="md">
+        <Text role="heading" weight="semibold">
+          {t('settings.totp.authenticator.heading')}
+        </Text>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="open-in-new"
+          label={t('settings.totp.authenticator.open')}
+          onPress={openAuthenticator}
+        />
+        <Stack align="center" gap="sm">
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('settings.totp.authenticator.scan')}
+          </Text>
+          <QrCode
+            text={uri}
+            label={t('settings.totp.authenticator.qrCode')}
+            size={176}
+          />
+        </Stack>
+        <Divider />
+        <Stack horizontal>
+          <Stack fill>
+            <Text variant="caption" color="textSecondary">
+              {t('settings.totp.authenticator.key')}
+            </Text>
+            <Text selectable variant="row" weight="semibold">
+              {secret.match(/.{4}/g).join(' ')}
+            </Text>
+          </Stack>
+          <CopyButton
+            label={t('settings.totp.authenticator.copyKey')}
+            text={secret}
+          />
+        </Stack>
+      </Card>
+      <CodeField
+        form={form}
+        labelAction={null}
+        inputMode="numeric"
+        hint={t('settings.totp.authenticator.codeHint')}
+      />
+    </FormScreen>
+  );
+}
