@@ -37,6 +37,7 @@ export async function getDevSettings() {
     SECRET_KEY: 'development-only-secret-key-0123456789',
     DATABASE_POOL_SIZE: '10',
     LOG_LEVEL: 'warn',
+    METRICS_PORT: '0',
     OPERATOR_EMAIL: 'product@operator.example',
     PUBLIC_URL: 'http://127.0.0.1',
     MAIL_HOSTNAME,

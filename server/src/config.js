@@ -5,6 +5,7 @@ import {
   DOMAIN_LABEL_PATTERN,
   isEmailAddress,
 } from '@firmpost/common/schemas/fields';
+import {SECOND_MS} from '@firmpost/common/units';
 import {StartupError} from './errors.js';
 
 const MIN_SECRET_KEY_LENGTH = 32;
@@ -56,6 +57,10 @@ function createUrlParser(...schemes) {
 function parseEmailAddress(text) {
   assertSetting(isEmailAddress(text), 'an email address');
   return text;
+}
+
+function parseSeconds(text) {
+  return parseCount(text) * SECOND_MS;
 }
 
 function parseList(text) {
@@ -122,6 +127,15 @@ function buildConfig(readSetting) {
     freeDomainZone: readSetting('FREE_DOMAIN_ZONE', parseHostname),
     dkimSelector: readSetting('DKIM_SELECTOR', parseHostname, 'firmpost'),
     dkimPrivateKey: readSetting('DKIM_PRIVATE_KEY_FILE', readDkimKey),
+
+    idleTimeoutMs: readSetting('IDLE_TIMEOUT_SECONDS', parseSeconds, '300'),
+    transferTimeoutMs: readSetting(
+      'TRANSFER_TIMEOUT_SECONDS',
+      parseSeconds,
+      '1800',
+    ),
+    metricsHost: readSetting('METRICS_HOST', String, '127.0.0.1'),
+    metricsPort: readSetting('METRICS_PORT', parsePort, '9464'),
 
     relayUrl: readSetting('RELAY_URL', createUrlParser('smtp', 'smtps')),
     rspamdUrl: readSetting('RSPAMD_URL', parseHttpUrl),

@@ -3,6 +3,9 @@ import {createHttpServer} from './http/createHttpServer.js';
 import {createSocketServer} from './http/socketServer.js';
 import {createJobRunner} from './jobs/createJobRunner.js';
 import {loadModules} from './loadModules.js';
+import {createMetrics} from './metrics/createMetrics.js';
+import {createMetricsServer} from './metrics/createMetricsServer.js';
+import {measureTransport} from './metrics/measureTransport.js';
 import {createSmtpServer} from './modules/inbound/index.js';
 import {createRateLimiter} from './rateLimiter.js';
 
@@ -13,17 +16,21 @@ import {createRateLimiter} from './rateLimiter.js';
  */
 export async function createServer({pool, ...dependencies}) {
   const modules = await loadModules();
+  const metrics = createMetrics(dependencies.db);
   const context = {
     ...dependencies,
     socketServer: createSocketServer(pool, dependencies.logger),
     eventChangeHandlers: modules.flatMap(
       ({handleEventChange}) => handleEventChange ?? [],
     ),
+    metrics,
+    mailTransport: measureTransport(dependencies.mailTransport, metrics),
     rateLimiter: createRateLimiter(pool),
     htmlSanitizer: createHtmlSanitizer(dependencies.logger),
   };
   const httpServer = await createHttpServer(context, modules);
   const smtpServer = createSmtpServer(context);
+  const metricsServer = createMetricsServer(context);
   const jobRunner = createJobRunner(context, pool, modules);
 
   return {
@@ -37,6 +44,7 @@ export async function createServer({pool, ...dependencies}) {
       return {
         httpPort: httpServer.server.address().port,
         smtpPort: await smtpServer.start(),
+        metricsPort: await metricsServer.start(),
       };
     },
 
@@ -45,6 +53,7 @@ export async function createServer({pool, ...dependencies}) {
       await Promise.all([
         httpServer.close(),
         smtpServer.stop(),
+        metricsServer.stop(),
         jobRunner.stop(),
       ]);
       await Promise.all([

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import {MEBIBYTE, MINUTE_MS} from '@firmpost/common/units';
+import {MEBIBYTE} from '@firmpost/common/units';
 import createFastify, {LogController} from 'fastify';
 import {sql} from 'kysely';
 import {NotFoundError} from '../errors.js';
@@ -11,9 +11,8 @@ import {attachSocketServer} from './socketServer.js';
 
 /** Fits the longest mail body. Files are streamed as multipart instead. */
 const MAX_JSON_BODY_BYTES = 2 * MEBIBYTE;
-/** Fits a 25 MB upload at 250 kbit/s. */
-const REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;
-const IDLE_CONNECTION_TIMEOUT_MS = 3 * MINUTE_MS;
+/** Node's default of 30 seconds would let a slow request outlive its timeout by that much. */
+const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 // The route's pattern is logged instead of the URL, which can hold codes and search terms.
@@ -39,13 +38,18 @@ async function ignoreTypeOfEmptyBody({headers}) {
 
 /** Returns a Fastify instance whose `routes` lists each route as `{method, url, access}`. */
 export async function createHttpServer(context, modules) {
-  const {config, db, logger} = context;
+  const {config, db, logger, metrics} = context;
   const app = createFastify({
     loggerInstance: logger,
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: MAX_JSON_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    requestTimeout: config.transferTimeoutMs,
+    connectionTimeout: config.idleTimeoutMs,
+    // Given here too, Node keeps its header timeout at or below the request timeout.
+    http: {
+      requestTimeout: config.transferTimeoutMs,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: handleError,
   });
@@ -69,6 +73,11 @@ export async function createHttpServer(context, modules) {
   });
   app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.addHook('onResponse', logResponse);
+  app.addHook('onResponse', async ({method, routeOptions}, reply) => {
+    metrics.httpRequests
+      .labels(method, routeOptions.url ?? 'unknown', reply.statusCode)
+      .observe(reply.elapsedTime / 1000);
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(request => {
     throw new NotFoundError('Route for method', request.method);

@@ -32,6 +32,9 @@ async function startWorkerPool(context, pool, modules) {
   const events = new EventEmitter();
   let isRunning = true;
   events.once('pool:create', ({workerPool}) => lock.acquire(workerPool.id));
+  events.on('job:error', ({job}) =>
+    context.metrics.failedJobs.inc({task: job.task_identifier}),
+  );
   events.once('stop', () => {
     isRunning = false;
   });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {FOLDERS, ISOLATED_FOLDERS} from '@firmpost/common/folders';
-import {getFolderCounts, listConversations} from './mail.js';
+import {getFolderCounts, listAllPages} from './mail.js';
 
 function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
@@ -35,7 +35,7 @@ function deriveConversations(messages, folder) {
     });
 }
 
-/** Asserts that a mailbox's lists, counters and storage usage match its rows. Reads one page a folder. */
+/** Asserts that a mailbox's lists, counters and storage usage match its rows. */
 export async function assertMailboxConsistent({context: {db}}, user) {
   const selectRows = tableName =>
     db
@@ -50,7 +50,7 @@ export async function assertMailboxConsistent({context: {db}}, user) {
 
   for (const folder of FOLDERS) {
     const expected = deriveConversations(messages, folder);
-    const listed = await listConversations(user, {folder});
+    const listed = (await listAllPages(user, {folder})).flat();
     assert.deepEqual(
       listed.map(
         ({id, messageCount, unreadCount, isStarred, attachmentCount}) => ({

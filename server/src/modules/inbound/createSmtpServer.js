@@ -4,15 +4,13 @@ import {
   MAX_INBOUND_MESSAGE_BYTES,
   MAX_RECIPIENT_COUNT,
 } from '@firmpost/common/limits/mail';
-import {MINUTE_MS, SECOND_MS} from '@firmpost/common/units';
+import {SECOND_MS} from '@firmpost/common/units';
 import {SMTPServer} from 'smtp-server';
 import {splitAddress} from '../../mime/addresses.js';
 import {createDataReader} from './createDataReader.js';
 import {acceptRecipient, receiveMessage} from './receiveMessage.js';
 import {SmtpError} from './SmtpError.js';
 
-/** RFC 5321 section 4.5.3.2.7. */
-const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** After this, open connections get 421 and their senders retry. */
 const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_CONNECTION_COUNT = 500;
@@ -43,8 +41,21 @@ function toCallbackHandler(logger, handleCommand) {
   };
 }
 
+function measureHandler(histogram, handleCommand) {
+  return async (argument, session) => {
+    const stopTimer = histogram.startTimer();
+    try {
+      await handleCommand(argument, session);
+      stopTimer({code: 250});
+    } catch (error) {
+      stopTimer({code: error.responseCode ?? 451});
+      throw error;
+    }
+  };
+}
+
 export function createSmtpServer(context) {
-  const {config, logger} = context;
+  const {config, logger, metrics} = context;
   const readData = createDataReader();
   const recipientsByCommand = new WeakMap();
 
@@ -68,6 +79,15 @@ export function createSmtpServer(context) {
     );
   }
 
+  /** A client that trickles bytes is never idle. An interrupted sender retries. */
+  function limitLifetime(socket) {
+    const timer = setTimeout(
+      () => socket.destroy(),
+      config.transferTimeoutMs,
+    ).unref();
+    socket.on('close', () => clearTimeout(timer));
+  }
+
   const server = new SMTPServer({
     name: config.mailHostname,
     key: config.smtpTlsKey,
@@ -77,12 +97,15 @@ export function createSmtpServer(context) {
     size: MAX_INBOUND_MESSAGE_BYTES,
     maxRecipients: MAX_RECIPIENT_COUNT,
     maxClients: MAX_CONNECTION_COUNT,
-    socketTimeout: IDLE_TIMEOUT_MS,
+    socketTimeout: config.idleTimeoutMs,
     closeTimeout: SHUTDOWN_TIMEOUT_MS,
     greetingDelay: 0,
     disableReverseLookup: true,
     onRcptTo: toCallbackHandler(logger, handleRecipient),
-    onData: toCallbackHandler(logger, handleData),
+    onData: toCallbackHandler(
+      logger,
+      measureHandler(metrics.inboundMessages, handleData),
+    ),
   });
   server.on('error', error =>
     logger.info({code: error.code}, 'SMTP connection failed'),
@@ -92,6 +115,7 @@ export function createSmtpServer(context) {
     /** Resolves to the port. */
     async start() {
       const listener = server.listen(config.smtpPort, config.smtpHost);
+      listener.on('connection', limitLifetime);
       await once(listener, 'listening');
       return listener.address().port;
     },
