@@ -1,4 +1,4 @@
-import {EventEmitter} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {parseCronItems, run} from 'graphile-worker';
 import {createWorkerLogger} from './createWorkerLogger.js';
 import {openWorkerLock, unlockAbandonedJobs} from './workerLock.js';
@@ -7,6 +7,11 @@ const CONCURRENT_JOB_COUNT = 6;
 /** Future jobs are found by polling, so this is how late one can start. */
 const POLL_INTERVAL_MS = 250;
 const RECOVERY_INTERVAL_MS = 1000;
+
+/** Without batching, a connection lost while a job's result is written is an unhandled rejection. */
+const WORKER_PRESET = {
+  worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0},
+};
 
 function createTaskList(context, modules, signal) {
   const handlers = modules.flatMap(({jobs = {}}) => Object.entries(jobs));
@@ -46,17 +51,34 @@ async function startWorkerPool(context, pool, modules) {
     concurrency: CONCURRENT_JOB_COUNT,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
+    preset: WORKER_PRESET,
     taskList: createTaskList(context, modules, lock.signal),
     parsedCronItems: createCronItems(modules),
   }).catch(async error => {
     await lock.release();
     throw error;
   });
-  const completion = Promise.allSettled([runner.promise]).then(lock.release);
+  // A pool that could not write a result never finishes stopping. Releasing its lock frees its jobs.
+  const completion = Promise.race([
+    Promise.allSettled([runner.promise]),
+    once(events, 'pool:fatalError'),
+  ]).then(lock.release);
 
   return {
     isHealthy: () => isRunning && !lock.signal.aborted,
-    stop: () => Promise.allSettled([isRunning && runner.stop(), completion]),
+    stop() {
+      if (isRunning) {
+        runner
+          .stop()
+          .catch(error =>
+            context.logger.warn(
+              {err: error},
+              'Worker pool stopped with an error',
+            ),
+          );
+      }
+      return Promise.allSettled([completion]);
+    },
   };
 }
 
