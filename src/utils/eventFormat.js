@@ -2,9 +2,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {isThisYear} from 'date-fns/isThisYear';
 import {parseISO} from 'date-fns/parseISO';
 import {setDay} from 'date-fns/setDay';
-import {getInterval, getLastDay} from './events';
-
-const MINUTES_PER_DAY = 24 * 60;
+import {MINUTES_PER_DAY, getInterval, getLastDay} from './events';
 
 /** Returns the formatters for events, given those of `createDateFormat`. */
 export function createEventFormat(

@@ -2,6 +2,11 @@ import {addDays} from 'date-fns/addDays';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 
+/** For an event that has a day but no time yet. */
+export const DEFAULT_START_HOUR = 9;
+
+export const MINUTES_PER_DAY = 24 * 60;
+
 export function getOccurrenceKey({id, recurrenceId}) {
   return `${id} ${recurrenceId}`;
 }

@@ -6,7 +6,7 @@ async function openCalendar({app, signInDemoUser}) {
   await app.pressControl('Calendar', 'tab');
   await app.getControl(/^New event, Today, 0?8:00/).evaluate(element => {
     element.style.scrollMarginTop = '16px';
-    element.scrollIntoView();
+    element.scrollIntoView({container: 'nearest'});
   });
   await app.getControl(/^Quote review/).waitFor();
 }
@@ -53,6 +53,36 @@ export const scenes = {
     await app.pressControl('Maybe');
     await app.pressControl('Open in calendar');
     await app.waitForText('Going?');
+  },
+
+  async scope(context) {
+    const {app, captureStep} = context;
+    await openCalendar(context);
+    await app.pressControl('New event');
+    await app.pressControl('End time');
+    await context.page.getByTestId('date-time-picker').fill('00:00');
+    await app.pressControl('Done');
+    await app.pressControl('Save');
+    await app.waitForText('Give this event a title');
+    await captureStep('invalid');
+    await app.pressControl('Back');
+    await app.pressControl('Discard');
+    await app.pressControl(/^Workshop check-in/);
+    await app.pressControl('Delete event');
+    await waitForModal(context, 'All events');
+  },
+
+  async error({app, page, server, captureStep}) {
+    const routes = [];
+    await page.route('**/events?*', route => routes.push(route));
+    await app.openApp(await server.createOwner());
+    await app.pressControl('Calendar', 'tab');
+    await app.getControl('Loading', 'progressbar').waitFor();
+    await captureStep('loading');
+    const failRequest = route => route.fulfill({status: 500});
+    await page.route('**/events?*', failRequest);
+    await Promise.all(routes.map(failRequest));
+    await app.waitForText('Couldn’t load your events');
   },
 
   async import(context) {

@@ -28,7 +28,8 @@ function parseOffsetMs(text) {
   return (sign === '-' ? -1 : 1) * (hours * HOUR_MS + minutes * MINUTE_MS);
 }
 
-function findByName(zoneId) {
+/** The IANA name for an IANA or Windows name. */
+export function findZoneByName(zoneId) {
   return isTimeZone(zoneId)
     ? new Intl.DateTimeFormat('en', {timeZone: zoneId}).resolvedOptions()
         .timeZone
@@ -58,7 +59,7 @@ function listTransitions(observance, range) {
 }
 
 /** The zone that has the offsets of the VTIMEZONE `definition` in each week from `wallTime` for a year. */
-function findByDefinition(definition, wallTime) {
+function findZoneByDefinition(definition, wallTime) {
   const observances = ICAL.Component.fromString(definition)
     .getAllSubcomponents()
     .slice(-MAX_OBSERVANCE_COUNT);
@@ -90,7 +91,7 @@ function findByDefinition(definition, wallTime) {
 }
 
 /** Reads Outlook's labels, such as "(UTC-05:00) Eastern Time (US & Canada)", by offset and region or city. */
-function findByLabel(label, wallTime) {
+function findZoneByLabel(label, wallTime) {
   if (!/^\((UTC|GMT)/.test(label)) {
     return undefined;
   }
@@ -130,9 +131,9 @@ export function createZoneResolver(definitions) {
   function findZone(zoneId, wallTime) {
     const definition = definitionsById.get(zoneId);
     return (
-      findByName(zoneId) ??
-      findByLabel(zoneId, wallTime) ??
-      (definition && findByDefinition(definition, wallTime))
+      findZoneByName(zoneId) ??
+      findZoneByLabel(zoneId, wallTime) ??
+      (definition && findZoneByDefinition(definition, wallTime))
     );
   }
 

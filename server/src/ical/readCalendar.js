@@ -1,10 +1,9 @@
 import {createHash} from 'node:crypto';
 import {setImmediate} from 'node:timers/promises';
 import {MAX_EVENT_LINE_LENGTH} from '@firmpost/common/limits/calendar';
-import {isTimeZone} from '@firmpost/common/schemas/calendar';
 import ICAL from 'ical.js';
 import {cleanLine, cleanText} from '../text/cleanText.js';
-import {createZoneResolver} from './createZoneResolver.js';
+import {createZoneResolver, findZoneByName} from './createZoneResolver.js';
 import {readEvent, readSequence} from './readEvent.js';
 import {readText} from './readValues.js';
 import {UnreadableEventError} from './UnreadableEventError.js';
@@ -121,7 +120,7 @@ export async function readCalendar(text, {timeZone, maxEventCount = Infinity}) {
   const fileZone = findLineValue(text, 'X-WR-TIMEZONE');
   const sections = splitComponents(text);
   const zones = {
-    defaultZone: fileZone && isTimeZone(fileZone) ? fileZone : timeZone,
+    defaultZone: (fileZone && findZoneByName(fileZone)) || timeZone,
     resolveZone: createZoneResolver(
       sections
         .filter(({name}) => name === 'VTIMEZONE')

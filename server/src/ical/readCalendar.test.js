@@ -57,6 +57,7 @@ for (const [lines, reason] of [
     [START_LINE, 'RRULE:FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30'],
     'recurrence_unsupported',
   ],
+  [[START_LINE, 'RRULE:FREQ=MONTHLY;BYWEEKNO=53'], 'recurrence_unsupported'],
   [[START_LINE, 'RRULE:FREQ=SECONDLY'], 'recurrence_unsupported'],
   [[START_LINE, 'RRULE:FREQ=DAILY;COUNT=1000000000'], 'recurrence_unsupported'],
   [[START_LINE, 'DTEND:20270712T080000Z'], 'end_before_start'],

@@ -32,7 +32,7 @@ const SUPPORTED_PARTS = {
   BYSETPOS: LIST_PATTERN,
   BYHOUR: /^\d+$/,
   BYMINUTE: /^\d+$/,
-  BYSECOND: /^\d+$/,
+  BYSECOND: /^[0-5]?\d$/,
 };
 
 export function parseRule(rrule) {
@@ -72,6 +72,8 @@ function createExpander(parts, wallStart) {
   return new RRuleTemporal({
     rruleString: `DTSTART;TZID=UTC:${formatBasicTime(wallStart)}\nRRULE:${formatRule({...parts, UNTIL: null})}`,
     includeDtstart: true,
+    // Combinations that the RFC forbids, such as BYWEEKNO in a monthly rule, are slow and can fail late.
+    strict: true,
   });
 }
 

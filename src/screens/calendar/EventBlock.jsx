@@ -7,6 +7,7 @@ import {useEventItem} from './useEventItem';
 
 const MAX_FONT_SCALE = 1.2;
 const MIN_HEIGHT_FOR_DETAIL = 48;
+const MIN_HEIGHT_FOR_WRAPPED_DETAIL = 64;
 
 const NARROW_STYLE = {borderRadius: 6, paddingLeft: 2, paddingTop: 2};
 const SHORT_STYLE = {
@@ -26,8 +27,11 @@ export default function EventBlock({event, frame, isNarrow}) {
     frame.height / Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const showsDetail = !isNarrow && height >= MIN_HEIGHT_FOR_DETAIL;
   const titleVariant = isNarrow ? 'tab' : 'detail';
+  const detailLineCount = height >= MIN_HEIGHT_FOR_WRAPPED_DETAIL ? 2 : 1;
   const titleHeight =
-    height - 8 - (showsDetail ? theme.typography.tag.lineHeight : 0);
+    height -
+    8 -
+    (showsDetail ? detailLineCount * theme.typography.tag.lineHeight : 0);
   const wideStyle = showsDetail ? TALL_STYLE : SHORT_STYLE;
   const colorStyle =
     event.rsvp && event.rsvp !== 'accepted'
@@ -53,7 +57,7 @@ export default function EventBlock({event, frame, isNarrow}) {
             variant="tag"
             weight="regular"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            numberOfLines={1}
+            numberOfLines={detailLineCount}
             style={{color: colors.text}}>
             {[formatHours(event), detail].filter(Boolean).join(' · ')}
           </Text>

@@ -1,13 +1,11 @@
 import {DAY_MS} from '@firmpost/common/units';
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {getLastDay, listEventsOnDay} from '../../utils/events';
+import {MINUTES_PER_DAY, getLastDay, listEventsOnDay} from '../../utils/events';
 
 export const HOURS = Array.from({length: 24}, (_, hour) => hour);
 export const HOUR_HEIGHT = 64;
 export const GUTTER_WIDTH = 48;
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** A shorter event is drawn this long, so that its title fits. */
 const MIN_DRAWN_MINUTES = 25;

@@ -6,9 +6,11 @@ const TUESDAY = new Date(2027, 0, 12);
 
 /** `start` and `end` are local times in January 2027, such as `12T10:00`, or days. */
 function createEvent([start, end]) {
+  const times = {start: `2027-01-${start}`, end: `2027-01-${end}`};
   return {
+    ...times,
     isAllDay: !start.includes('T'),
-    interval: getInterval({start: `2027-01-${start}`, end: `2027-01-${end}`}),
+    interval: getInterval(times),
   };
 }
 

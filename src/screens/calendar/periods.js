@@ -8,8 +8,7 @@ import {setHours} from 'date-fns/setHours';
 import {startOfDay} from 'date-fns/startOfDay';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfWeek} from 'date-fns/startOfWeek';
-
-const DEFAULT_START_HOUR = 9;
+import {DEFAULT_START_HOUR} from '../../utils/events';
 
 const PERIODS = {
   day: {getStart: startOfDay, addCount: addDays},

@@ -1,7 +1,13 @@
 import Avatar from '../../components/ui/Avatar';
 import Row from '../../components/ui/Row';
+import {useProfile} from '../../hooks/useAccount';
 
-export default function AttendeeRow({attendee: {address, name}, trailing}) {
+export default function AttendeeRow({attendee, trailing}) {
+  const {mailbox, fromAddresses} = useProfile().data;
+  const {address} = attendee;
+  const name = fromAddresses.includes(address)
+    ? mailbox.displayName
+    : attendee.name;
   return (
     <Row
       leading={<Avatar address={address} name={name} />}

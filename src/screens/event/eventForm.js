@@ -9,10 +9,13 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {setHours} from 'date-fns/setHours';
 import {startOfDay} from 'date-fns/startOfDay';
 import {string} from 'yup';
-import {formatIsoDate, getInterval, getLastDay} from '../../utils/events';
+import {
+  DEFAULT_START_HOUR,
+  formatIsoDate,
+  getInterval,
+  getLastDay,
+} from '../../utils/events';
 import {parseRecipients} from '../../utils/recipients';
-
-const DEFAULT_START_HOUR = 9;
 
 export const eventFormSchema = eventSchema.shape({
   typedAttendees: string()

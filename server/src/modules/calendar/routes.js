@@ -51,14 +51,12 @@ function registerCalendarRoutes(app, context) {
         params.id,
         'owner',
       );
-      reply
-        .headers(
-          getDownloadHeaders({
-            name: 'calendar.ics',
-            mime: 'text/calendar; charset=utf-8',
-          }),
-        )
-        .removeHeader('Content-Length');
+      reply.headers(
+        getDownloadHeaders({
+          name: 'calendar.ics',
+          mime: 'text/calendar; charset=utf-8',
+        }),
+      );
       return Readable.from(exportCalendar(context, calendar.id), {
         objectMode: false,
       });

@@ -1,6 +1,20 @@
 import {describeRecurrence} from '../../recurrence/recurrenceFields.js';
 import {formatIsoDate} from '../../recurrence/wallTime.js';
 
+const SUMMARY_FIELDS = ['id', 'calendarId', 'recurrenceId', 'title'];
+const DETAIL_FIELDS = [
+  'timeZone',
+  'source',
+  'location',
+  'notes',
+  'isFree',
+  'reminderMinutes',
+  'isOrganizer',
+  'organizer',
+  'attendees',
+  'rsvp',
+];
+
 /** Whether this calendar manages the event's attendees. A booking's guest is mailed by its own module. */
 export function canInvite({isOrganizer, source}) {
   return isOrganizer && source === 'manual';
@@ -12,44 +26,23 @@ export function serializeTiming({isAllDay, start, end}) {
     : {isAllDay, start, end};
 }
 
+function pickFields(occurrence, fields) {
+  return Object.fromEntries(fields.map(field => [field, occurrence[field]]));
+}
+
 /** `view` access gives times and titles only. */
 export function serializeOccurrence(occurrence, access) {
-  const {id, calendarId, recurrenceId, title} = occurrence;
   const summary = {
-    id,
-    calendarId,
-    recurrenceId,
-    title,
+    ...pickFields(occurrence, SUMMARY_FIELDS),
     ...serializeTiming(occurrence),
     canEdit: access !== 'view',
   };
   if (access === 'view') {
     return summary;
   }
-  const {
-    timeZone,
-    source,
-    location,
-    notes,
-    isFree,
-    reminderMinutes,
-    isOrganizer,
-    organizer,
-    attendees,
-    rsvp,
-  } = occurrence;
   return {
     ...summary,
-    timeZone,
-    source,
-    location,
-    notes,
-    isFree,
-    reminderMinutes,
-    isOrganizer,
-    organizer,
-    attendees,
-    rsvp,
+    ...pickFields(occurrence, DETAIL_FIELDS),
     canInvite: canInvite(occurrence),
     recurrence: describeRecurrence(occurrence.series),
   };

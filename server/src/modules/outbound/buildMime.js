@@ -1,5 +1,6 @@
 import {createInlineImageMatcher} from '../../html/inlineImages.js';
 import {composeSignedMessage} from '../../mime/composeSignedMessage.js';
+import {toAttachmentPart} from '../../mime/toAttachmentPart.js';
 import {
   listMessageAttachments,
   readAttachmentContent,
@@ -10,16 +11,10 @@ async function loadAttachmentParts(db, {id, mailboxId, html}) {
   const isInlineImage = createInlineImageMatcher(html);
   const parts = [];
   for (const attachment of await listMessageAttachments(db, mailboxId, [id])) {
-    parts.push({
-      filename: attachment.name,
-      // RFC 2045 section 6.4 forbids base64 for composite types, and no other encoding keeps every byte.
-      contentType: /^(message|multipart)\//.test(attachment.mime)
-        ? 'application/octet-stream'
-        : attachment.mime,
-      contentTransferEncoding: 'base64',
-      cid: isInlineImage(attachment) ? attachment.contentId : undefined,
-      content: await readAttachmentContent(db, attachment),
-    });
+    const content = await readAttachmentContent(db, attachment);
+    parts.push(
+      toAttachmentPart(attachment, content, isInlineImage(attachment)),
+    );
   }
   return parts;
 }
