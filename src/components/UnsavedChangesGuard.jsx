@@ -5,7 +5,10 @@ import {useDisclosure} from '../hooks/useDisclosure';
 import ConfirmDialog from './ConfirmDialog';
 
 /** While `hasChanges`, asks before any back button or gesture leaves the screen. */
-export default function UnsavedChangesGuard({hasChanges}) {
+export default function UnsavedChangesGuard({
+  hasChanges,
+  textKey = 'app.unsavedChanges',
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dialog = useDisclosure();
@@ -20,10 +23,10 @@ export default function UnsavedChangesGuard({hasChanges}) {
     <ConfirmDialog
       {...dialog.modalProps}
       isDestructive
-      title={t('app.unsavedChanges.title')}
-      message={t('app.unsavedChanges.message')}
-      confirmLabel={t('app.unsavedChanges.discard')}
-      cancelLabel={t('app.unsavedChanges.keepEditing')}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+      confirmLabel={t(`${textKey}.discard`)}
+      cancelLabel={t(`${textKey}.keepEditing`)}
       onDone={() => navigation.dispatch(blockedActionRef.current)}
     />
   );
