@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {DAY_MS} from '@firmpost/common/units';
+import {readNewestMessage} from './mail.js';
 
 export const JANUARY = {from: '2027-01-01', to: '2027-02-01'};
 
@@ -94,4 +95,14 @@ export async function exportIcs(user) {
   return expectSuccess(
     await user.client.get(`/calendars/${await getCalendarId(user)}/export`),
   ).toString();
+}
+
+/** Acts on the invitation in the user's newest message. */
+export async function openInvitation(user) {
+  const path = `/messages/${(await readNewestMessage(user)).id}/invitation`;
+  return {
+    readState: async () => (await user.client.get(path)).body,
+    sendRsvp: (rsvp = 'accepted') => user.client.post(`${path}/rsvp`, {rsvp}),
+    applyChange: () => user.client.post(`${path}/apply`),
+  };
 }

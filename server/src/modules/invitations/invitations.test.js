@@ -14,9 +14,10 @@ import {
   getNextWeeks,
   listEvents,
   listEventValues,
+  openInvitation,
   updateEvent,
 } from '../../../test/support/calendar.js';
-import {readNewestMessage, receiveMessage} from '../../../test/support/mail.js';
+import {receiveMessage} from '../../../test/support/mail.js';
 import {
   createExternalAddress,
   startTestServer,
@@ -28,16 +29,6 @@ const [START, LATER_START, NEXT_WEEK] = [2, 3, 9].map(dayCount =>
   getFutureTime(server, dayCount),
 );
 const TWO_WEEKS = {extraLines: ['RRULE:FREQ=WEEKLY;COUNT=2']};
-
-/** Acts on the invitation in the user's newest message. */
-async function openInvitation(user) {
-  const path = `/messages/${(await readNewestMessage(user)).id}/invitation`;
-  return {
-    readState: async () => (await user.client.get(path)).body,
-    sendRsvp: (rsvp = 'accepted') => user.client.post(`${path}/rsvp`, {rsvp}),
-    applyChange: () => user.client.post(`${path}/apply`),
-  };
-}
 
 async function receiveInvitation(fields) {
   const owner = await server.createOwner();
