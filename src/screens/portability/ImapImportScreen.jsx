@@ -1,16 +1,18 @@
 import {DEFAULT_IMAP_PORT} from '@firmpost/common/limits/portability';
 import {imapAccountSchema} from '@firmpost/common/schemas/portability';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import FormScreen from '../../components/FormScreen';
 import Chip from '../../components/ui/Chip';
+import ChipBar from '../../components/ui/ChipBar';
 import EmailField from '../../components/ui/EmailField';
 import Notice from '../../components/ui/Notice';
 import PasswordField from '../../components/ui/PasswordField';
-import Stack from '../../components/ui/Stack';
 import TextField from '../../components/ui/TextField';
 import {useForm} from '../../hooks/useForm';
 import {useNextField} from '../../hooks/useNextField';
 import {useStartImapImport} from '../../hooks/usePortability';
+import {getSpacing} from '../../theme';
 import {IMAP_PROVIDERS, findProviderByAddress} from './imapProviders';
 
 export default function ImapImportScreen({navigation}) {
@@ -46,7 +48,7 @@ export default function ImapImportScreen({navigation}) {
       form={form}
       title={t('settings.mailImport.fromAccount')}
       submitLabel={t('settings.mailImport.imap.submit')}>
-      <Stack horizontal wrap gap="xs">
+      <ProviderBar>
         {IMAP_PROVIDERS.map(({name, host}) => (
           <Chip
             key={name}
@@ -55,7 +57,7 @@ export default function ImapImportScreen({navigation}) {
             onPress={() => form.setFieldValue('host', host)}
           />
         ))}
-      </Stack>
+      </ProviderBar>
       <EmailField
         {...form.getTextFieldProps('username')}
         {...nextToPassword}
@@ -97,3 +99,7 @@ export default function ImapImportScreen({navigation}) {
     </FormScreen>
   );
 }
+
+const ProviderBar = styled(ChipBar)`
+  margin: -${getSpacing('sm')} -${getSpacing('lg')};
+`;

@@ -93,7 +93,10 @@ function ImportSources() {
         </RowGroup>
       )}
       <FormError message={upload.errorMessage} />
-      <UnsavedChangesGuard hasChanges={Boolean(upload.fileName)} />
+      <UnsavedChangesGuard
+        textKey="settings.mailImport.leaveUpload"
+        hasChanges={Boolean(upload.fileName)}
+      />
     </>
   );
 }

@@ -7,6 +7,7 @@ import IconTile from '../../components/ui/IconTile';
 import PasswordField from '../../components/ui/PasswordField';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
+import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
 import {useProfile, useRequestDeletion} from '../../hooks/useAccount';
 import {useForm} from '../../hooks/useForm';
@@ -30,13 +31,17 @@ export default function DeleteAccountScreen({navigation}) {
       submitLabel={t(`${textKey}.submit`)}
       submitVariant="danger">
       <Card gap="sm">
-        <IconTile icon="alert-outline" tone="danger" />
-        <Text role="heading" variant="barTitle">
-          {t(`${textKey}.title`, {
-            businessName: account.name,
-            address: mailbox.address,
-          })}
-        </Text>
+        <Stack horizontal gap="md">
+          <IconTile icon="alert-outline" tone="danger" />
+          <Stack fill>
+            <Text role="heading" variant="barTitle">
+              {t(`${textKey}.title`, {
+                businessName: account.name,
+                address: mailbox.address,
+              })}
+            </Text>
+          </Stack>
+        </Stack>
         <Text variant="row" color="textSecondary">
           {t(`${textKey}.message`)}
         </Text>

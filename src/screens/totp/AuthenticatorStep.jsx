@@ -32,18 +32,17 @@ export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {
       form={form}
       isGuarded={false}
       title={t('settings.totp.setup.title')}
+      intro={t('settings.totp.authenticator.intro')}
       submitLabel={t('settings.totp.authenticator.submit')}>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="open-in-new"
+        label={t('settings.totp.authenticator.open')}
+        onPress={openAuthenticator}
+      />
+      <CodeField form={form} labelAction={null} inputMode="numeric" />
       <Card gap="md">
-        <Text role="heading" weight="semibold">
-          {t('settings.totp.authenticator.heading')}
-        </Text>
-        <Button
-          isCompact
-          variant="secondary"
-          icon="open-in-new"
-          label={t('settings.totp.authenticator.open')}
-          onPress={openAuthenticator}
-        />
         <Stack align="center" gap="sm">
           <Text variant="caption" color="textSecondary" align="center">
             {t('settings.totp.authenticator.scan')}
@@ -70,12 +69,6 @@ export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {
           />
         </Stack>
       </Card>
-      <CodeField
-        form={form}
-        labelAction={null}
-        inputMode="numeric"
-        hint={t('settings.totp.authenticator.codeHint')}
-      />
     </FormScreen>
   );
 }

@@ -9,6 +9,9 @@ const STARTTLS_PORT = 143;
 const TLS_ERROR_CODE_PATTERN = /CERT|TLS|SSL|SIGNATURE|^EPROTO$/;
 const MAX_RESPONSE_BYTES = MAX_INBOUND_MESSAGE_BYTES + MEBIBYTE;
 
+/** A login that is rejected with one of these may succeed later (RFC 5530 section 3). */
+const TEMPORARY_RESPONSE_CODES = ['UNAVAILABLE', 'INUSE', 'LIMIT', 'OVERQUOTA'];
+
 const CLIENT_OPTIONS = {
   logger: false,
   disableAutoIdle: true,
@@ -54,8 +57,16 @@ export async function resolveImapHost({dnsResolver, imapPolicy}, host) {
   return addresses[0];
 }
 
-function convertConnectionError({authenticationFailed, tlsFailed, code}) {
-  if (authenticationFailed) {
+function convertConnectionError({
+  authenticationFailed,
+  serverResponseCode,
+  tlsFailed,
+  code,
+}) {
+  if (
+    authenticationFailed &&
+    !TEMPORARY_RESPONSE_CODES.includes(serverResponseCode)
+  ) {
     return new InvalidInputError(
       'imap_login_failed',
       'host rejected username and password',
