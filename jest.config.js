@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const preset = require('@react-native/jest-preset/jest-preset');
 
 const PACKAGES_TO_TRANSFORM = [
@@ -33,6 +34,6 @@ module.exports = {
   globalSetup: '<rootDir>/src/__tests__/support/globalSetup.js',
   globalTeardown: '<rootDir>/src/__tests__/support/globalTeardown.js',
   // Each worker has its own server and PostgreSQL connections.
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
 };

@@ -1,8 +1,10 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
+import {isUuid} from '@firmpost/common/schemas/fields';
 import {nanoid} from '@reduxjs/toolkit';
 import {postFormData} from './postFormData';
 
-const DOWNLOAD_DIRECTORY = `${FileSystem.CachesDirectoryPath}/downloads`;
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+const DOWNLOAD_DIRECTORY = `${FileSystem.CachesDirectoryPath}/${DOWNLOAD_DIRECTORY_NAME}`;
 const PROGRESS_INTERVAL_MS = 250;
 // File systems allow 255 bytes, and one character takes up to four.
 const MAX_FILE_NAME_LENGTH = 63;
@@ -57,9 +59,13 @@ export const fileTransfer = {
     return {status: statusCode, body, uri: `file://${encodeURI(path)}`};
   },
 
+  /** Removes the downloads, and the copies that the document picker made. */
   async clearDownloads() {
-    if (await FileSystem.exists(DOWNLOAD_DIRECTORY)) {
-      await FileSystem.unlink(DOWNLOAD_DIRECTORY);
-    }
+    const entries = await FileSystem.readDir(FileSystem.CachesDirectoryPath);
+    const isUserContent = ({name}) =>
+      name === DOWNLOAD_DIRECTORY_NAME || isUuid(name);
+    await Promise.allSettled(
+      entries.filter(isUserContent).map(({path}) => FileSystem.unlink(path)),
+    );
   },
 };

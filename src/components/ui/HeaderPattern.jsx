@@ -1,4 +1,4 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Defs, Path, Pattern, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
@@ -27,7 +27,7 @@ const TILE_DRAWINGS = [
 ];
 
 /** Fills its parent with the faint line pattern of the navy headers. */
-export default function HeaderPattern() {
+function HeaderPattern() {
   const theme = useTheme();
   const patternId = useId();
   return (
@@ -57,3 +57,5 @@ export default function HeaderPattern() {
     </Svg>
   );
 }
+
+export default memo(HeaderPattern);

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -34,8 +35,16 @@ export default function Overlay({
   const duration = useReducedMotion()
     ? INSTANT_DURATION_MS
     : theme.motionDurationMs;
+  const [wasOpened, setWasOpened] = useState(isVisible);
   const {justify, animationIn, animationOut} = POSITIONS[position];
 
+  // A screen has many sheets that never open, and mounting one takes milliseconds.
+  if (!wasOpened) {
+    if (isVisible) {
+      setWasOpened(true);
+    }
+    return null;
+  }
   return (
     <Modal
       style={FULL_SCREEN_STYLE}
