@@ -5,7 +5,8 @@ import {DAY_MS, MINUTE_MS} from '@firmpost/common/units';
 import {addMilliseconds} from '../time.js';
 
 export function getOffsetMs(instant, timeZone) {
-  return Math.round(tzOffset(timeZone, instant) * MINUTE_MS);
+  // tzOffset keeps a formatter for each spelling, and a zone name is valid in any letter case.
+  return Math.round(tzOffset(timeZone.toLowerCase(), instant) * MINUTE_MS);
 }
 
 export function toWallTime(instant, timeZone) {

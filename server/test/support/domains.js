@@ -26,3 +26,11 @@ export async function listExternalSubjects({externalMail}, recipient) {
   const messages = await externalMail.listMessages(recipient);
   return messages.map(message => message.subject);
 }
+
+export async function expireDomain({context}, {id}) {
+  await context.db
+    .updateTable('domains')
+    .set({status: 'expired'})
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,10 +1,12 @@
 import {DAY_MS} from '@firmpost/common/units';
 import {writeCalendar} from '../../ical/writeCalendar.js';
+import {splitAddress} from '../../mime/addresses.js';
 import {describeRecurrence} from '../../recurrence/recurrenceFields.js';
 import {cleanLine} from '../../text/cleanText.js';
 import {addMilliseconds} from '../../time.js';
 import {renderView} from '../../views.js';
 import {enqueueGeneratedMail} from '../generatedMail/index.js';
+import {listSenderIdentities} from '../mailboxes/index.js';
 
 const DATE_OPTIONS = {
   weekday: 'short',
@@ -60,6 +62,20 @@ function listDetails(event) {
     Notes: event.notes,
   };
   return Object.entries(details).filter(([, text]) => text);
+}
+
+/**
+ * The `{mailboxId, fromAddress}` for mail about an event that names the owner as `address`. An event can
+ * outlive that address's domain, and is then mailed from the same local part on an active one.
+ */
+export async function getEventSender(db, mailboxId, address) {
+  const {localPart} = splitAddress(address);
+  const candidates = (await listSenderIdentities(db, mailboxId))
+    .filter(({domainStatus}) => domainStatus === 'active')
+    .map(identity => identity.address)
+    .filter(candidate => splitAddress(candidate).localPart === localPart);
+  const needsFallback = candidates.length > 0 && !candidates.includes(address);
+  return {mailboxId, fromAddress: needsFallback ? candidates[0] : address};
 }
 
 /**

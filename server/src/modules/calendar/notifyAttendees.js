@@ -1,6 +1,6 @@
 import {DAY_MS} from '@firmpost/common/units';
 import {getSpan} from '../../recurrence/occurrences.js';
-import {enqueueEventMail} from './eventMail.js';
+import {enqueueEventMail, getEventSender} from './eventMail.js';
 import {canInvite} from './serializeOccurrence.js';
 
 const MAIL_TYPES = {
@@ -63,7 +63,11 @@ export async function notifyAttendees(transaction, calendar, {before, after}) {
     if (to.length > 0) {
       await enqueueEventMail(
         transaction,
-        {mailboxId: calendar.ownerMailboxId, fromAddress: organizer.address},
+        await getEventSender(
+          transaction.db,
+          calendar.ownerMailboxId,
+          organizer.address,
+        ),
         {
           method,
           event,

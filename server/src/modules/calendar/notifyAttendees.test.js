@@ -14,6 +14,7 @@ import {
   postEvent,
   updateEvent,
 } from '../../../test/support/calendar.js';
+import {addActiveDomain, expireDomain} from '../../../test/support/domains.js';
 import {listSubjects} from '../../../test/support/mail.js';
 import {
   createExternalAddress,
@@ -195,4 +196,16 @@ test('the organizer is told about a rejected invitation', async () => {
   assert.deepEqual(await listSubjects(owner), [
     'Not delivered: Invitation: Quote review',
   ]);
+});
+
+test('an event whose domain has expired is canceled from the new domain', async () => {
+  const {owner, event, listMail} = await inviteAttendee();
+  const domain = await addActiveDomain(server, owner);
+  await owner.client.post(`/domains/${domain.id}/move-mailboxes`);
+  await expireDomain(server, owner.domain);
+
+  await deleteEvent(owner, event);
+
+  const [{method, from}] = await listMail();
+  assert.deepEqual([method, from.address], ['CANCEL', `maya@${domain.name}`]);
 });

@@ -3,7 +3,7 @@ import {ConflictError} from '../../errors.js';
 import {setOverride, updateComponents} from '../../recurrence/occurrences.js';
 import {getMailbox} from '../mailboxes/index.js';
 import {lockOccurrence} from './editContext.js';
-import {enqueueEventMail} from './eventMail.js';
+import {enqueueEventMail, getEventSender} from './eventMail.js';
 import {saveEvent} from './eventStore.js';
 import {getOccurrence} from './readEvents.js';
 
@@ -66,7 +66,7 @@ export async function saveRsvp(
   };
   await enqueueEventMail(
     transaction,
-    {mailboxId, fromAddress: address},
+    await getEventSender(transaction.db, mailboxId, address),
     {
       method: 'REPLY',
       event: reply,

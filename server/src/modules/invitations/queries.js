@@ -18,19 +18,20 @@ export function findInvitation(db, mailboxId, messageId) {
     .executeTakeFirst();
 }
 
-/** The authenticated messages from `fromAddress` about `uid`, oldest version first. */
-export function listAuthenticatedInvitations(
+/** The latest `limit` authenticated messages from `fromAddress` about `uid`, oldest version first. */
+export async function listAuthenticatedInvitations(
   db,
   mailboxId,
   {uid, fromAddress},
   limit,
 ) {
-  return selectInvitations(db, mailboxId)
+  const rows = await selectInvitations(db, mailboxId)
     .where(({and}) => and({uid, fromAddress, isAuthenticated: true}))
-    .orderBy('sequence')
-    .orderBy('receivedAt')
+    .orderBy('sequence', 'desc')
+    .orderBy('receivedAt', 'desc')
     .limit(limit)
     .execute();
+  return rows.reverse();
 }
 
 export async function markInvitationApplied(db, messageId) {
