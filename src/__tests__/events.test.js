@@ -11,7 +11,10 @@ import {
 } from './support/calendar';
 import {pickDateTime} from './support/dateTime';
 import {createExternalAddress} from './support/mail';
-import {server} from './support/server';
+import {isolateServer, server} from './support/server';
+
+// A reminder needs a server whose clock no other file has advanced.
+isolateServer();
 
 const TWO_WEEKS = {recurrence: {frequency: 'weekly', count: 2}};
 

@@ -26,9 +26,13 @@ async function sendThroughFault(faultName) {
 }
 
 async function countDeliveries(recipient) {
-  await screen.findByText(/^(Sending|Sent) to /, {
-    timeout: 2 * REQUEST_TIMEOUT_MS,
-  });
+  await screen.findByText(
+    /^(Sending|Sent) to /,
+    {},
+    {
+      timeout: 2 * REQUEST_TIMEOUT_MS,
+    },
+  );
   await server.advanceClock(UNDO_WINDOW_MS);
   return (await server.listExternalMessages(recipient)).length;
 }
