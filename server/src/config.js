@@ -170,6 +170,11 @@ function buildConfig(readSetting) {
         parseCount,
         '10',
       ),
+      bookingRequestsPerIp: readSetting(
+        'RATE_BOOKING_REQUESTS_PER_IP',
+        parseCount,
+        '30',
+      ),
       dailyRecipients: readSetting('RATE_DAILY_RECIPIENTS', parseCount, '1000'),
       dailyRecipientsOnFreeDomain: readSetting(
         'RATE_DAILY_RECIPIENTS_ON_FREE_DOMAIN',

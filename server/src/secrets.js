@@ -5,11 +5,13 @@ import {
   hkdfSync,
   randomBytes,
   randomInt,
+  timingSafeEqual,
 } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
 const CIPHER_OPTIONS = {authTagLength: 16};
 const NONCE_BYTES = 12;
+const SIGNATURE_BYTES = 16;
 
 export function generateToken() {
   return randomBytes(32).toString('base64url');
@@ -23,6 +25,24 @@ export function hashSecret({secretKey}, purpose, secret) {
   return createHmac('sha256', secretKey)
     .update(`${purpose}:${secret}`)
     .digest('base64url');
+}
+
+/** Returns a token that names `id` and cannot be made without SECRET_KEY. */
+export function signId(config, purpose, id) {
+  const signature = Buffer.from(hashSecret(config, purpose, id), 'base64url');
+  // Hexadecimal, since mail clients drop a final hyphen or underscore from a link.
+  return `${id}.${signature.toString('hex', 0, SIGNATURE_BYTES)}`;
+}
+
+/** Returns the id in a result of `signId`, or `undefined` for any other `token`. */
+export function verifySignedId(config, purpose, token) {
+  const [id] = token.split('.');
+  const [actual, expected] = [token, signId(config, purpose, id)].map(text =>
+    Buffer.from(text),
+  );
+  return actual.length === expected.length && timingSafeEqual(actual, expected)
+    ? id
+    : undefined;
 }
 
 export function generateCode({alphabet, length}) {

@@ -1,12 +1,3 @@
-/** Returns the first letters of the first and last words of `name`, or of an address's local part. */
-export function getInitials(name) {
-  const words = name
-    .replace(/@.*/, '')
-    .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? ['?'];
-  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return outerWords.map(word => [...word][0].toUpperCase()).join('');
-}
-
 /** Maps `address` to an index below `paletteSize`, whatever its letter case. */
 export function getPaletteIndex(address, paletteSize) {
   const hash = [...address.toLowerCase()].reduce(

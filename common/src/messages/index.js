@@ -1,4 +1,5 @@
 import * as accounts from './accounts.js';
+import * as booking from './booking.js';
 import * as calendar from './calendar.js';
 import * as general from './general.js';
 import * as mail from './mail.js';
@@ -12,6 +13,7 @@ const AREAS = [
   mail,
   writing,
   calendar,
+  booking,
   portability,
   websites,
 ];

@@ -1,4 +1,4 @@
-import {boolean, number, object, string} from 'yup';
+import {boolean, object, string} from 'yup';
 import {MAX_NAME_LENGTH} from '../limits/accounts.js';
 import {
   MAX_EVENT_LINE_LENGTH,
@@ -13,10 +13,11 @@ import {DAY_MS} from '../units.js';
 import {
   createChoiceField,
   createIdField,
+  createIntegerField,
   createListField,
   createLowercaseField,
+  createMultilineField,
   createSingleLineField,
-  createStringField,
   isEmailAddress,
 } from './fields.js';
 
@@ -54,15 +55,17 @@ export function isTimeZone(timeZone) {
   }
 }
 
-function createIntegerField(min, max, message = 'validation.invalid') {
-  return number()
-    .typeError(message)
-    .integer(message)
-    .min(min, message)
-    .max(max, message);
-}
+export const dateField = string()
+  .required('validation.timeInvalid')
+  .test('date', 'validation.timeInvalid', isDate);
 
-const dateOrInstantField = string().test(
+export const timeZoneField = string().test(
+  'timeZone',
+  'validation.timeZoneInvalid',
+  isTimeZone,
+);
+
+export const dateOrInstantField = string().test(
   'time',
   'validation.timeInvalid',
   text => typeof text !== 'string' || isDate(text) || isInstant(text),
@@ -129,7 +132,7 @@ export const eventSchema = object({
   calendarId: createIdField().nullable(),
   title: lineField.required('validation.eventTitleRequired'),
   location: lineField.default(''),
-  notes: createStringField(text => text.replace(/[\0\r]/g, '').trim())
+  notes: createMultilineField()
     .max(MAX_EVENT_NOTES_LENGTH, 'validation.eventNotesTooLong')
     .default(''),
   isAllDay: boolean().default(false),
@@ -159,9 +162,7 @@ export const eventSchema = object({
 });
 
 export const timeZoneSchema = object({
-  timeZone: string()
-    .default('UTC')
-    .test('timeZone', 'validation.timeZoneInvalid', isTimeZone),
+  timeZone: timeZoneField.default('UTC'),
 });
 
 export const occurrenceSchema = object({

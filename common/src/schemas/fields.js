@@ -1,4 +1,4 @@
-import {array, date, string} from 'yup';
+import {array, date, number, string} from 'yup';
 import {
   MAX_EMAIL_ADDRESS_LENGTH,
   MAX_LOCAL_PART_LENGTH,
@@ -51,6 +51,12 @@ export function createSingleLineField() {
   );
 }
 
+export function createMultilineField() {
+  return createStringField(text =>
+    text.replace(/\0/g, '').replace(/\r\n?/g, '\n').trim(),
+  );
+}
+
 export function createLowercaseField() {
   return createStringField(text => text.trim().toLowerCase());
 }
@@ -98,6 +104,14 @@ export function createIdField() {
 
 export function createChoiceField(choices) {
   return string().oneOf(choices, 'validation.invalid');
+}
+
+export function createIntegerField(min, max, message = 'validation.invalid') {
+  return number()
+    .typeError(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message);
 }
 
 export function createTimeField() {

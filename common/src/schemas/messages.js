@@ -1,5 +1,6 @@
 import {boolean, mixed, number, object} from 'yup';
 import {MAX_EMAIL_ADDRESS_LENGTH} from '../limits/accounts.js';
+import {MAX_PROPOSED_TIME_COUNT} from '../limits/booking.js';
 import {
   MAX_ATTACHMENT_COUNT,
   MAX_BODY_HTML_LENGTH,
@@ -7,6 +8,7 @@ import {
   MAX_SUBJECT_LENGTH,
 } from '../limits/mail.js';
 import {FOLLOW_UP_DAY_COUNTS} from '../limits/writing.js';
+import {dateOrInstantField} from './calendar.js';
 import {
   createIdField,
   createListField,
@@ -68,6 +70,11 @@ export const draftSchema = object({
       'validation.invalid',
       (time, {parent}) => !(time && parent.followUpDays),
     ),
+  proposedTimes: createListField(
+    dateOrInstantField.required('validation.timeInvalid'),
+    MAX_PROPOSED_TIME_COUNT,
+    'validation.tooManyProposedTimes',
+  ).default([]),
   attachmentIds: createListField(
     createIdField().required(),
     MAX_ATTACHMENT_COUNT,

@@ -4,9 +4,9 @@ import {MAX_ABOUT_LENGTH, MAX_TAGLINE_LENGTH} from '../limits/websites.js';
 import {
   createChoiceField,
   createIdField,
+  createMultilineField,
   createNameField,
   createSingleLineField,
-  createStringField,
 } from './fields.js';
 
 /** Each design's page and ink colors, which its favicon and its thumbnail in the app use. */
@@ -25,9 +25,7 @@ export const websiteDraftSchema = object({
   tagline: createSingleLineField()
     .max(MAX_TAGLINE_LENGTH, 'validation.taglineTooLong')
     .default(''),
-  about: createStringField(text =>
-    text.replace(/\0/g, '').replace(/\r\n?/g, '\n').trim(),
-  )
+  about: createMultilineField()
     .max(MAX_ABOUT_LENGTH, 'validation.aboutTooLong')
     .default(''),
   logoId: createIdField().nullable().default(null),

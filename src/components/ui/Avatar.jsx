@@ -1,6 +1,7 @@
+import {getInitials} from '@firmpost/common/initials';
 import styled, {useTheme} from 'styled-components/native';
 import {getRadius} from '../../theme';
-import {getInitials, getPaletteIndex} from '../../utils/avatar';
+import {getPaletteIndex} from '../../utils/avatar';
 
 export default function Avatar({address, name, size, colors: chosenColors}) {
   const theme = useTheme();

@@ -56,6 +56,24 @@ export function listEventsInRange(db, calendarId, {from, to}, limit) {
   );
 }
 
+/** A superset of the events in the range that `address` takes part in. */
+export function listEventsMentioningAddress(
+  db,
+  calendarId,
+  {from, to, address},
+  limit,
+) {
+  return selectEvents(db, query =>
+    query
+      .where('calendarId', '=', calendarId)
+      .where(sql`span && tstzrange(${from}, ${to})`)
+      .where(
+        sql`strpos(concat(organizer, attendees, overrides), ${address}) > 0`,
+      )
+      .limit(limit),
+  );
+}
+
 export function listEventsAfterUid(db, calendarId, uid, limit) {
   return selectEvents(db, query =>
     query

@@ -4,12 +4,13 @@ export {
   lockOwnCalendar,
 } from './calendars.js';
 export {createEvent} from './createEvent.js';
-export {enqueueEventMail} from './eventMail.js';
+export {getEventSender} from './eventMail.js';
 export {findEvent} from './eventQueries.js';
 export {buildEvent, removeEvent, saveEvent} from './eventStore.js';
 export {exportCalendar} from './exportCalendar.js';
 export {importEvents} from './importEvents.js';
 export {jobs} from './jobs.js';
+export {listMeetings} from './listMeetings.js';
 export {listBusyTimes, listEvents} from './readEvents.js';
 export {registerRoutes} from './routes.js';
 export {saveRsvp, setAttendeeRsvp} from './rsvp.js';

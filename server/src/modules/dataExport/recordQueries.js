@@ -47,6 +47,31 @@ export function buildRecordQueries(db, {accountId, userId, mailboxId, role}) {
     'follow-ups': selectOwnRows('messages', MESSAGE_COLUMNS)
       .select(['followUpDueAt as dueAt', 'followUpStatus as status'])
       .where('followUpStatus', 'is not', null),
+    'booking-page': selectOwnRows('bookingPages', [
+      'slug',
+      'enabled',
+      'durationMin',
+      'bufferMin',
+      'minNoticeHours',
+      'timezone',
+      'windows',
+      'daysOff',
+    ]),
+    bookings: selectOwnRows('bookings', [
+      'guestName',
+      'guestEmail',
+      'note',
+      'start',
+      'end',
+      'status',
+      'createdAt',
+    ]),
+    away: selectOwnRows('outOfOfficePeriods', [
+      'firstDay',
+      'lastDay',
+      'timeZone',
+      'message',
+    ]),
     'spam-settings': selectOwnRows('spamSettings', ['sensitivity']),
     'sender-rules': selectOwnRows('senderRules', ['address', 'action']),
     'feature-requests': selectOwnRows('featureRequests', ['text', 'createdAt']),

@@ -1,29 +1,36 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {emitAccountChange, lockAccount} from '../accounts/index.js';
+import {runWithGuestNotices} from '../bookings/index.js';
 import {listAccountMailboxes} from '../mailboxes/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {deleteRequestedAccount, deleteRequestedUser} from './queries.js';
 
-/** Without these locks, a cascading delete can deadlock with a job that is changing mail. */
+/** Resolves to the mailboxes' ids. Without these locks, a cascading delete can deadlock with a job that is changing mail. */
 async function lockAccountMailboxes(transaction, accountId) {
   await lockAccount(transaction.db, accountId);
   const mailboxes = await listAccountMailboxes(transaction.db, accountId);
-  for (const mailboxId of mailboxes.map(mailbox => mailbox.id).sort()) {
+  const mailboxIds = mailboxes.map(mailbox => mailbox.id).sort();
+  for (const mailboxId of mailboxIds) {
     await runWithMailboxLock(transaction, mailboxId, () => {});
   }
+  return mailboxIds;
 }
 
 export async function purgeAccount(context, {accountId, requestedAt}) {
   await runInTransaction(context, async transaction => {
-    await lockAccountMailboxes(transaction, accountId);
-    await deleteRequestedAccount(transaction.db, accountId, requestedAt);
+    const mailboxIds = await lockAccountMailboxes(transaction, accountId);
+    await runWithGuestNotices(transaction, mailboxIds, () =>
+      deleteRequestedAccount(transaction.db, accountId, requestedAt),
+    );
   });
 }
 
 export async function purgeUser(context, {accountId, userId, requestedAt}) {
   await runInTransaction(context, async transaction => {
-    await lockAccountMailboxes(transaction, accountId);
-    await deleteRequestedUser(transaction.db, userId, requestedAt);
+    const mailboxIds = await lockAccountMailboxes(transaction, accountId);
+    await runWithGuestNotices(transaction, mailboxIds, () =>
+      deleteRequestedUser(transaction.db, userId, requestedAt),
+    );
     emitAccountChange(transaction, accountId);
   });
 }

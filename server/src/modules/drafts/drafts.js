@@ -9,6 +9,7 @@ import {
   getMessageWithContent,
   serializeSummary,
 } from '../messages/index.js';
+import {listProposedTimes} from '../proposals/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {resolveDraft} from './resolveDraft.js';
 import {findDraft, writeDraft} from './writeDraft.js';
@@ -26,6 +27,7 @@ export async function readDraft({db}, mailboxId, messageId) {
     signatureId: message.signatureId,
     followUpDays: message.followUpDays,
     followUpAt: message.followUpAt,
+    proposedTimes: await listProposedTimes(db, messageId),
     replyToMessageId:
       message.sourceRelation === 'reply' ? message.sourceMessageId : null,
     forwardMessageId:

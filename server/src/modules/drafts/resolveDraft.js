@@ -75,6 +75,7 @@ export async function resolveDraft({db}, mailboxId, input) {
     (await findSignature(db, mailboxId, input.signatureId));
   return {
     ...input,
+    proposedTimes: input.proposedTimes.map(time => new Date(time)),
     signature,
     mailboxId,
     source,

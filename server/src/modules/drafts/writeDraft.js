@@ -3,6 +3,7 @@ import {ConflictError} from '../../errors.js';
 import {trimReferenceIds} from '../../mime/messageIds.js';
 import {deleteAttachmentLinks} from '../attachments/index.js';
 import {findMessage, refreshThreads, writeMessage} from '../messages/index.js';
+import {replaceProposedTimes} from '../proposals/index.js';
 import {assertStorageAvailable} from '../storage/index.js';
 
 /** Resolves to `undefined` for an unknown id, and throws for a message that is not a draft. */
@@ -78,6 +79,9 @@ export async function writeDraft(transaction, draft, {text, html}, columns) {
     attachments,
     addedBytes: sizeBytes - (previous?.sizeBytes ?? 0),
   });
+  if (previous || draft.proposedTimes.length > 0) {
+    await replaceProposedTimes(db, message.id, draft.proposedTimes);
+  }
   await refreshThreads(transaction, mailboxId, [
     threadId,
     previous?.threadId ?? threadId,

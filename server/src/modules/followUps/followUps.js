@@ -45,6 +45,13 @@ async function cancelFollowUp(transaction, message) {
   return updateFollowUp(transaction, message, {followUpStatus: 'cancelled'});
 }
 
+/** Cancels the follow-up of `message` if it is waiting or due. The caller holds the mailbox lock. */
+export async function cancelOpenFollowUp(transaction, message) {
+  if (['waiting', 'due'].includes(message.followUpStatus)) {
+    await cancelFollowUp(transaction, message);
+  }
+}
+
 async function postponeFollowUp(transaction, message, followUpDueAt) {
   assertFollowUpTime(
     followUpDueAt,

@@ -1,4 +1,8 @@
-export {assertFollowUpTime, cancelAnsweredFollowUps} from './followUps.js';
+export {
+  assertFollowUpTime,
+  cancelAnsweredFollowUps,
+  cancelOpenFollowUp,
+} from './followUps.js';
 export {jobs} from './jobs.js';
 export {enqueueReminder} from './reminders.js';
 export {registerRoutes} from './routes.js';

@@ -21,6 +21,17 @@ async function findIdentity(db, {mailboxId, fromAddress}) {
   return identities.find(identity => identity.address === fromAddress);
 }
 
+async function storeMail({db, clock}, {mailboxId, fromAddress}, content) {
+  const {id: mailId} = await insertMail(db, {
+    mailboxId,
+    fromAddress,
+    pendingRecipients: content.to.map(recipient => recipient.address),
+    content: JSON.stringify(content),
+    createdAt: clock.getCurrentTime(),
+  });
+  await enqueueJob(db, 'deliverGeneratedMail', {mailId});
+}
+
 /**
  * Sends mail that the server wrote from one of a mailbox's addresses, after the commit and with no
  * copy in Sent. `content` has nodemailer's `to` (as `[{address, name}]`), `subject`, `text`, `html`
@@ -31,8 +42,7 @@ export async function enqueueGeneratedMail(
   {mailboxId, fromAddress},
   content,
 ) {
-  const {db, clock} = transaction;
-  const identity = await findIdentity(db, {mailboxId, fromAddress});
+  const identity = await findIdentity(transaction.db, {mailboxId, fromAddress});
   if (identity?.domainStatus !== 'active') {
     throw new ConflictError(
       identity ? 'domain_not_active' : 'from_address_not_allowed',
@@ -44,14 +54,22 @@ export async function enqueueGeneratedMail(
     {mailboxId, identity},
     content.to.length,
   );
-  const {id: mailId} = await insertMail(db, {
-    mailboxId,
-    fromAddress,
-    pendingRecipients: content.to.map(recipient => recipient.address),
-    content: JSON.stringify(content),
-    createdAt: clock.getCurrentTime(),
-  });
-  await enqueueJob(db, 'deliverGeneratedMail', {mailId});
+  await storeMail(transaction, {mailboxId, fromAddress}, content);
+}
+
+/**
+ * Like `enqueueGeneratedMail`, for mail whose volume the caller bounds. It ignores the daily limit, and
+ * sends nothing instead of throwing when the address cannot send.
+ */
+export async function enqueueUnmeteredMail(transaction, sender, content) {
+  const identity = await findIdentity(transaction.db, sender);
+  if (identity?.domainStatus === 'active') {
+    await storeMail(transaction, sender, content);
+  }
+}
+
+function isAutomaticReply({content}) {
+  return content.headers?.['Auto-Submitted'] === 'auto-replied';
 }
 
 async function attemptDelivery(context, mail, {signal, attemptCount}) {
@@ -74,7 +92,8 @@ async function attemptDelivery(context, mail, {signal, attemptCount}) {
   );
   signal.throwIfAborted();
   return context.mailTransport.sendMessage({
-    sender: fromAddress,
+    // RFC 3834 section 3.3: nothing answers an empty reverse path, so no loop can start.
+    sender: isAutomaticReply(mail) ? '' : fromAddress,
     recipients: pendingRecipients,
     raw,
   });
@@ -94,7 +113,7 @@ export async function deliverGeneratedMail(context, {mailId}, attempt) {
         .map(result => result.address),
   );
   await runInTransaction(context, async ({db}) => {
-    if (failedAddresses.length > 0) {
+    if (failedAddresses.length > 0 && !isAutomaticReply(mail)) {
       await enqueueNotice(db, mail.fromAddress, {
         heading: `Not delivered: ${mail.content.subject}`,
         paragraphs: [

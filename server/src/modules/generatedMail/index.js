@@ -1,2 +1,2 @@
-export {enqueueGeneratedMail} from './generatedMail.js';
+export {enqueueGeneratedMail, enqueueUnmeteredMail} from './generatedMail.js';
 export {jobs} from './jobs.js';

@@ -4,6 +4,12 @@ const FULL_ADDRESS = sql`addresses.local_part || '@' || domains.name`.as(
   'address',
 );
 
+/** Read with the recipient, so that delivery needs no query of its own for it. */
+const HAS_OUT_OF_OFFICE_PERIOD =
+  sql`exists (select from out_of_office_periods where mailbox_id = mailboxes.id)`.as(
+    'hasOutOfOfficePeriod',
+  );
+
 function selectAssignedAddresses(db) {
   return db
     .selectFrom('addresses')
@@ -82,6 +88,7 @@ export function listMailboxAddresses(db, mailboxId) {
 export function findReceivingAddress(db, {localPart, domainName}) {
   return selectAssignedAddresses(db)
     .select(['addresses.mailboxId', 'addresses.kind', 'mailboxes.userId'])
+    .select(HAS_OUT_OF_OFFICE_PERIOD)
     .where('domains.name', '=', domainName)
     .where('domains.verifiedAt', 'is not', null)
     .where('addresses.localPart', '=', localPart)

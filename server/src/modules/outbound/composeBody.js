@@ -9,6 +9,7 @@ import {
   listMessageAttachments,
   sumAttachmentSizes,
 } from '../attachments/index.js';
+import {renderProposal} from '../proposals/index.js';
 import {renderSignature} from '../signatures/index.js';
 
 /** The sender's time zone is unknown here, so the zone is named. */
@@ -90,19 +91,20 @@ async function listQuotedImages(db, {mailboxId, source, attachments}) {
     : [];
 }
 
-/** Joins what was typed, the signature, and the quoted or forwarded source into `{html, text, inlineImages}`. */
+/** Joins what was typed, the proposed times, the signature, and the quoted or forwarded source into `{html, text, inlineImages}`. */
 export async function composeBody(context, draft) {
   // The editor shows paragraphs and lists without the margins that mail clients give them.
   const typedHtml = await toSafeHtml(context, {
     html: draft.bodyHtml.replace(/<(p|ul|ol)>/g, '<$1 style="margin:0">'),
   });
+  const proposalHtml = await renderProposal(context, draft);
   const signature = draft.signature
     ? await renderSignature(context, draft.mailboxId, draft.signature)
     : {html: '', images: []};
   const sourceHtml = draft.source
     ? renderSource(draft.source, await toSafeHtml(context, draft.source))
     : '';
-  const html = `<div dir="auto">${typedHtml}</div>${signature.html}${sourceHtml}`;
+  const html = `<div dir="auto">${typedHtml}</div>${proposalHtml}${signature.html}${sourceHtml}`;
 
   // The history can hold an earlier copy of the signature's photo.
   const images = [

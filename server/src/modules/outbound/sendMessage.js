@@ -49,7 +49,7 @@ async function queueMessage(transaction, {draft, body}, idempotencyKey) {
     {...draft, attachments: [...draft.attachments, ...body.inlineImages]},
     body,
     {
-      id: draft.draftId ?? randomUUID(),
+      id: draft.draftId,
       state: 'pending_send',
       folder: delayMs > UNDO_WINDOW_MS ? 'scheduled' : 'sent',
       sendAt,
@@ -102,7 +102,10 @@ export async function sendMessage(context, mailboxId, input, idempotencyKey) {
   if (previousResponse) {
     return previousResponse;
   }
-  const draft = await resolveDraft(context, mailboxId, input);
+  const draft = await resolveDraft(context, mailboxId, {
+    ...input,
+    draftId: input.draftId ?? randomUUID(),
+  });
   assertSendable(context, draft);
   const composed = {draft, body: await composeBody(context, draft)};
   const outgoing =

@@ -3,10 +3,12 @@ import {ConflictError, InvalidInputError} from '../../errors.js';
 import {emitToAccount, emitToMailbox} from '../../liveEvents.js';
 import {deleteUser, emitAccountChange, lockAccount} from '../accounts/index.js';
 import {revokeUserSessions} from '../auth/index.js';
+import {runWithGuestNotices, transferBookings} from '../bookings/index.js';
 import {transferEvents} from '../calendar/index.js';
 import {transferAddresses} from '../mailboxes/index.js';
 import {transferMail} from '../messages/index.js';
 import {transferMailNotifications} from '../notifications/index.js';
+import {deleteOutOfOffice} from '../outOfOffice/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {transferTemplates} from '../templates/index.js';
 import {getTeammate} from './queries.js';
@@ -24,7 +26,9 @@ async function transferMailbox(transaction, source, target) {
   await transferMail(transaction, source.id, target.id);
   await transferMailNotifications(transaction.db, source.id, target.id);
   await transferTemplates(transaction, source.id, target.id);
+  await deleteOutOfOffice(transaction, source.id);
   await transferEvents(transaction, source.id, target.id);
+  await transferBookings(transaction, source.id, target.id);
   for (const topic of ['aliases', 'notifications']) {
     emitToMailbox(transaction, target.id, {topic});
   }
@@ -61,7 +65,9 @@ export function removeTeammate(
     await revokeUserSessions(transaction, teammate.userId);
     // Without the lock, the cascade can deadlock with a delivery in progress.
     await runWithMailboxLock(transaction, mailboxId, () =>
-      deleteUser(db, teammate.userId),
+      runWithGuestNotices(transaction, [mailboxId], () =>
+        deleteUser(db, teammate.userId),
+      ),
     );
     emitAccountChange(transaction, accountId);
     emitToAccount(transaction, accountId, {topic: 'calendar'});

@@ -1,4 +1,5 @@
 import {getAccount} from '../accounts/index.js';
+import {findBookingUrl} from '../bookingPages/index.js';
 import {getSiteUrl} from './hostnames.js';
 import {getLogoPath, getLogoUrl} from './logos.js';
 import {findContactMailbox, findContent} from './queries.js';
@@ -18,6 +19,7 @@ export async function resolveLinks(
   return {
     url: getSiteUrl(config, domain),
     contactAddress: contact?.address,
+    bookingUrl: contact && (await findBookingUrl({config, db}, contact.id)),
     logoUrl: getLogoUrl(config, logoId),
   };
 }

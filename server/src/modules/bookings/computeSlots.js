@@ -1,0 +1,93 @@
+import {BOOKING_HORIZON_DAY_COUNT} from '@firmpost/common/limits/booking';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@firmpost/common/units';
+import {
+  formatIsoDate,
+  getStartOfDay,
+  toInstant,
+  toWallTime,
+} from '../../recurrence/wallTime.js';
+import {addMilliseconds} from '../../time.js';
+
+/** The part of `[from, to)` in which a slot may start. Either bound can be undefined. */
+export function getBookableRange({minNoticeHours}, now, {from, to} = {}) {
+  const earliest = addMilliseconds(now, minNoticeHours * HOUR_MS);
+  const latest = addMilliseconds(now, BOOKING_HORIZON_DAY_COUNT * DAY_MS);
+  return {
+    from: from > earliest ? from : earliest,
+    to: to < latest ? to : latest,
+  };
+}
+
+function listWallDays({from, to}, timeZone) {
+  const days = [];
+  const lastWallTime = toWallTime(to, timeZone);
+  for (
+    let day = getStartOfDay(toWallTime(from, timeZone));
+    day <= lastWallTime;
+    day = addMilliseconds(day, DAY_MS)
+  ) {
+    days.push(day);
+  }
+  return days;
+}
+
+function addClockTime(wallDay, clockTime) {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return addMilliseconds(wallDay, hours * HOUR_MS + minutes * MINUTE_MS);
+}
+
+function splitWindow({durationMin, timezone}, wallDay, window) {
+  const durationMs = durationMin * MINUTE_MS;
+  const wallFrom = addClockTime(wallDay, window.from);
+  const wallTo = addClockTime(wallDay, window.to);
+  const windowStart = toInstant(wallFrom, timezone);
+  const slotCount = Math.floor(
+    (toInstant(wallTo, timezone) - windowStart) / durationMs,
+  );
+  const slots = Array.from({length: slotCount}, (_, index) => ({
+    start: addMilliseconds(windowStart, index * durationMs),
+    end: addMilliseconds(windowStart, (index + 1) * durationMs),
+  }));
+  // When a bound is a skipped or repeated time, some of these instants show a clock time outside the window.
+  return slots.filter(
+    ({start, end}) =>
+      toWallTime(start, timezone) >= wallFrom &&
+      toWallTime(addMilliseconds(end, -1), timezone) < wallTo,
+  );
+}
+
+function overlaps(first, second) {
+  return first.start < second.end && first.end > second.start;
+}
+
+function removeBlockedSlots(slots, blockedIntervals) {
+  const span = {start: slots[0]?.start, end: slots.at(-1)?.end};
+  const nearbyIntervals = blockedIntervals.filter(interval =>
+    overlaps(interval, span),
+  );
+  return slots.filter(
+    slot => !nearbyIntervals.some(interval => overlaps(interval, slot)),
+  );
+}
+
+/** The free `{start, end}` slots of `page` that start in `range`, in order. A slot may touch a buffer. */
+export function computeSlots({page, busyTimes, now, range}) {
+  const {from, to} = getBookableRange(page, now, range);
+  const bufferMs = page.bufferMin * MINUTE_MS;
+  const blockedIntervals = busyTimes.map(({start, end}) => ({
+    start: addMilliseconds(start, -bufferMs),
+    end: addMilliseconds(end, bufferMs),
+  }));
+
+  return listWallDays({from, to}, page.timezone)
+    .filter(day => !page.daysOff.includes(formatIsoDate(day)))
+    .flatMap(day =>
+      page.windows
+        .filter(({weekday}) => weekday === day.getUTCDay())
+        .flatMap(window =>
+          removeBlockedSlots(splitWindow(page, day, window), blockedIntervals),
+        ),
+    )
+    .filter(({start}) => start >= from && start < to)
+    .sort((first, second) => first.start - second.start);
+}

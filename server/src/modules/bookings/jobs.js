@@ -1,0 +1,3 @@
+import {sendBookingReminder} from './reminders.js';
+
+export const jobs = {sendBookingReminder};

@@ -1,0 +1,81 @@
+import {NotFoundError} from '../../errors.js';
+import {PUBLIC_ROUTE} from '../../http/access.js';
+import {handleError} from '../../http/errorHandler.js';
+import {getDownloadHeaders} from '../../http/files.js';
+import {getAsset} from './assets.js';
+import {writeGuestCalendar} from './calendarLinks.js';
+import {cancelBooking} from './changeBooking.js';
+import {getGuestLocale} from './guestLocale.js';
+import {
+  renderBookingPage,
+  renderManagePage,
+  renderNotFoundPage,
+} from './renderPages.js';
+
+const PAGE_HEADERS = {
+  'Content-Type': 'text/html; charset=utf-8',
+  'Content-Security-Policy':
+    "default-src 'none'; script-src 'self'; connect-src 'self'; style-src 'unsafe-inline'; img-src 'self'; base-uri 'none'; form-action 'self'",
+};
+
+const MANAGE_PATHS = {
+  summary: '/booked/:token',
+  reschedule: '/booked/:token/reschedule',
+  cancel: '/booked/:token/cancel',
+};
+
+function sendPage(reply, html) {
+  return reply.headers(PAGE_HEADERS).send(html);
+}
+
+/** The routes that a guest's browser navigates to, which answer an unknown link with a page. */
+export function registerPageRoutes(app, context) {
+  app.setErrorHandler((error, request, reply) =>
+    error instanceof NotFoundError
+      ? sendPage(reply.code(404), renderNotFoundPage())
+      : handleError(error, request, reply),
+  );
+
+  app.get('/book/:slug', PUBLIC_ROUTE, async (request, reply) => {
+    const options = {
+      locale: getGuestLocale(request),
+      proposal: request.query.proposal?.toString(),
+    };
+    return sendPage(
+      reply,
+      await renderBookingPage(context, request.params.slug, options),
+    );
+  });
+
+  for (const [step, path] of Object.entries(MANAGE_PATHS)) {
+    app.get(path, PUBLIC_ROUTE, async ({params}, reply) =>
+      sendPage(reply, await renderManagePage(context, params.token, step)),
+    );
+  }
+
+  app.post(MANAGE_PATHS.cancel, PUBLIC_ROUTE, async ({params}, reply) => {
+    await cancelBooking(context, params.token);
+    return reply.redirect(`/booked/${params.token}`, 303);
+  });
+
+  app.get(
+    '/booked/:token/meeting.ics',
+    PUBLIC_ROUTE,
+    async ({params}, reply) => {
+      const ics = await writeGuestCalendar(context, params.token);
+      return reply
+        .headers(
+          getDownloadHeaders({
+            name: 'meeting.ics',
+            mime: 'text/calendar; charset=utf-8',
+          }),
+        )
+        .send(ics);
+    },
+  );
+
+  app.get('/booking-assets/:version/:name', PUBLIC_ROUTE, ({params}, reply) => {
+    const {content, headers} = getAsset(params);
+    return reply.headers(headers).send(content);
+  });
+}

@@ -1,0 +1,85 @@
+import {
+  bookingListSchema,
+  bookingSchema,
+  rescheduleSchema,
+  slotRangeSchema,
+} from '@firmpost/common/schemas/booking';
+import {HOUR_MS} from '@firmpost/common/units';
+import {MAILBOX_ROUTE, PUBLIC_ROUTE} from '../../http/access.js';
+import {validateInput} from '../../http/validateInput.js';
+import {createSinglePage} from '../../pagination.js';
+import {getHostBySlug} from '../bookingPages/index.js';
+import {rescheduleBooking} from './changeBooking.js';
+import {createBooking} from './createBooking.js';
+import {getGuestLocale} from './guestLocale.js';
+import {registerPageRoutes} from './pageRoutes.js';
+import {
+  getBookingByToken,
+  listBookings,
+  serializeForGuest,
+} from './readBookings.js';
+import {listOwnSlots, listRescheduleSlots, listSlots} from './slots.js';
+
+function registerGuestRoutes(app, context) {
+  const {config, db, rateLimiter} = context;
+  const limitedRoute = {
+    ...PUBLIC_ROUTE,
+    preHandler: ({ip}) =>
+      rateLimiter.consumeAttempt({
+        name: 'bookingRequestsPerIp',
+        key: ip,
+        maxCount: config.rateLimits.bookingRequestsPerIp,
+        windowMs: HOUR_MS,
+        errorCode: 'too_many_booking_requests',
+      }),
+  };
+
+  app.get('/book/:slug/slots', PUBLIC_ROUTE, async ({params, query}) => {
+    const {from, to} = validateInput(slotRangeSchema, query);
+    const range = {from: from && new Date(from), to: to && new Date(to)};
+    const host = await getHostBySlug(db, params.slug);
+    return createSinglePage(await listSlots(context, host, {range}));
+  });
+
+  app.post('/book/:slug/bookings', limitedRoute, async (request, reply) => {
+    const input = {
+      ...validateInput(bookingSchema, request.body),
+      locale: getGuestLocale(request),
+    };
+    const booking = await createBooking(context, request.params.slug, input);
+    return reply.code(201).send(serializeForGuest(config, booking));
+  });
+
+  app.get('/booked/:token/slots', PUBLIC_ROUTE, async ({params}) => {
+    const booking = await getBookingByToken(context, params.token);
+    return createSinglePage(await listRescheduleSlots(context, booking));
+  });
+
+  app.post(
+    '/booked/:token/reschedule',
+    limitedRoute,
+    async ({params, body}) => {
+      const input = validateInput(rescheduleSchema, body);
+      return serializeForGuest(
+        config,
+        await rescheduleBooking(context, params.token, input),
+      );
+    },
+  );
+}
+
+export async function registerRoutes(app, context) {
+  await app.register(async scope => registerPageRoutes(scope, context));
+  registerGuestRoutes(app, context);
+
+  app.get('/booking-page/slots', MAILBOX_ROUTE, async ({caller}) =>
+    createSinglePage(await listOwnSlots(context, caller.mailboxId)),
+  );
+
+  app.get('/bookings', MAILBOX_ROUTE, async ({caller, query}) => {
+    const filter = validateInput(bookingListSchema, query);
+    return createSinglePage(
+      await listBookings(context, caller.mailboxId, filter),
+    );
+  });
+}

@@ -1,0 +1,1 @@
+export {registerRoutes} from './routes.js';

@@ -1,0 +1,3 @@
+import {endOutOfOffice} from './periods.js';
+
+export const jobs = {endOutOfOffice};
