@@ -2,6 +2,7 @@ import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ui/ToastHost';
 import AppThemeProvider from './src/context/AppThemeProvider';
 import DataProvider from './src/context/DataProvider';
@@ -22,7 +23,9 @@ export default function App({platform, apiUrl}) {
               <AppThemeProvider>
                 <StatusBar barStyle="light-content" />
                 <SyncProvider>
-                  <RootNavigator />
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
                   <ToastHost />
                 </SyncProvider>
               </AppThemeProvider>

@@ -213,3 +213,21 @@ test('a corrupt cache is dropped, and the outbox is kept', async () => {
   expect(await findRow('Kitchen quote')).toBeOnTheScreen();
   await expectServerSubjects(owner, 'sent', ['Proposal']);
 });
+
+test('Try again recovers from a cached row that cannot be drawn', async () => {
+  const {platform} = await fillCache();
+  for (const key of await listCacheKeys(platform)) {
+    const json = await platform.storage.getItem(key);
+    await platform.storage.setItem(
+      key,
+      json.replaceAll('"displayNames"', '"otherField"'),
+    );
+  }
+  // React logs the error that the boundary catches.
+  console.error.mockImplementation(() => {});
+  await renderApp({platform});
+
+  await pressControl('Try again');
+
+  expect(await findRow('Kitchen quote')).toBeOnTheScreen();
+});

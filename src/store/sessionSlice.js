@@ -46,6 +46,14 @@ export function startSession(session) {
   };
 }
 
+/** Drops the cached server data. The session and unsent mail stay. */
+export function resetCache() {
+  return async (dispatch, getState, {queryPersistence}) => {
+    await queryPersistence.clearCache();
+    dispatch(enterSession(selectUserId(getState())));
+  };
+}
+
 /**
  * Wipes the user's tokens and cached data. `endReason` is `signedOut`, `expired` or `deleted`.
  * Unsent mail is wiped too, unless the session expired.

@@ -32,6 +32,16 @@ export default function EventBlock({event, frame, isNarrow}) {
     height -
     8 -
     (showsDetail ? detailLineCount * theme.typography.tag.lineHeight : 0);
+  const titleLineCount = Math.max(
+    Math.floor(titleHeight / theme.typography[titleVariant].lineHeight),
+    1,
+  );
+  const titleProps = {
+    variant: titleVariant,
+    weight: 'semibold',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    style: [{color: colors.text}, titleStyle],
+  };
   const wideStyle = showsDetail ? TALL_STYLE : SHORT_STYLE;
   const colorStyle =
     event.rsvp && event.rsvp !== 'accepted'
@@ -41,17 +51,17 @@ export default function EventBlock({event, frame, isNarrow}) {
   return (
     <Frame {...touchableProps} style={frame}>
       <Block style={[colorStyle, isNarrow ? NARROW_STYLE : wideStyle]}>
-        <Text
-          variant={titleVariant}
-          weight="semibold"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={Math.max(
-            Math.floor(titleHeight / theme.typography[titleVariant].lineHeight),
-            1,
-          )}
-          style={[{color: colors.text}, titleStyle]}>
-          {title}
-        </Text>
+        {isNarrow ? (
+          title.split(/\s+/, titleLineCount).map((word, index) => (
+            <UnwrappedText key={index} numberOfLines={1} {...titleProps}>
+              {word}
+            </UnwrappedText>
+          ))
+        ) : (
+          <Text numberOfLines={titleLineCount} {...titleProps}>
+            {title}
+          </Text>
+        )}
         {showsDetail && (
           <Text
             variant="tag"
@@ -76,4 +86,9 @@ const Block = styled.View`
   flex: 1;
   overflow: hidden;
   border-width: 1px;
+`;
+
+// Wider than a week's column, which cuts a long word off instead of breaking it across lines.
+const UnwrappedText = styled(Text)`
+  width: 120px;
 `;
