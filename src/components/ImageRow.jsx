@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {useImageUpload} from '../hooks/useImageUpload';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {getRadius, getSize} from '../theme';
 import IconButton from './ui/IconButton';
 import Row from './ui/Row';
@@ -12,12 +13,14 @@ const NO_IMAGE = {id: null, url: null};
 /** Chooses or removes one image. `upload` is a mutation; `onChange` gets its `{id, url}`. */
 export default function ImageRow({title, imageUrl, upload, onChange}) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const pickImage = useImageUpload(upload, onChange);
 
   const buttons = (
     <>
       <TextButton
         label={imageUrl ? t('common.change') : t('common.choose')}
+        disabled={!isOnline}
         onPress={pickImage}
       />
       {imageUrl && (

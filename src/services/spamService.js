@@ -11,9 +11,13 @@ export async function saveSpamSettings(client, settings) {
 }
 
 /** `list` is `blocked` or `allowed`. */
-export async function fetchSenderRules(client, list) {
-  const {data} = await client.get(LIST_PATHS[list]);
-  return data.items;
+export async function fetchSenderRules(client, list, cursor) {
+  const {
+    data: {items, nextCursor},
+  } = await client.get(LIST_PATHS[list], {params: {cursor}});
+  return nextCursor
+    ? [...items, ...(await fetchSenderRules(client, list, nextCursor))]
+    : items;
 }
 
 export async function addSenderRule(client, list, address) {

@@ -8,12 +8,14 @@ import Text from '../../components/ui/Text';
 import {usePlatform} from '../../context/PlatformContext';
 import {useUpdateAlias} from '../../hooks/useAliases';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {showErrorToast, showToast} from '../../utils/toast';
 
 export default function AliasRow({alias, onDelete}) {
   const {t} = useTranslation();
   const {clipboard} = usePlatform();
   const updateAlias = useUpdateAlias();
+  const isOnline = useIsOnline();
   const sheet = useDisclosure();
   const {id, address, localPart, deliversTo} = alias;
   const {enabled} = updateAlias.isPending ? updateAlias.variables : alias;
@@ -50,6 +52,7 @@ export default function AliasRow({alias, onDelete}) {
       <Switch
         label={address}
         value={enabled}
+        disabled={!isOnline}
         onValueChange={value =>
           updateAlias.mutateAsync({id, enabled: value}).catch(showErrorToast)
         }

@@ -7,6 +7,7 @@ import RadioRow from '../../components/ui/RadioRow';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {
   useSaveSpamSettings,
   useSenderRules,
@@ -44,6 +45,7 @@ export default function SpamSettingsScreen({navigation}) {
 
 function SensitivityChoice({settings}) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const saveSettings = useSaveSpamSettings();
   const selected = (saveSettings.isPending ? saveSettings.variables : settings)
     .sensitivity;
@@ -56,6 +58,7 @@ function SensitivityChoice({settings}) {
           title={t(`spam.sensitivity.${sensitivity}.title`)}
           subtitle={t(`spam.sensitivity.${sensitivity}.description`)}
           isSelected={sensitivity === selected}
+          disabled={!isOnline}
           onPress={() =>
             saveSettings.mutate(
               {sensitivity},
