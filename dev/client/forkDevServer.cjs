@@ -4,9 +4,12 @@ const path = require('node:path');
 
 const SERVER_PATH = path.join(__dirname, '../server.js');
 
-/** Runs dev/server.js with `flags`. Resolves to `{apiUrl, consoleUrl, smtpPort, exited, stop}` once it listens. */
-async function forkDevServer(flags) {
-  const child = fork(SERVER_PATH, flags, {execArgv: []});
+/** Runs dev/server.js with `flags`, and `settings` in its environment. Resolves to `{apiUrl, consoleUrl, smtpPort, exited, stop}` once it listens. */
+async function forkDevServer(flags, settings) {
+  const child = fork(SERVER_PATH, flags, {
+    execArgv: [],
+    env: {...process.env, ...settings},
+  });
   const exited = once(child, 'exit');
   const [addresses] = await Promise.race([
     once(child, 'message'),

@@ -22,6 +22,11 @@ export function getDayTime(dayOffset, clockTime) {
   return time;
 }
 
+/** The en-CA format is `YYYY-MM-DD`. */
+export function getDate(dayOffset) {
+  return getDayTime(dayOffset, '12:00').toLocaleDateString('en-CA');
+}
+
 export function getMinutesAgo(minuteCount) {
   return new Date(Date.now() - minuteCount * MINUTE_MS);
 }

@@ -11,7 +11,7 @@ import {
 } from '../../harness/externalCalendar.js';
 import {CONTACTS} from '../../samples/messages.js';
 import {getSeededUsers} from '../company.js';
-import {createTimeline, getDayTime} from '../createTimeline.js';
+import {createTimeline, getDate, getDayTime} from '../createTimeline.js';
 
 const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
 const WEEKLY = {frequency: 'weekly'};
@@ -58,10 +58,6 @@ const TIMED_EVENTS = {
     ['Tile samples', 5, '11:00', '12:00'],
   ],
 };
-
-/** The en-CA format is `YYYY-MM-DD`. */
-const getDate = dayOffset =>
-  getDayTime(dayOffset, '12:00').toLocaleDateString('en-CA');
 
 export async function runSeedStep(devServer) {
   const {context} = devServer;

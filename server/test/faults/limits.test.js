@@ -183,6 +183,11 @@ describe('with a 512 MB heap', {timeout: 3 * MINUTE_MS}, () => {
         exceedRate(5, () => publicClient.post('/auth/magic', {email})),
     ],
     [
+      'a 31st booking request in an hour',
+      429,
+      () => exceedRate(30, () => publicClient.post('/book/maya/bookings', {})),
+    ],
+    [
       'an event query over 400 days',
       400,
       ({client}) =>

@@ -122,6 +122,9 @@ textarea {
   padding: 20px 0 32px;
   text-align: center;
 }
+.status > :is(h1, h2, p) {
+  text-wrap: balance;
+}
 .status :is(h1, h2) {
   font-size: 22px;
   font-weight: 700;

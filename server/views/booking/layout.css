@@ -59,15 +59,18 @@ body {
   font:
     16px/1.4 -apple-system,
     'Segoe UI',
-    Inter,
     Roboto,
-    system-ui,
+    Helvetica,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
 h1 {
   font-size: 21px;
   line-height: 1.25;
+}
+h1 bdi {
+  display: inline-block;
 }
 h2 {
   font-size: 17px;

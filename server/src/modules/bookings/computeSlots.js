@@ -49,10 +49,10 @@ function splitWindow({durationMin, timezone}, wallDay, window) {
     end: addMilliseconds(windowStart, (index + 1) * durationMs),
   }));
   // When a bound is a skipped or repeated time, some of these instants show a clock time outside the window.
-  return slots.filter(
-    ({start, end}) =>
-      toWallTime(start, timezone) >= wallFrom &&
-      toWallTime(addMilliseconds(end, -1), timezone) < wallTo,
+  return slots.filter(({start, end}) =>
+    [start, addMilliseconds(end, -1)]
+      .map(instant => toWallTime(instant, timezone))
+      .every(wallTime => wallTime >= wallFrom && wallTime < wallTo),
   );
 }
 

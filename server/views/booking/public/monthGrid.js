@@ -34,13 +34,11 @@ export function renderMonthGrid({month, freeDays, formats, onSelectDay}) {
 
   getElement('month-title').textContent = formats.formatMonth(month);
   getElement('weekdays').replaceChildren(
-    ...gridDays
-      .slice(0, 7)
-      .map(day =>
-        createElement('span', {
-          textContent: formats.formatWeekday(day, 'narrow'),
-        }),
-      ),
+    ...gridDays.slice(0, 7).map(day =>
+      createElement('span', {
+        textContent: formats.formatWeekday(day, 'narrow'),
+      }),
+    ),
   );
   getElement('days').replaceChildren(...gridDays.map(createCell));
 }
