@@ -13,6 +13,7 @@ export const MAIL_KEYS = {
   localLists: ['mail', 'localList'],
   threads: ['mail', 'thread'],
   messages: ['mail', 'message'],
+  contactActivities: ['mail', 'contactActivity'],
   drafts: ['mail', 'draft'],
 };
 
@@ -27,6 +28,7 @@ export function invalidateMail(queryClient, {threadIds} = {}) {
     queryClient.invalidateQueries({queryKey: MAIL_KEYS.folders}),
     queryClient.invalidateQueries({queryKey: MAIL_KEYS.lists}),
     queryClient.invalidateQueries({queryKey: MAIL_KEYS.localLists}),
+    queryClient.invalidateQueries({queryKey: MAIL_KEYS.contactActivities}),
     queryClient.invalidateQueries({
       queryKey: MAIL_KEYS.threads,
       predicate: ({queryKey: [, , threadId]}) =>

@@ -16,6 +16,10 @@ export function useAliases() {
   return useQuery({queryKey: ['aliases'], queryFn: () => fetchAliases(client)});
 }
 
+export function useAliasAddresses() {
+  return useAliases().data?.map(({address}) => address) ?? [];
+}
+
 export function useCreateAlias() {
   return useServiceMutation(createAlias, TOPICS);
 }

@@ -7,7 +7,15 @@ export function useOpenNotification() {
   const navigation = useNavigation();
   const {mutate: markOpened} = useMarkNotificationOpened();
   return useCallback(
-    ({notificationId, threadId, folder, eventId, recurrenceId = null}) => {
+    ({
+      notificationId,
+      threadId,
+      folder,
+      eventId,
+      recurrenceId = null,
+      contactAddress,
+      contactName,
+    }) => {
       if (notificationId) {
         markOpened(notificationId);
       }
@@ -15,6 +23,11 @@ export function useOpenNotification() {
         navigation.navigate('Conversation', {threadId, folder});
       } else if (eventId) {
         navigation.navigate('Event', {eventId, recurrenceId});
+      } else if (contactAddress) {
+        navigation.navigate('Contact', {
+          address: contactAddress,
+          name: contactName,
+        });
       } else {
         navigation.navigate('Tabs', {screen: 'Notifications'}, {pop: true});
       }

@@ -6,16 +6,19 @@ import {createInstance} from 'i18next';
 import aliases from './en/aliases.json';
 import app from './en/app.json';
 import auth from './en/auth.json';
+import booking from './en/booking.json';
 import business from './en/business.json';
 import calendar from './en/calendar.json';
 import common from './en/common.json';
 import compose from './en/compose.json';
+import contact from './en/contact.json';
 import domains from './en/domains.json';
 import followUps from './en/followUps.json';
 import mail from './en/mail.json';
 import notifications from './en/notifications.json';
 import offline from './en/offline.json';
 import onboarding from './en/onboarding.json';
+import outOfOffice from './en/outOfOffice.json';
 import settings from './en/settings.json';
 import signatures from './en/signatures.json';
 import spam from './en/spam.json';
@@ -27,10 +30,12 @@ const translation = {
   aliases,
   app,
   auth,
+  booking,
   business,
   calendar,
   common,
   compose,
+  contact,
   domains,
   errors: errorMessages,
   followUps,
@@ -38,6 +43,7 @@ const translation = {
   notifications,
   offline,
   onboarding,
+  outOfOffice,
   settings,
   signatures,
   spam,

@@ -1,6 +1,9 @@
+import BookingPageScreen from '../screens/booking/BookingPageScreen';
+import BookingsScreen from '../screens/booking/BookingsScreen';
 import CalendarTransferScreen from '../screens/calendar/CalendarTransferScreen';
 import EventEditorScreen from '../screens/event/EventEditorScreen';
 import EventScreen from '../screens/event/EventScreen';
+import OutOfOfficeScreen from '../screens/outOfOffice/OutOfOfficeScreen';
 
 export default [
   {
@@ -10,4 +13,7 @@ export default [
   },
   {name: 'EventEditor', component: EventEditorScreen},
   {name: 'CalendarTransfer', component: CalendarTransferScreen},
+  {name: 'BookingPage', component: BookingPageScreen},
+  {name: 'Bookings', component: BookingsScreen},
+  {name: 'OutOfOffice', component: OutOfOfficeScreen},
 ];

@@ -1,4 +1,5 @@
 import ComposeScreen from '../screens/compose/ComposeScreen';
+import ContactScreen from '../screens/contact/ContactScreen';
 import ConversationScreen from '../screens/conversation/ConversationScreen';
 import SearchScreen from '../screens/mail/SearchScreen';
 import SenderListScreen from '../screens/spam/SenderListScreen';
@@ -10,6 +11,7 @@ export default [
     component: ConversationScreen,
     getId: ({params}) => params.threadId,
   },
+  {name: 'Contact', component: ContactScreen},
   {name: 'Search', component: SearchScreen, options: {animation: 'fade'}},
   {
     name: 'Compose',

@@ -17,6 +17,7 @@ const EMPTY_FIELDS = {
   trackReceipt: false,
   followUpDays: null,
   followUpAt: null,
+  proposedTimes: [],
 };
 
 /** Returns an editable draft with the draft fields of `source`, and new ids unless it has them. */
@@ -109,12 +110,21 @@ export function createResendDraft(sentDraft, failedAddresses) {
   });
 }
 
-export function isDraftEmpty({to, cc, bcc, attachments, subject, bodyHtml}) {
+export function isDraftEmpty({
+  to,
+  cc,
+  bcc,
+  attachments,
+  proposedTimes,
+  subject,
+  bodyHtml,
+}) {
   const parts = [
     to,
     cc,
     bcc,
     attachments,
+    proposedTimes,
     subject.trim(),
     extractText(bodyHtml),
   ];

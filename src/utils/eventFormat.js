@@ -41,6 +41,13 @@ export function createEventFormat(
       : formatRange(formatTime(start), formatTime(end));
   }
 
+  function formatDayAndHours(event) {
+    return t('common.dayAndTime', {
+      day: formatDay(getInterval(event).start),
+      time: formatHours(event),
+    });
+  }
+
   /** The days of an event, and its hours unless they are part of those. */
   function listTimeLines(event) {
     const {start, end} = getInterval(event);
@@ -111,6 +118,7 @@ export function createEventFormat(
     formatFullDay,
     formatWeekday,
     formatHours,
+    formatDayAndHours,
     listTimeLines,
     formatFrequency,
     formatUntil,

@@ -7,6 +7,7 @@ import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
 import Stack from '../../components/ui/Stack';
 import {useProfile} from '../../hooks/useAccount';
+import BookingTile from './BookingTile';
 import DomainRow from './DomainRow';
 import MailToolRows from './MailToolRows';
 import TeamRow from './TeamRow';
@@ -29,6 +30,7 @@ export default function BusinessScreen({navigation}) {
       }>
       <RecoveryEmailNotice />
       <Stack horizontal gap="sm">
+        <BookingTile />
         {isAdmin && <WebsiteTile />}
       </Stack>
       <MailToolRows />

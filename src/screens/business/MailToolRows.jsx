@@ -6,6 +6,7 @@ import RowGroup from '../../components/ui/RowGroup';
 import {useAliases} from '../../hooks/useAliases';
 import {useSignatures} from '../../hooks/useSignatures';
 import {useTemplates} from '../../hooks/useTemplates';
+import OutOfOfficeRow from './OutOfOfficeRow';
 
 export default function MailToolRows() {
   const {t} = useTranslation();
@@ -56,6 +57,7 @@ export default function MailToolRows() {
         }
         onPress={() => navigation.navigate('Aliases')}
       />
+      <OutOfOfficeRow />
     </RowGroup>
   );
 }

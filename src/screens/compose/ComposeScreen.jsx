@@ -14,6 +14,7 @@ import ComposeToolbar from './ComposeToolbar';
 import DraftAttachments from './DraftAttachments';
 import EnvelopeFields from './EnvelopeFields';
 import PlaceholderDialog from './PlaceholderDialog';
+import ProposedTimes from './ProposedTimes';
 import QuotedMessage from './QuotedMessage';
 import {useComposer} from './useComposer';
 
@@ -77,6 +78,7 @@ export default function ComposeScreen({route}) {
           onChangeHtml={html => form.setFieldValue('bodyHtml', html)}
         />
         <FieldError message={form.getFieldError('bodyHtml')} />
+        <ProposedTimes form={form} />
         {signature && <SignaturePreview signature={signature} />}
         <DraftAttachments
           attachments={form.values.attachments}

@@ -4,6 +4,7 @@ import EditorToolbar from '../../components/editor/EditorToolbar';
 import FormatButtons from '../../components/editor/FormatButtons';
 import IconButton from '../../components/ui/IconButton';
 import DraftMenu from './DraftMenu';
+import ProposeTimesButton from './ProposeTimesButton';
 import SignatureButton from './SignatureButton';
 import TemplateButton from './TemplateButton';
 import TrackingChips from './TrackingChips';
@@ -48,6 +49,7 @@ export default function ComposeToolbar({form, draft, editor, onDiscard}) {
           onPress={attachImages}
         />
         <TemplateButton onSelect={insertTemplate} />
+        <ProposeTimesButton form={form} />
         <SignatureButton
           signatureId={draft.signatureId}
           onChange={signatureId =>

@@ -15,9 +15,15 @@ export function getDraft({typedRecipients = {}, ...draft}) {
 }
 
 /** The server's rules for a send, plus those that it checks against the mailbox. */
-export function createComposeSchema(fromAddresses) {
+export function createComposeSchema(fromAddresses, aliasAddresses) {
   return sendMessageSchema.transform(getDraft).shape({
     fromAddress: string().oneOf(fromAddresses, 'compose.fromUnavailable'),
+    proposedTimes: array().test(
+      'sender',
+      'errors.proposal_from_alias',
+      (starts, {parent}) =>
+        starts.length === 0 || !aliasAddresses.includes(parent.fromAddress),
+    ),
     attachments: array().test(
       'scan',
       'compose.attachments.removeBlocked',

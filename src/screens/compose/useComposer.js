@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useProfile} from '../../hooks/useAccount';
+import {useAliasAddresses} from '../../hooks/useAliases';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDraftActions} from '../../hooks/useDrafts';
 import {useForm} from '../../hooks/useForm';
@@ -20,6 +21,7 @@ export function useComposer(initialDraft) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {mailbox, fromAddresses} = useProfile().data;
+  const aliasAddresses = useAliasAddresses();
   const {sendDraft, discardDraft} = useDraftActions();
   const signatures = useSignatures().data ?? [];
   const placeholderDialog = useDisclosure();
@@ -36,7 +38,7 @@ export function useComposer(initialDraft) {
       signatureId,
       typedRecipients: NO_TYPED_RECIPIENTS,
     },
-    schema: createComposeSchema(fromAddresses),
+    schema: createComposeSchema(fromAddresses, aliasAddresses),
     onSubmit: values =>
       findPlaceholders(values).length > 0
         ? placeholderDialog.open()

@@ -19,6 +19,7 @@ import MessageList from './MessageList';
 import MissingConversation from './MissingConversation';
 import ReplyBar from './ReplyBar';
 import SpamNotice from './SpamNotice';
+import ThreadBookings from './ThreadBookings';
 import {useMarkAsRead} from './useMarkAsRead';
 
 const ACTIONS_THAT_STAY = ['star', 'unstar', 'markRead'];
@@ -102,6 +103,9 @@ function Conversation({thread, folder, navigation}) {
         />
       )}
       <MessageList messages={thread.messages} />
+      {thread.messages.some(({state}) => state !== 'received') && (
+        <ThreadBookings threadId={thread.id} />
+      )}
       <OutboxSection threadId={thread.id} />
       <DeleteForeverDialog {...dialogProps} />
     </Screen>

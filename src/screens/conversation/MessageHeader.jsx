@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
-import Avatar from '../../components/ui/Avatar';
 import Icon from '../../components/ui/Icon';
 import IconButton from '../../components/ui/IconButton';
 import OptionSheet from '../../components/ui/OptionSheet';
@@ -11,12 +10,10 @@ import Touchable from '../../components/ui/Touchable';
 import {useProfile} from '../../hooks/useAccount';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useDisclosure} from '../../hooks/useDisclosure';
-import {
-  getDisplayName,
-  getRecipients,
-  getShortName,
-} from '../../utils/conversations';
+import {getRecipients, getShortName} from '../../utils/conversations';
 import AddressDetails from './AddressDetails';
+import SenderButton from './SenderButton';
+import {useContactAction} from './useContactAction';
 import {useReplyActions} from './useReplyActions';
 import {useSenderName} from './useSenderName';
 
@@ -26,6 +23,7 @@ export default function MessageHeader({message, onCollapse}) {
   const {mailbox} = useProfile().data;
   const name = useSenderName(message);
   const replyActions = useReplyActions(message);
+  const contactAction = useContactAction(message);
   const sheet = useDisclosure();
   const [showsDetails, setShowsDetails] = useState(false);
 
@@ -43,10 +41,7 @@ export default function MessageHeader({message, onCollapse}) {
   return (
     <>
       <Stack horizontal gap="md">
-        <Avatar
-          address={message.fromAddress}
-          name={getDisplayName(message, message.fromAddress)}
-        />
+        <SenderButton message={message} />
         <Names
           label={t('mail.message.showAddresses', {name})}
           aria-expanded={showsDetails}
@@ -86,7 +81,9 @@ export default function MessageHeader({message, onCollapse}) {
       <OptionSheet
         {...sheet.modalProps}
         title={t('mail.message.options')}
-        options={[...replyActions, collapseAction]}
+        options={[...replyActions, contactAction, collapseAction].filter(
+          Boolean,
+        )}
       />
     </>
   );

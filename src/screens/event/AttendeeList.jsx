@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {RSVP_TAGS} from '../../components/calendar/rsvpTags';
 import RowGroup from '../../components/ui/RowGroup';
@@ -6,6 +7,9 @@ import AttendeeRow from './AttendeeRow';
 
 export default function AttendeeList({event: {organizer, attendees}}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openContact = ({address, name}) =>
+    navigation.push('Contact', {address, name});
   const guests = attendees.filter(
     ({address}) => address !== organizer?.address,
   );
@@ -14,6 +18,7 @@ export default function AttendeeList({event: {organizer, attendees}}) {
       {organizer && (
         <AttendeeRow
           attendee={organizer}
+          onPress={() => openContact(organizer)}
           trailing={<Tag tone="info" label={t('calendar.event.organizer')} />}
         />
       )}
@@ -21,6 +26,7 @@ export default function AttendeeList({event: {organizer, attendees}}) {
         <AttendeeRow
           key={guest.address}
           attendee={guest}
+          onPress={() => openContact(guest)}
           trailing={
             <Tag
               {...RSVP_TAGS[guest.rsvp]}

@@ -2,12 +2,11 @@ import Avatar from '../../components/ui/Avatar';
 import Row from '../../components/ui/Row';
 import {useProfile} from '../../hooks/useAccount';
 
-export default function AttendeeRow({attendee, trailing}) {
+export default function AttendeeRow({attendee, trailing, onPress}) {
   const {mailbox, fromAddresses} = useProfile().data;
   const {address} = attendee;
-  const name = fromAddresses.includes(address)
-    ? mailbox.displayName
-    : attendee.name;
+  const isSelf = fromAddresses.includes(address);
+  const name = isSelf ? mailbox.displayName : attendee.name;
   return (
     <Row
       leading={<Avatar address={address} name={name} />}
@@ -15,6 +14,8 @@ export default function AttendeeRow({attendee, trailing}) {
       subtitle={name && address}
       lineCount={1}
       trailing={trailing}
+      hasChevron={false}
+      onPress={isSelf ? undefined : onPress}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'styled-components/native';
 import ColorBar from '../../components/calendar/ColorBar';
@@ -14,6 +15,7 @@ import AttendeeList from './AttendeeList';
 
 export default function EventDetails({event}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const theme = useTheme();
   const {
     formatTitle,
@@ -74,6 +76,17 @@ export default function EventDetails({event}) {
       </Card>
       {!canEdit && (
         <Notice icon="eye-outline" message={t('calendar.event.viewOnly')} />
+      )}
+      {source === 'outOfOffice' && calendar?.access === 'owner' && (
+        <Notice
+          tone="info"
+          icon="bag-suitcase-outline"
+          message={t('calendar.event.outOfOffice')}
+          action={{
+            label: t('common.change'),
+            onPress: () => navigation.replace('OutOfOffice'),
+          }}
+        />
       )}
       {attendees.length > 0 && <AttendeeList event={event} />}
     </>

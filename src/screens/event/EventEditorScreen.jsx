@@ -31,13 +31,20 @@ export default function EventEditorScreen({route}) {
           message={t('calendar.editor.ownCopy')}
         />
       )}
+      {source === 'booking' && (
+        <Notice
+          tone="info"
+          icon="information-outline"
+          message={t('calendar.editor.booking')}
+        />
+      )}
       <TextField
         autoFocus={!id}
         enterKeyHint="done"
         label={t('calendar.editor.title')}
         {...form.getTextFieldProps('title')}
       />
-      <TimeRows form={form} />
+      <TimeRows form={form} allowsAllDay={source !== 'booking'} />
       {source === 'manual' && <RecurrenceRows form={form} />}
       {canInvite && <AttendeeField form={form} />}
       <TextField

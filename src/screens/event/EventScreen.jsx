@@ -34,7 +34,7 @@ export default function EventScreen({navigation, route}) {
     );
   }
 
-  const actions = event?.canEdit && (
+  const actions = event?.canEdit && event.source !== 'outOfOffice' && (
     <>
       <HeaderButton
         icon="pencil-outline"

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import ChoiceRow from '../../components/ChoiceRow';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import Switch from '../../components/ui/Switch';
 import {useCalendars} from '../../hooks/useCalendar';
 import {useEventFormat} from '../../hooks/useEventFormat';
-import ChoiceRow from './ChoiceRow';
 
 const TIMED_REMINDER_MINUTES = [null, 0, 10, 30, 60, 1440];
 const ALL_DAY_REMINDER_MINUTES = [null, 0, 1440, 7 * 1440];

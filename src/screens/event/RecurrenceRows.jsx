@@ -3,6 +3,7 @@ import {addMonths} from 'date-fns/addMonths';
 import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import ChoiceRow from '../../components/ChoiceRow';
 import DateTimeDialog from '../../components/DateTimeDialog';
 import FieldError from '../../components/ui/FieldError';
 import IconButton from '../../components/ui/IconButton';
@@ -13,7 +14,6 @@ import Text from '../../components/ui/Text';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useEventFormat} from '../../hooks/useEventFormat';
 import {formatIsoDate} from '../../utils/events';
-import ChoiceRow from './ChoiceRow';
 import {listSelectedWeekdays} from './eventForm';
 import WeekdayPicker from './WeekdayPicker';
 

@@ -5,30 +5,37 @@ import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
 import Touchable from '../../components/ui/Touchable';
 import UnreadDot from '../../components/ui/UnreadDot';
-import {useDateFormat} from '../../hooks/useDateFormat';
+import {useEventFormat} from '../../hooks/useEventFormat';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {getSpacing} from '../../theme';
 import FollowUpActions from './FollowUpActions';
 
-const KIND_TILES = {
+/** A booking's variant is what its guest did. Any other notification's is its kind. */
+const VARIANT_TILES = {
   receipt: {icon: 'check-all', tone: 'success'},
   followup: {icon: 'bell-ring-outline', tone: 'warning'},
   failure: {icon: 'email-alert-outline', tone: 'danger'},
+  booked: {icon: 'calendar-check-outline', tone: 'info'},
+  rescheduled: {icon: 'calendar-clock-outline', tone: 'info'},
+  cancelled: {icon: 'calendar-remove-outline', tone: 'neutral'},
 };
 
 export default function NotificationRow({notification}) {
   const {t} = useTranslation();
-  const {formatDay, formatTime} = useDateFormat();
+  const {formatDay, formatDayAndHours, formatTime} = useEventFormat();
   const openNotification = useOpenNotification();
   const {id, kind, contactName, read, sentAt} = notification;
 
-  const prefix = t(`notifications.kinds.${kind}.prefix`);
-  const suffix = t(`notifications.kinds.${kind}.suffix`);
+  const variant = notification.action ?? kind;
+  const prefix = t(`notifications.kinds.${variant}.prefix`);
+  const suffix = t(`notifications.kinds.${variant}.suffix`);
   const subject = notification.subject || t('mail.noSubject');
-  const detail =
+  const mailDetail =
     kind === 'followup'
       ? t('notifications.sentOn', {subject, day: formatDay(sentAt)})
       : subject;
+  const detail =
+    kind === 'booking' ? formatDayAndHours(notification) : mailDetail;
   const title = prefix + contactName + suffix;
 
   return (
@@ -38,7 +45,7 @@ export default function NotificationRow({notification}) {
         accessibilityHint={detail}
         onPress={() => openNotification({...notification, notificationId: id})}>
         <Content horizontal gap="md" align="flex-start">
-          <IconTile {...KIND_TILES[kind]} />
+          <IconTile {...VARIANT_TILES[variant]} />
           <Stack fill>
             <Text variant="row" numberOfLines={2}>
               {prefix}

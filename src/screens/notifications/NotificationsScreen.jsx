@@ -17,7 +17,7 @@ import {showErrorToast} from '../../utils/toast';
 import NotificationRow from './NotificationRow';
 import PermissionNotice from './PermissionNotice';
 
-const FILTER_KINDS = ['receipt', 'followup'];
+const FILTER_KINDS = ['receipt', 'followup', 'booking'];
 
 const renderRow = notification => (
   <NotificationRow notification={notification} />

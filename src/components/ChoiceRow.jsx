@@ -1,7 +1,7 @@
 import {Keyboard} from 'react-native';
-import OptionSheet from '../../components/ui/OptionSheet';
-import Row from '../../components/ui/Row';
-import {useDisclosure} from '../../hooks/useDisclosure';
+import OptionSheet from './ui/OptionSheet';
+import Row from './ui/Row';
+import {useDisclosure} from '../hooks/useDisclosure';
 
 /** A row that shows `value` and opens a sheet of `options`. By default, the one labeled `value` is selected. */
 export default function ChoiceRow({title, value, options}) {
