@@ -1,3 +1,4 @@
+import {createSenderAuthenticator} from '../../server/src/adapters/mailauth.js';
 import {createSmtpRelay} from '../../server/src/adapters/smtpRelay.js';
 import {loadConfig} from '../../server/src/config.js';
 import {createServer} from '../../server/src/createServer.js';
@@ -19,7 +20,7 @@ import {getDevSettings} from './settings.js';
 
 const LOOPBACK = '127.0.0.1';
 
-function createFakeAdapters(config) {
+function createDevAdapters(config, logger) {
   const dnsResolver = createFakeDnsResolver();
   publishZoneRecords(dnsResolver, config);
   return {
@@ -27,6 +28,11 @@ function createFakeAdapters(config) {
     clock: createFakeClock(),
     imapPolicy: {isAddressAllowed: address => address === LOOPBACK},
     mailTransport: createSmtpRelay(config),
+    senderAuthenticator: createSenderAuthenticator({
+      config,
+      dnsResolver,
+      logger,
+    }),
     spamScanner: createFakeSpamScanner(),
     virusScanner: createFakeVirusScanner(),
   };
@@ -56,7 +62,7 @@ export async function startDevServer(settings, dependencies = {}) {
     logger,
     db,
     pool,
-    ...createFakeAdapters(config),
+    ...createDevAdapters(config, logger),
     ...dependencies,
   });
   const {context, routes} = server;

@@ -6,13 +6,14 @@ import {loadModules} from './loadModules.js';
 import {createMetrics} from './metrics/createMetrics.js';
 import {createMetricsServer} from './metrics/createMetricsServer.js';
 import {measureTransport} from './metrics/measureTransport.js';
+import {createMessageParser} from './mime/createMessageParser.js';
 import {createSmtpServer} from './modules/inbound/index.js';
 import {createRateLimiter} from './rateLimiter.js';
 
 /**
  * Wires HTTP, SMTP and the job runner around one `context`, which every operation takes first.
  * `dependencies` is `{config, logger, db, clock, dnsResolver, imapPolicy, mailTransport,
- * spamScanner, virusScanner}`, and `pool` is the connection pool under `db`.
+ * senderAuthenticator, spamScanner, virusScanner}`, and `pool` is the connection pool under `db`.
  */
 export async function createServer({pool, ...dependencies}) {
   const modules = await loadModules();
@@ -27,6 +28,7 @@ export async function createServer({pool, ...dependencies}) {
     mailTransport: measureTransport(dependencies.mailTransport, metrics),
     rateLimiter: createRateLimiter(pool),
     htmlSanitizer: createHtmlSanitizer(dependencies.logger),
+    messageParser: createMessageParser(dependencies.logger),
   };
   const httpServer = await createHttpServer(context, modules);
   const smtpServer = createSmtpServer(context);
@@ -59,6 +61,7 @@ export async function createServer({pool, ...dependencies}) {
       await Promise.all([
         context.socketServer.close(),
         context.htmlSanitizer.stop(),
+        context.messageParser.stop(),
       ]);
     },
   };

@@ -1,6 +1,7 @@
 import {createClamdScanner} from './adapters/clamd.js';
 import {createDnsResolver} from './adapters/dnsResolver.js';
 import {PUBLIC_IMAP_POLICY} from './adapters/imapPolicy.js';
+import {createSenderAuthenticator} from './adapters/mailauth.js';
 import {createRspamdScanner} from './adapters/rspamd.js';
 import {createSmtpRelay} from './adapters/smtpRelay.js';
 import {loadConfig} from './config.js';
@@ -13,15 +14,21 @@ runProcess(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
   const {db, pool} = await openDatabase(config, logger);
+  const dnsResolver = createDnsResolver(config);
   const server = await createServer({
     config,
     logger,
     db,
     pool,
     clock: {getCurrentTime: () => new Date()},
-    dnsResolver: createDnsResolver(config),
+    dnsResolver,
     imapPolicy: PUBLIC_IMAP_POLICY,
     mailTransport: createSmtpRelay(config),
+    senderAuthenticator: createSenderAuthenticator({
+      config,
+      dnsResolver,
+      logger,
+    }),
     spamScanner: createRspamdScanner(config),
     virusScanner: createClamdScanner(config),
   });

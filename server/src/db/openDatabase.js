@@ -2,6 +2,7 @@ import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import {StartupError} from '../errors.js';
 import {migrateDatabase} from './migrateDatabase.js';
+import {createPreparingPool} from './prepareQuery.js';
 
 /** Under the app's 15-second timeout, so an exhausted pool gives an error response. */
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -43,7 +44,7 @@ export async function openDatabase(config, logger) {
     );
   }
   const db = new Kysely({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createPreparingPool(pool)}),
     // jsonb keys are data, such as email addresses, and must not be renamed.
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });

@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {
   MAX_EMAIL_ADDRESS_LENGTH,
   MAX_NAME_LENGTH,
@@ -169,6 +170,7 @@ export async function parseMessage(raw) {
   const {deliveryReport, reportedMessageId} = parseDeliveryReport(mail);
   return {
     raw,
+    rawSha256: createHash('sha256').update(raw).digest('hex'),
     ...readAddressFields(mail),
     ...readBody(mail, raw),
     subject: cleanLine(mail.subject ?? '', MAX_SUBJECT_LENGTH),

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {prepareQuery} from '../../db/prepareQuery.js';
 
 /** The error code with which most routes reject the session, or null. */
 const RESTRICTION_COLUMN = sql`
@@ -12,25 +13,25 @@ export async function insertSession(db, session) {
   await db.insertInto('sessions').values(session).execute();
 }
 
-export function findSessionByAccessToken(db, accessTokenHash, refreshedAfter) {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .innerJoin('accounts', 'accounts.id', 'users.accountId')
-    .leftJoin('mailboxes', 'mailboxes.userId', 'users.id')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.userId',
-      'sessions.previousRefreshTokenHash',
-      'users.accountId',
-      'users.role',
-      'mailboxes.id as mailboxId',
-      RESTRICTION_COLUMN,
-    ])
-    .where('sessions.accessTokenHash', '=', accessTokenHash)
-    .where('sessions.refreshedAt', '>', refreshedAfter)
-    .executeTakeFirst();
-}
+export const selectSessionByAccessToken = prepareQuery(
+  (db, {accessTokenHash, refreshedAfter}) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .innerJoin('accounts', 'accounts.id', 'users.accountId')
+      .leftJoin('mailboxes', 'mailboxes.userId', 'users.id')
+      .select([
+        'sessions.id as sessionId',
+        'sessions.userId',
+        'sessions.previousRefreshTokenHash',
+        'users.accountId',
+        'users.role',
+        'mailboxes.id as mailboxId',
+        RESTRICTION_COLUMN,
+      ])
+      .where('sessions.accessTokenHash', '=', accessTokenHash)
+      .where('sessions.refreshedAt', '>', refreshedAfter),
+);
 
 export async function clearPreviousRefreshToken(db, previousRefreshTokenHash) {
   await db

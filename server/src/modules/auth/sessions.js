@@ -12,11 +12,11 @@ import {
   deleteSession,
   deleteSessionsByToken,
   deleteUserSessions,
-  findSessionByAccessToken,
   getUserRestriction,
   insertSession,
   listUserSessions,
   rotateSessionTokens,
+  selectSessionByAccessToken,
 } from './sessionQueries.js';
 import {deleteTotpChallenges} from './totpQueries.js';
 
@@ -77,11 +77,10 @@ export async function authenticateCaller({config, db, clock}, accessToken) {
     clock.getCurrentTime(),
     -ACCESS_TOKEN_LIFETIME_MS,
   );
-  const session = await findSessionByAccessToken(
-    db,
-    hashToken(config, accessToken),
+  const [session] = await selectSessionByAccessToken(db, {
+    accessTokenHash: hashToken(config, accessToken),
     refreshedAfter,
-  );
+  });
   if (!session) {
     throw new UnauthorizedError(
       'unauthorized',

@@ -26,16 +26,16 @@ export async function recordContacts(
     .filter(
       address => isEmailAddress(address) && !NO_REPLY_PATTERN.test(address),
     )
-    .map(address => ({address, name: displayNames[address] ?? ''}))
-    .map(contact => ({
-      ...contact,
+    .map(address => ({address, name: displayNames[address] ?? ''}));
+  if (contacts.length > 0) {
+    await upsertContacts(db, {
       mailboxId,
-      searchText: toSearchText(contact),
       sentCount: state === 'received' ? 0 : 1,
       lastSeenAt: receivedAt,
-    }));
-  if (contacts.length > 0) {
-    await upsertContacts(db, contacts);
+      addresses: contacts.map(contact => contact.address),
+      names: contacts.map(contact => contact.name),
+      searchTexts: contacts.map(toSearchText),
+    });
   }
 }
 

@@ -1,21 +1,23 @@
 import {sql} from 'kysely';
 import {isAnyOf} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
 
-/** A message without a display name keeps the known one. */
-export async function upsertContacts(db, contacts) {
-  await db
-    .insertInto('contacts')
-    .values(contacts)
-    .onConflict(conflict =>
-      conflict.columns(['mailboxId', 'address']).doUpdateSet({
-        name: sql`case excluded.name when '' then contacts.name else excluded.name end`,
-        searchText: sql`case excluded.name when '' then contacts.search_text else excluded.search_text end`,
-        sentCount: sql`contacts.sent_count + excluded.sent_count`,
-        lastSeenAt: sql`greatest(contacts.last_seen_at, excluded.last_seen_at)`,
-      }),
-    )
-    .execute();
-}
+/** `addresses`, `names` and `searchTexts` are parallel arrays. An empty name keeps the known one. */
+export const upsertContacts = prepareQuery(
+  (
+    db,
+    {mailboxId, sentCount, lastSeenAt, addresses, names, searchTexts},
+  ) => sql`
+    insert into contacts (mailbox_id, sent_count, last_seen_at, address, name, search_text)
+    select ${mailboxId}, ${sentCount}, ${lastSeenAt}, *
+    from unnest(${addresses}::text[], ${names}::text[], ${searchTexts}::text[])
+    on conflict (mailbox_id, address) do update set
+      name = case excluded.name when '' then contacts.name else excluded.name end,
+      search_text = case excluded.name when '' then contacts.search_text else excluded.search_text end,
+      sent_count = contacts.sent_count + excluded.sent_count,
+      last_seen_at = greatest(contacts.last_seen_at, excluded.last_seen_at)
+  `,
+);
 
 /** `substrings` must hold no LIKE wildcard. */
 export function listMatchingContacts(db, mailboxId, substrings, limit) {

@@ -10,9 +10,8 @@ import {
   listConversationsByMessage,
   listFolderConversations,
   listFolderCounters,
+  PAGE_SIZE,
 } from './queries.js';
-
-const PAGE_SIZE = 50;
 
 function serializeConversation({
   followUpId,

@@ -1,6 +1,9 @@
 import {sql} from 'kysely';
 import {isAnyOf} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
 import {isVisibleFromFolder, SUMMARY_FIELDS} from '../messages/index.js';
+
+export const PAGE_SIZE = 50;
 
 const TOTAL_FIELDS = [
   'messageCount',
@@ -20,8 +23,9 @@ const CONVERSATION_COLUMNS = [
   'awaited.followUpStatus',
 ];
 
-/** Each is the predicate of a partial index. */
+/** Each filter is the predicate of a partial index. */
 const FILTER_CONDITIONS = {
+  none: sql`true`,
   unread: sql`conversations.unread_count > 0`,
   starred: sql`conversations.is_starred`,
   attachments: sql`conversations.attachment_count > 0`,
@@ -29,30 +33,45 @@ const FILTER_CONDITIONS = {
   waiting: sql`conversations.follow_up_id is not null`,
 };
 
+function preparePageQuery(filterCondition) {
+  return prepareQuery((db, {mailboxId, folder}, before) => {
+    const page = db
+      .selectFrom('conversations')
+      .selectAll()
+      .where('mailboxId', '=', mailboxId)
+      .where('folder', '=', folder)
+      .where(filterCondition)
+      .$if(Boolean(before.id), query =>
+        query.where(
+          sql`(received_at, newest_message_id) < (${before.receivedAt}, ${before.id})`,
+        ),
+      )
+      .orderBy('receivedAt', 'desc')
+      .orderBy('newestMessageId', 'desc')
+      // For a parameter, the planner would assume a tenth of the folder.
+      .limit(sql.lit(PAGE_SIZE + 1));
+    return selectNewestFirst(
+      db
+        .selectFrom(page.as('conversations'))
+        .innerJoin('messages', 'messages.id', 'conversations.newestMessageId'),
+    );
+  });
+}
+
+const PAGE_QUERIES = Object.fromEntries(
+  Object.entries(FILTER_CONDITIONS).map(([filter, condition]) => [
+    filter,
+    preparePageQuery(condition),
+  ]),
+);
+
+/** Resolves to at most `PAGE_SIZE + 1` rows. */
 export function listFolderConversations(
   db,
   mailboxId,
-  {folder, filter, before, limit},
+  {folder, filter, before = {}},
 ) {
-  const page = db
-    .selectFrom('conversations')
-    .selectAll()
-    .where('mailboxId', '=', mailboxId)
-    .where('folder', '=', folder)
-    .$if(Boolean(filter), query => query.where(FILTER_CONDITIONS[filter]))
-    .$if(Boolean(before), query =>
-      query.where(
-        sql`(received_at, newest_message_id) < (${before.receivedAt}, ${before.id})`,
-      ),
-    )
-    .orderBy('receivedAt', 'desc')
-    .orderBy('newestMessageId', 'desc')
-    .limit(limit);
-  return selectNewestFirst(
-    db
-      .selectFrom(page.as('conversations'))
-      .innerJoin('messages', 'messages.id', 'conversations.newestMessageId'),
-  );
+  return PAGE_QUERIES[filter || 'none'](db, {mailboxId, folder}, before);
 }
 
 export function listConversationsByMessage(db, mailboxId, messageIds) {
@@ -66,7 +85,7 @@ export function listConversationsByMessage(db, mailboxId, messageIds) {
       )
       .where('conversations.mailboxId', '=', mailboxId)
       .where(isAnyOf('messages.id', messageIds)),
-  );
+  ).execute();
 }
 
 function selectNewestFirst(query) {
@@ -74,8 +93,7 @@ function selectNewestFirst(query) {
     .leftJoin('messages as awaited', 'awaited.id', 'conversations.followUpId')
     .select(CONVERSATION_COLUMNS)
     .orderBy('messages.receivedAt', 'desc')
-    .orderBy('messages.id', 'desc')
-    .execute();
+    .orderBy('messages.id', 'desc');
 }
 
 export function listFolderCounters(db, mailboxId) {

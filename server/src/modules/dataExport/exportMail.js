@@ -3,10 +3,8 @@ import {formatMboxEntry} from '../../mbox/mboxEntry.js';
 import {listMessageAttachments} from '../attachments/index.js';
 import {findMessage} from '../messages/index.js';
 import {readBlob} from '../storage/index.js';
-import {findExportedMessage, listMessageKeysAfter} from './mailQueries.js';
+import {findExportedMessage, listMessageIds} from './mailQueries.js';
 import {rebuildMessage} from './rebuildMessage.js';
-
-const PAGE_SIZE = 500;
 
 /** Scheduled mail becomes a draft, since no importing program would send it. */
 const FOLDER_LABELS = {
@@ -74,24 +72,15 @@ async function readMboxEntry(
 
 /** Yields each message as an mbox entry, oldest first, holding no connection between them. */
 export async function* exportMail(context, mailboxId, onBlockedAttachment) {
-  let keys = [];
-  do {
-    keys = await listMessageKeysAfter(
-      context.db,
+  for (const messageId of await listMessageIds(context.db, mailboxId)) {
+    const entry = await readMboxEntry(
+      context,
       mailboxId,
-      keys.at(-1),
-      PAGE_SIZE,
+      messageId,
+      onBlockedAttachment,
     );
-    for (const {messageId} of keys) {
-      const entry = await readMboxEntry(
-        context,
-        mailboxId,
-        messageId,
-        onBlockedAttachment,
-      );
-      if (entry) {
-        yield entry;
-      }
+    if (entry) {
+      yield entry;
     }
-  } while (keys.length === PAGE_SIZE);
+  }
 }

@@ -1,20 +1,13 @@
 import {sql} from 'kysely';
 
-/** Reads `message_search`, which is the table with an index on a mailbox's dates. */
-export function listMessageKeysAfter(db, mailboxId, lastKey, limit) {
-  return db
-    .selectFrom('messageSearch')
-    .select(['receivedAt', 'messageId'])
+/** Oldest first. One array takes far less memory than a row for each id. */
+export async function listMessageIds(db, mailboxId) {
+  const {messageIds} = await db
+    .selectFrom('messages')
+    .select(sql`array_agg(id order by received_at, id)`.as('messageIds'))
     .where('mailboxId', '=', mailboxId)
-    .$if(Boolean(lastKey), query =>
-      query.where(
-        sql`(received_at, message_id) > (${lastKey.receivedAt}, ${lastKey.messageId})`,
-      ),
-    )
-    .orderBy('receivedAt')
-    .orderBy('messageId')
-    .limit(limit)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return messageIds ?? [];
 }
 
 export function findExportedMessage(db, mailboxId, messageId) {

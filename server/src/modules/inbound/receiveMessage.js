@@ -1,5 +1,4 @@
 import {runInTransaction} from '../../db/runInTransaction.js';
-import {parseMessage} from '../../mime/parseMessage.js';
 import {recordContacts} from '../contacts/index.js';
 import {cancelAnsweredFollowUps} from '../followUps/index.js';
 import {extractInvitation, receiveInvitation} from '../invitations/index.js';
@@ -7,9 +6,8 @@ import {resolveRecipient} from '../mailboxes/index.js';
 import {isDuplicateMessageError, storeMessage} from '../messages/index.js';
 import {pushNewMail} from '../notifications/index.js';
 import {applyDeliveryReport} from '../outbound/index.js';
+import {sendAutomaticReply} from '../outOfOffice/index.js';
 import {findSpamReason} from '../spam/index.js';
-import {isMailboxFull} from '../storage/index.js';
-import {authenticateSender} from './authenticateSender.js';
 import {SmtpError} from './SmtpError.js';
 
 /** Every recipient knows a Message-ID, so only a mail system's report about it is believed. */
@@ -22,7 +20,7 @@ export async function acceptRecipient(context, address) {
   if (!recipient) {
     throw new SmtpError(550, '5.1.1 No such recipient here');
   }
-  if (await isMailboxFull(context.db, recipient.mailboxId)) {
+  if (recipient.isFull) {
     throw new SmtpError(452, '4.2.2 Mailbox is full');
   }
   return recipient;
@@ -43,18 +41,14 @@ async function scoreMessage({spamScanner, logger}, raw, envelope) {
   }
 }
 
-async function deliverToMailbox(
-  context,
-  {mailboxId, address},
-  parsedMessage,
-  verdict,
-) {
+async function deliverToMailbox(context, recipient, parsedMessage, verdict) {
+  const {mailboxId, address} = recipient;
   const spamReason = await findSpamReason(context, mailboxId, {
     ...verdict,
     fromAddress: parsedMessage.fromAddress,
   });
 
-  await runInTransaction(context, async transaction => {
+  const storedMessage = await runInTransaction(context, async transaction => {
     const message = await storeMessage(transaction, mailboxId, parsedMessage, {
       folder: spamReason ? 'spam' : 'inbox',
       receivedAt: context.clock.getCurrentTime(),
@@ -68,12 +62,9 @@ async function deliverToMailbox(
     if (isDeliveryReport && !verdict.failsDmarcPolicy) {
       await applyDeliveryReport(transaction, message, parsedMessage);
     }
-    if (!spamReason && !parsedMessage.isAutomatic) {
-      await recordContacts(transaction, message, [message.fromAddress]);
-    }
     const isHumanReply =
       parsedMessage.referenceIds.length > 0 && !parsedMessage.isAutomatic;
-    if (isHumanReply && !verdict.failsDmarcPolicy) {
+    if (message.hasOpenFollowUp && isHumanReply && !verdict.failsDmarcPolicy) {
       await cancelAnsweredFollowUps(transaction, message);
     }
     if (parsedMessage.invitation) {
@@ -81,11 +72,24 @@ async function deliverToMailbox(
         isAuthenticated: message.fromAddress === verdict.authenticatedAddress,
       });
     }
+    if (!spamReason) {
+      await sendAutomaticReply(
+        transaction,
+        recipient,
+        parsedMessage,
+        verdict.sender,
+      );
+    }
     // A bounce is pushed as a failed send instead.
     if (!spamReason && !isDeliveryReport) {
       pushNewMail(transaction, message);
     }
+    return message;
   });
+  // After the commit, which releases the mailbox lock. A crash here loses only a suggestion.
+  if (!spamReason && !parsedMessage.isAutomatic) {
+    await recordContacts(context, storedMessage, [storedMessage.fromAddress]);
+  }
 }
 
 /**
@@ -94,10 +98,10 @@ async function deliverToMailbox(
  */
 export async function receiveMessage(context, raw, envelope) {
   const [authentication, spamScore] = await Promise.all([
-    authenticateSender(context, raw, envelope),
+    context.senderAuthenticator.authenticateSender(raw, envelope),
     scoreMessage(context, raw, envelope),
   ]);
-  const parsedMessage = await parseMessage(raw);
+  const parsedMessage = await context.messageParser.parseMessage(raw);
   // RFC 5321 section 4.5.5: only notices are sent with an empty reverse path.
   parsedMessage.isAutomatic ||= envelope.sender === '';
   parsedMessage.invitation = await extractInvitation(parsedMessage);
@@ -110,6 +114,7 @@ export async function receiveMessage(context, raw, envelope) {
     try {
       await deliverToMailbox(context, recipient, parsedMessage, {
         ...authentication,
+        sender: envelope.sender,
         spamScore,
       });
     } catch (error) {

@@ -1,6 +1,5 @@
 import {escapeHtml} from '../../html/textConversion.js';
 import {muteLiveEvents} from '../../liveEvents.js';
-import {parseMessage} from '../../mime/parseMessage.js';
 import {recordContacts} from '../contacts/index.js';
 import {isDuplicateMessageError, storeMessage} from '../messages/index.js';
 import {assertStorageAvailable, runWithMailboxLock} from '../storage/index.js';
@@ -83,7 +82,9 @@ export async function importMessage(
   if (!sourceMessage.raw) {
     return countMessage(context.db, 'skippedCount');
   }
-  const parsedMessage = await parseMessage(sourceMessage.raw);
+  const parsedMessage = await context.messageParser.parseMessage(
+    sourceMessage.raw,
+  );
   const attributes = buildAttributes(
     sourceMessage,
     parsedMessage,

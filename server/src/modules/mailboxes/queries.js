@@ -1,4 +1,6 @@
 import {sql} from 'kysely';
+import {prepareQuery} from '../../db/prepareQuery.js';
+import {isMailboxFull} from '../storage/index.js';
 
 const FULL_ADDRESS = sql`addresses.local_part || '@' || domains.name`.as(
   'address',
@@ -9,6 +11,8 @@ const HAS_OUT_OF_OFFICE_PERIOD =
   sql`exists (select from out_of_office_periods where mailbox_id = mailboxes.id)`.as(
     'hasOutOfOfficePeriod',
   );
+
+const IS_FULL = isMailboxFull(sql.ref('mailboxes.id')).as('isFull');
 
 function selectAssignedAddresses(db) {
   return db
@@ -84,16 +88,20 @@ export function listMailboxAddresses(db, mailboxId) {
     .execute();
 }
 
-/** An enabled address on a domain whose ownership is proven. */
-export function findReceivingAddress(db, {localPart, domainName}) {
-  return selectAssignedAddresses(db)
+const selectReceivingAddress = prepareQuery((db, {localPart, domainName}) =>
+  selectAssignedAddresses(db)
     .select(['addresses.mailboxId', 'addresses.kind', 'mailboxes.userId'])
-    .select(HAS_OUT_OF_OFFICE_PERIOD)
+    .select([HAS_OUT_OF_OFFICE_PERIOD, IS_FULL])
     .where('domains.name', '=', domainName)
     .where('domains.verifiedAt', 'is not', null)
     .where('addresses.localPart', '=', localPart)
-    .where('addresses.isEnabled', '=', true)
-    .executeTakeFirst();
+    .where('addresses.isEnabled', '=', true),
+);
+
+/** An enabled address on a domain whose ownership is proven. */
+export async function findReceivingAddress(db, {localPart, domainName}) {
+  const [address] = await selectReceivingAddress(db, {localPart, domainName});
+  return address;
 }
 
 /** The primary address of the earliest admin of the account that owns `domainName`. */
@@ -104,7 +112,7 @@ export function findAdminAddress(db, domainName) {
     .where('name', '=', domainName)
     .where('verifiedAt', 'is not', null);
   return selectPrimaryAddresses(db)
-    .select(['addresses.mailboxId', 'mailboxes.userId'])
+    .select(['addresses.mailboxId', 'mailboxes.userId', IS_FULL])
     .where('mailboxes.accountId', '=', ownerId)
     .where('users.role', '=', 'admin')
     .orderBy('users.createdAt')

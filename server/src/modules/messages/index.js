@@ -1,4 +1,5 @@
 export {deleteMessages} from './deleteMessages.js';
+export {jobs} from './jobs.js';
 export {
   findMessage,
   getMessageWithContent,

@@ -1,8 +1,9 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
 import {isAnyOf, toExcludedColumns} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
 import {NotFoundError} from '../../errors.js';
-import {buildUsageUpdate} from '../storage/index.js';
+import {SUMMARY_FIELDS} from './summary.js';
 
 /** Spam and Trash are each viewed alone. Any other `folder`, or none, shows everything outside them. */
 export function isVisibleFromFolder(folder) {
@@ -101,36 +102,53 @@ function upsertByMessageId(db, tableName, row) {
     );
 }
 
+const WRITTEN_MESSAGE_COLUMNS = [
+  ...SUMMARY_FIELDS,
+  'mailboxId',
+  'internetMessageId',
+  'followUpDueAt',
+  'followUpStatus',
+];
+
+const executeMessageUpsert = prepareQuery(
+  (db, message, content, {lexemeText}) => {
+    const {id: messageId, mailboxId, receivedAt} = message;
+    return db
+      .with('contentRow', query =>
+        upsertByMessageId(query, 'messageContents', {...content, messageId}),
+      )
+      .with('searchRow', query =>
+        upsertByMessageId(query, 'messageSearch', {
+          messageId,
+          mailboxId,
+          receivedAt,
+          searchVector: sql`array_to_tsvector(string_to_array(${lexemeText}, ' '))`,
+        }),
+      )
+      .insertInto('messages')
+      .values(message)
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(toExcludedColumns(message))
+          .where('messages.mailboxId', '=', mailboxId),
+      )
+      .returning(WRITTEN_MESSAGE_COLUMNS);
+  },
+);
+
 /**
- * Writes a message's rows and its storage usage in one statement. Throws if its id belongs to another
- * mailbox, and relies on the resulting rollback to undo the other writes.
+ * Writes a message's rows in one statement. Throws if its id belongs to another mailbox, and relies on
+ * the resulting rollback to undo the other writes.
  */
-export function upsertMessageRows(db, {message, content, lexemes, addedBytes}) {
-  const {id: messageId, mailboxId, receivedAt} = message;
-  const searchVector = sql`array_to_tsvector(string_to_array(${lexemes.join(' ')}, ' '))`;
-  return db
-    .with('contentRow', query =>
-      upsertByMessageId(query, 'messageContents', {...content, messageId}),
-    )
-    .with('searchRow', query =>
-      upsertByMessageId(query, 'messageSearch', {
-        messageId,
-        mailboxId,
-        receivedAt,
-        searchVector,
-      }),
-    )
-    .with('usageRow', query => buildUsageUpdate(query, mailboxId, addedBytes))
-    .insertInto('messages')
-    .values(message)
-    .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet(toExcludedColumns(message))
-        .where('messages.mailboxId', '=', mailboxId),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new NotFoundError('Message', messageId));
+export async function upsertMessageRows(db, {message, content, lexemes}) {
+  const [row] = await executeMessageUpsert(db, message, content, {
+    lexemeText: lexemes.join(' '),
+  });
+  if (!row) {
+    throw new NotFoundError('Message', message.id);
+  }
+  return row;
 }
 
 /** Follow it with `refreshThreads`, under the mailbox lock. */

@@ -1,11 +1,10 @@
-import {createHash, randomUUID} from 'node:crypto';
-import {toJsonb} from '../../db/expressions.js';
+import {randomUUID} from 'node:crypto';
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {storeAttachments, sumAttachmentSizes} from '../attachments/index.js';
 import {runWithMailboxLock, storeBlob} from '../storage/index.js';
 import {refreshThreads} from './refreshThreads.js';
 import {assignThread} from './threading.js';
-import {writeMessage} from './writeMessage.js';
+import {writeMessageRows} from './writeMessage.js';
 
 export function isDuplicateMessageError(error) {
   return error.constraint === 'messages_raw_sha256_key';
@@ -13,7 +12,7 @@ export function isDuplicateMessageError(error) {
 
 function toMessageColumns(
   {
-    raw,
+    rawSha256,
     fromAddress,
     to,
     cc,
@@ -27,6 +26,7 @@ function toMessageColumns(
 ) {
   return {
     id: randomUUID(),
+    threadId: randomUUID(),
     folder,
     state,
     fromAddress,
@@ -40,7 +40,7 @@ function toMessageColumns(
     isRead,
     isStarred,
     sentAt: date && date < receivedAt ? date : receivedAt,
-    rawSha256: createHash('sha256').update(raw).digest(),
+    rawSha256: Buffer.from(rawSha256, 'hex'),
   };
 }
 
@@ -54,7 +54,7 @@ function toContentColumns(
     referenceIds,
     replyTo,
     isAutomatic,
-    deliveryReport: toJsonb(deliveryReport),
+    deliveryReport: JSON.stringify(deliveryReport),
     deliveredTo,
     spamScore,
     spamReason,
@@ -65,14 +65,15 @@ function toContentColumns(
  * Stores a result of `parseMessage` in one transaction, and notifies nobody beyond the live event.
  * `attributes` is `{folder, receivedAt, state?, isRead?, isStarred?, deliveredTo?, spamScore?,
  * spamReason?}`. If the mailbox has the same bytes, it throws an error that `isDuplicateMessageError`
- * recognizes, to be caught outside the transaction.
+ * recognizes, to be caught outside the transaction. Resolves to the message, with its thread's
+ * `hasOpenFollowUp`.
  */
 export function storeMessage(context, mailboxId, parsedMessage, attributes) {
   const {raw, internetMessageId, referenceIds} = parsedMessage;
   const columns = toMessageColumns(parsedMessage, attributes);
 
   return runInTransaction(context, async transaction => {
-    // The large writes come before the lock, so they delay nothing else in the mailbox.
+    // Only threading and counting need the lock, so deliveries write their own rows in parallel.
     const rawBlobId = await storeBlob(transaction.db, mailboxId, raw);
     const attachments = await storeAttachments(
       transaction,
@@ -81,20 +82,27 @@ export function storeMessage(context, mailboxId, parsedMessage, attributes) {
     );
     const attachmentBytes = sumAttachmentSizes(attachments);
     const sizeBytes = Math.max(raw.length - attachmentBytes, 0);
+    const message = await writeMessageRows(transaction.db, {
+      message: {...columns, mailboxId, rawBlobId, sizeBytes},
+      content: toContentColumns(parsedMessage, attributes),
+      attachments,
+    });
 
     return runWithMailboxLock(transaction, mailboxId, async () => {
-      const threadId = await assignThread(transaction, mailboxId, [
-        ...referenceIds,
-        internetMessageId,
-      ]);
-      const message = await writeMessage(transaction, {
-        message: {...columns, mailboxId, threadId, rawBlobId, sizeBytes},
-        content: toContentColumns(parsedMessage, attributes),
-        attachments,
-        addedBytes: sizeBytes + attachmentBytes,
-      });
-      await refreshThreads(transaction, mailboxId, [threadId]);
-      return message;
+      const threadId = await assignThread(
+        transaction,
+        mailboxId,
+        [...referenceIds, internetMessageId],
+        message.threadId,
+        message.id,
+      );
+      const {hasOpenFollowUp} = await refreshThreads(
+        transaction,
+        mailboxId,
+        [threadId],
+        sizeBytes + attachmentBytes,
+      );
+      return {...message, threadId, hasOpenFollowUp};
     });
   });
 }

@@ -1,33 +1,37 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
 import {isAnyOf} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
+import {buildUsageUpdate} from '../storage/index.js';
+
+/** The subquery hides the array's length, for which PostgreSQL would otherwise plan each execution anew. */
+function matchAny(column, values, elementType) {
+  return sql`${sql.ref(column)} = any(array(select unnest(${values}::${sql.raw(elementType)}[])))`;
+}
 
 /**
- * Resolves to the threads that `internetMessageIds` already belong to, sorted. The ids that belong to
- * none are added to the first of those threads, or to `newThreadId` when there is none.
+ * Resolves to a `{threadId}` for each thread that `internetMessageIds` already belong to, sorted. The ids
+ * that belong to none, and the message `messageId` if there is one, join the first of those threads. When
+ * there is none, they join `newThreadId`.
  */
-export async function insertThreadReferences(
-  db,
-  mailboxId,
-  internetMessageIds,
-  newThreadId,
-) {
-  const {rows} = await sql`
+export const insertThreadReferences = prepareQuery(
+  (db, {mailboxId, internetMessageIds, newThreadId, messageId = null}) => sql`
     with known as (
       select distinct thread_id from thread_references
-      where mailbox_id = ${mailboxId} and internet_message_id = any(${internetMessageIds})
+      where mailbox_id = ${mailboxId} and ${matchAny('internetMessageId', internetMessageIds, 'text')}
+    ), chosen as (
+      select coalesce((select thread_id from known order by thread_id limit 1), ${newThreadId}) as thread_id
     ), inserted as (
       insert into thread_references (mailbox_id, internet_message_id, thread_id)
-      select
-        ${mailboxId},
-        unnest(${internetMessageIds}::text[]),
-        coalesce((select thread_id from known order by thread_id limit 1), ${newThreadId})
+      select ${mailboxId}, unnest(${internetMessageIds}::text[]), thread_id from chosen
       on conflict do nothing
+    ), moved as (
+      update messages set thread_id = chosen.thread_id from chosen
+      where id = ${messageId} and messages.thread_id <> chosen.thread_id
     )
     select thread_id from known order by thread_id
-  `.execute(db);
-  return rows.map(row => row.threadId);
-}
+  `,
+);
 
 export async function replaceThreadIds(db, mailboxId, oldThreadIds, threadId) {
   for (const tableName of ['messages', 'threadReferences']) {
@@ -78,10 +82,14 @@ function selectConversationRows(isSelectedThread) {
   `;
 }
 
-/** Rebuilds the threads' conversation rows, and adds the difference to the folder counters. */
-export async function rebuildConversations(db, mailboxId, threadIds) {
-  const isSelectedThread = sql`mailbox_id = ${mailboxId} and thread_id = any(${threadIds})`;
-  await sql`
+/**
+ * Rebuilds the threads' conversation rows, and updates the folder counters and the storage usage. Resolves
+ * to a `{followUpId}` for each of those rows that has an open follow-up.
+ */
+export const rebuildConversations = prepareQuery(
+  (db, {mailboxId, threadIds, addedBytes}) => {
+    const isSelectedThread = sql`mailbox_id = ${mailboxId} and ${matchAny('threadId', threadIds, 'uuid')}`;
+    return sql`
     with new_rows as (${selectConversationRows(isSelectedThread)}),
     deleted as (
       delete from conversations
@@ -106,13 +114,18 @@ export async function rebuildConversations(db, mailboxId, threadIds) {
       union all
       -- A statement does not see its own writes, so these are the old rows.
       select folder, unread_count, -1 from conversations where ${isSelectedThread}
-    )
-    insert into folder_counters (mailbox_id, folder, total_count, unread_count)
-    select ${mailboxId}, folder, sum(delta), sum(case when unread_count > 0 then delta else 0 end)
-    from differences
-    group by folder
-    on conflict (mailbox_id, folder) do update set
-      total_count = folder_counters.total_count + excluded.total_count,
-      unread_count = folder_counters.unread_count + excluded.unread_count
-  `.execute(db);
-}
+    ),
+    counted as (
+      insert into folder_counters (mailbox_id, folder, total_count, unread_count)
+      select ${mailboxId}, folder, sum(delta), sum(case when unread_count > 0 then delta else 0 end)
+      from differences
+      group by folder
+      on conflict (mailbox_id, folder) do update set
+        total_count = folder_counters.total_count + excluded.total_count,
+        unread_count = folder_counters.unread_count + excluded.unread_count
+    ),
+    usage_row as (${buildUsageUpdate(db, mailboxId, addedBytes)})
+    select follow_up_id from new_rows where follow_up_id is not null
+  `;
+  },
+);

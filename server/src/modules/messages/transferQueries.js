@@ -4,7 +4,6 @@ const REASSIGNED_TABLE_NAMES = [
   'blobs',
   'attachments',
   'messages',
-  'messageSearch',
   'threadReferences',
   'contacts',
 ];
@@ -42,6 +41,21 @@ export async function reassignMailRows(db, sourceMailboxId, targetMailboxId) {
       .where(isSource)
       .execute();
   }
+}
+
+/** Gives the newest `limit` search rows of a transferred mailbox their messages' mailbox, and resolves to their count. */
+export async function reassignSearchRows(db, sourceMailboxId, limit) {
+  const {numAffectedRows} = await sql`
+    update message_search
+    set mailbox_id = (select mailbox_id from messages where id = message_id)
+    where message_id = any(array(
+      select message_id from message_search
+      where mailbox_id = ${sourceMailboxId}
+      order by received_at desc
+      limit ${limit}
+    ))
+  `.execute(db);
+  return Number(numAffectedRows);
 }
 
 /** Deletes a mailbox's summaries and counters, and resolves to what they covered. */

@@ -1,5 +1,5 @@
 import {SPAM_THRESHOLDS} from '@firmpost/common/limits/mail';
-import {getSenderPolicy} from './queries.js';
+import {selectSenderPolicy} from './queries.js';
 import {DEFAULT_SETTINGS} from './spamSettings.js';
 
 /** Resolves to `dmarc`, `blocked` or `score` when the message belongs in Spam, otherwise to `null`. */
@@ -12,11 +12,10 @@ export async function findSpamReason(
   if (failsDmarcPolicy) {
     return 'dmarc';
   }
-  const {sensitivity, action} = await getSenderPolicy(
-    db,
+  const [{sensitivity, action}] = await selectSenderPolicy(db, {
     mailboxId,
-    fromAddress,
-  );
+    address: fromAddress,
+  });
   if (action) {
     return action === 'block' ? 'blocked' : null;
   }

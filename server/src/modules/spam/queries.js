@@ -1,4 +1,5 @@
 import {isAnyOf} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
 
 export function findSpamSettings(db, mailboxId) {
   return db
@@ -16,19 +17,17 @@ export async function upsertSpamSettings(db, mailboxId, settings) {
     .execute();
 }
 
-/** Resolves to `{sensitivity, action}`, either of which is `null` when it has not been set. */
-export function getSenderPolicy(db, mailboxId, address) {
+/** Resolves to one `{sensitivity, action}`, either of which is `null` when it has not been set. */
+export const selectSenderPolicy = prepareQuery((db, {mailboxId, address}) => {
   const selectColumn = (tableName, column) =>
     db.selectFrom(tableName).select(column).where('mailboxId', '=', mailboxId);
-  return db
-    .selectNoFrom([
-      selectColumn('spamSettings', 'sensitivity').as('sensitivity'),
-      selectColumn('senderRules', 'action')
-        .where('address', '=', address)
-        .as('action'),
-    ])
-    .executeTakeFirstOrThrow();
-}
+  return db.selectNoFrom([
+    selectColumn('spamSettings', 'sensitivity').as('sensitivity'),
+    selectColumn('senderRules', 'action')
+      .where('address', '=', address)
+      .as('action'),
+  ]);
+});
 
 export function listSenderRuleRows(
   db,

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {KIBIBYTE} from '@firmpost/common/units';
 import {isAnyOf} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
 
 /** A reader or writer holds one chunk in memory. A shorter chunk is the last, so never increase it. */
 const CHUNK_BYTES = 512 * KIBIBYTE;
@@ -43,6 +44,13 @@ export async function writeBlobChunks(db, blobId, buffers) {
   return byteCount;
 }
 
+const insertSingleChunkBlob = prepareQuery((db, {id, mailboxId, bytes}) =>
+  db
+    .with('blobRow', query => query.insertInto('blobs').values({id, mailboxId}))
+    .insertInto('blobChunks')
+    .values({blobId: id, chunkIndex: 0, bytes}),
+);
+
 export async function storeBlob(db, mailboxId, content) {
   if (content.length >= CHUNK_BYTES) {
     const blobId = await createBlob(db, mailboxId);
@@ -51,11 +59,7 @@ export async function storeBlob(db, mailboxId, content) {
   }
   // Most mail fits one chunk, which needs only one round trip.
   const id = randomUUID();
-  await db
-    .with('blobRow', query => query.insertInto('blobs').values({id, mailboxId}))
-    .insertInto('blobChunks')
-    .values({blobId: id, chunkIndex: 0, bytes: content})
-    .execute();
+  await insertSingleChunkBlob(db, {id, mailboxId, bytes: content});
   return id;
 }
 

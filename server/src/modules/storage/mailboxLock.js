@@ -1,5 +1,11 @@
 import {sql} from 'kysely';
+import {prepareQuery} from '../../db/prepareQuery.js';
 import {runInTransaction} from '../../db/runInTransaction.js';
+
+const lockMailbox = prepareQuery(
+  (db, {mailboxId}) =>
+    sql`select from pg_advisory_xact_lock(hashtextextended(${mailboxId}, 0))`,
+);
 
 /**
  * Like `runInTransaction`, and holds the mailbox's lock until the commit. Every change to mail takes
@@ -7,9 +13,7 @@ import {runInTransaction} from '../../db/runInTransaction.js';
  */
 export function runWithMailboxLock(context, mailboxId, operation) {
   return runInTransaction(context, async transaction => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${mailboxId}, 0))`.execute(
-      transaction.db,
-    );
+    await lockMailbox(transaction.db, {mailboxId});
     return operation(transaction);
   });
 }

@@ -18,17 +18,19 @@ export async function addStorageUsage(db, mailboxId, byteCount) {
   await buildUsageUpdate(db, mailboxId, byteCount).execute();
 }
 
-export async function isMailboxFull(db, mailboxId) {
-  const usage = await db
-    .selectFrom('mailboxUsage')
-    .select('storageBytes')
-    .where('mailboxId', '=', mailboxId)
-    .executeTakeFirst();
-  return usage?.storageBytes >= MAX_MAILBOX_STORAGE_BYTES;
+/** An SQL condition. `mailboxId` is a value or a column reference. */
+export function isMailboxFull(mailboxId) {
+  return sql`exists (
+    select from mailbox_usage
+    where mailbox_id = ${mailboxId} and storage_bytes >= ${MAX_MAILBOX_STORAGE_BYTES}
+  )`;
 }
 
 export async function assertStorageAvailable(db, mailboxId) {
-  if (await isMailboxFull(db, mailboxId)) {
+  const {isFull} = await db
+    .selectNoFrom(isMailboxFull(mailboxId).as('isFull'))
+    .executeTakeFirstOrThrow();
+  if (isFull) {
     throw new TooLargeError(
       'mailbox_full',
       `Mailbox ${mailboxId} has reached ${MAX_MAILBOX_STORAGE_BYTES} bytes`,

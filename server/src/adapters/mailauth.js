@@ -1,6 +1,6 @@
 import {authenticate} from 'mailauth';
 import {getDomain} from 'tldts';
-import {splitAddress} from '../../mime/addresses.js';
+import {splitAddress} from '../mime/addresses.js';
 
 const ENFORCING_POLICIES = ['quarantine', 'reject'];
 
@@ -26,7 +26,7 @@ function passesAlignedCheck({spf, dkim}, fromAddress) {
  * Checks SPF, DKIM and DMARC. `failsDmarcPolicy` is whether the From domain's policy disowns the message, and
  * `authenticatedAddress` is the From address if it passes aligned SPF or DKIM, or else null.
  */
-export async function authenticateSender(
+async function authenticateSender(
   {config, dnsResolver, logger},
   raw,
   {ip, helo, sender},
@@ -69,4 +69,12 @@ export async function authenticateSender(
     );
     return {failsDmarcPolicy: false, authenticatedAddress: null};
   }
+}
+
+/** `dependencies` is `{config, dnsResolver, logger}`. */
+export function createSenderAuthenticator(dependencies) {
+  return {
+    authenticateSender: (raw, envelope) =>
+      authenticateSender(dependencies, raw, envelope),
+  };
 }

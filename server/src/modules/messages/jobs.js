@@ -1,0 +1,3 @@
+import {transferSearchRows} from './transferMail.js';
+
+export const jobs = {transferSearchRows};
