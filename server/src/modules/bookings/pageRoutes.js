@@ -48,9 +48,13 @@ export function registerPageRoutes(app, context) {
   });
 
   for (const [step, path] of Object.entries(MANAGE_PATHS)) {
-    app.get(path, PUBLIC_ROUTE, async ({params}, reply) =>
-      sendPage(reply, await renderManagePage(context, params.token, step)),
-    );
+    app.get(path, PUBLIC_ROUTE, async (request, reply) => {
+      const options = {step, locale: getGuestLocale(request)};
+      return sendPage(
+        reply,
+        await renderManagePage(context, request.params.token, options),
+      );
+    });
   }
 
   app.post(MANAGE_PATHS.cancel, PUBLIC_ROUTE, async ({params}, reply) => {

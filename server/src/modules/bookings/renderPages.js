@@ -77,12 +77,12 @@ export async function renderBookingPage(context, slug, {locale, proposal}) {
 }
 
 /** `step` is `summary`, `cancel` or `reschedule`. One that is no longer possible shows the summary. */
-export async function renderManagePage(context, token, step) {
+export async function renderManagePage(context, token, {step, locale}) {
   const {config, db} = context;
   const booking = await getBookingByToken(context, token);
   const host = await getHost(db, booking.mailboxId);
   const path = getManagePath(config, booking);
-  const time = formatBookingTime(booking);
+  const time = formatBookingTime({...booking, guestLocale: locale});
   const canChange = isChangeable(context, booking);
 
   if (step === 'reschedule' && canChange && host.isBookable) {
@@ -93,7 +93,7 @@ export async function renderManagePage(context, token, step) {
         currentTime: {...time, path},
       },
       {
-        locale: booking.guestLocale,
+        locale,
         timeZone: booking.guestTimeZone,
         slotsPath: `${path}/slots`,
         submitPath: `${path}/reschedule`,

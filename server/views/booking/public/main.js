@@ -103,6 +103,7 @@ function selectGuestZone() {
     zoneSelect.add(new Option(timeZone), 0);
   }
   zoneSelect.value = timeZone;
+  zoneSelect.disabled = false;
 }
 
 function openProposedTime() {
