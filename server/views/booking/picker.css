@@ -83,6 +83,10 @@
   border-top: 1px solid var(--border);
   background: var(--surface);
 }
+/* On a short screen, the bar would cover the times that it asks for. */
+.action-bar:has(#continue:disabled) {
+  position: static;
+}
 #change-time,
 #invitees button {
   flex: none;

@@ -43,6 +43,11 @@ export function renderTimePicker({
     selectStart(dayStarts.find(start => start === initialStart));
   }
 
+  function revealDay(day) {
+    selectDay(day);
+    getElement('times').firstChild.scrollIntoView({block: 'nearest'});
+  }
+
   function linkMonthButton(id, day) {
     Object.assign(getElement(id), {
       disabled: !day,
@@ -55,7 +60,7 @@ export function renderTimePicker({
     const previousMonth = freeDays
       .map(getMonth)
       .findLast(other => other < month);
-    renderMonthGrid({month, freeDays, formats, onSelectDay: selectDay});
+    renderMonthGrid({month, freeDays, formats, onSelectDay: revealDay});
     linkMonthButton(
       'previous-month',
       freeDays.find(day => getMonth(day) === previousMonth),
