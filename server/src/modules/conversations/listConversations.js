@@ -13,16 +13,14 @@ import {
   PAGE_SIZE,
 } from './queries.js';
 
-function serializeConversation({
-  followUpId,
-  followUpDueAt,
-  followUpStatus,
-  ...fields
-}) {
-  return {
-    ...fields,
-    followUp: serializeFollowUp(followUpId, {followUpDueAt, followUpStatus}),
-  };
+function serializeConversation(row) {
+  const {fields, receivedAt, sentAt, sendAt, followUpId} = row;
+  return Object.assign(fields, {
+    receivedAt,
+    sentAt,
+    sendAt,
+    followUp: serializeFollowUp(followUpId, row),
+  });
 }
 
 /** In search results, a conversation is summarized by its newest matching message. */

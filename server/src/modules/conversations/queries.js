@@ -1,9 +1,11 @@
 import {sql} from 'kysely';
+import {jsonBuildObject} from 'kysely/helpers/postgres';
 import {isAnyOf} from '../../db/expressions.js';
 import {prepareQuery} from '../../db/prepareQuery.js';
 import {isVisibleFromFolder, SUMMARY_FIELDS} from '../messages/index.js';
 
 export const PAGE_SIZE = 50;
+const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 const TOTAL_FIELDS = [
   'messageCount',
@@ -13,11 +15,24 @@ const TOTAL_FIELDS = [
   'attachmentName',
 ];
 
+const TIME_FIELDS = ['receivedAt', 'sentAt', 'sendAt'];
+
+function toColumnReferences(tableName, fields) {
+  return Object.fromEntries(
+    fields.map(field => [field, sql.ref(`${tableName}.${field}`)]),
+  );
+}
+
 const CONVERSATION_COLUMNS = [
-  ...SUMMARY_FIELDS.filter(field => !TOTAL_FIELDS.includes(field)).map(
-    field => `messages.${field}`,
-  ),
-  ...TOTAL_FIELDS.map(field => `conversations.${field}`),
+  // Node reads one JSON value several times faster than twenty columns.
+  jsonBuildObject({
+    ...toColumnReferences(
+      'messages',
+      SUMMARY_FIELDS.filter(field => !TIME_FIELDS.includes(field)),
+    ),
+    ...toColumnReferences('conversations', TOTAL_FIELDS),
+  }).as('fields'),
+  ...TIME_FIELDS.map(field => `messages.${field}`),
   'conversations.followUpId',
   'awaited.followUpDueAt',
   'awaited.followUpStatus',
@@ -35,7 +50,7 @@ const FILTER_CONDITIONS = {
 
 function preparePageQuery(filterCondition) {
   return prepareQuery((db, {mailboxId, folder}, before) => {
-    const page = db
+    const newest = db
       .selectFrom('conversations')
       .selectAll()
       .where('mailboxId', '=', mailboxId)
@@ -48,8 +63,12 @@ function preparePageQuery(filterCondition) {
       )
       .orderBy('receivedAt', 'desc')
       .orderBy('newestMessageId', 'desc')
-      // For a parameter, the planner would assume a tenth of the folder.
-      .limit(sql.lit(PAGE_SIZE + 1));
+      // A limit that the planner cannot read makes it follow the index, whatever the folder's size.
+      .limit(sql`(select ${ROW_LIMIT})`);
+    const page = db
+      .selectFrom(newest.as('newest'))
+      .selectAll()
+      .limit(ROW_LIMIT);
     return selectNewestFirst(
       db
         .selectFrom(page.as('conversations'))

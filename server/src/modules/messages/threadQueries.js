@@ -4,9 +4,19 @@ import {isAnyOf} from '../../db/expressions.js';
 import {prepareQuery} from '../../db/prepareQuery.js';
 import {buildUsageUpdate} from '../storage/index.js';
 
-/** The subquery hides the array's length, for which PostgreSQL would otherwise plan each execution anew. */
-function matchAny(column, values, elementType) {
-  return sql`${sql.ref(column)} = any(array(select unnest(${values}::${sql.raw(elementType)}[])))`;
+/**
+ * The mailbox's rows whose `column` is one of the distinct `values`, by one index lookup for each. With
+ * `= any()`, the planner scans the whole of a mailbox that its statistics show as empty. The subquery
+ * hides the array's length, for which it would plan each execution anew.
+ */
+function selectRowsByKey(tableName, mailboxId, column, values) {
+  return sql`
+    select found.* from unnest((select ${values})) as value, lateral (
+      select * from ${sql.table(tableName)}
+      where mailbox_id = ${mailboxId} and ${sql.ref(column)} = value
+      offset 0
+    ) as found
+  `;
 }
 
 /**
@@ -17,8 +27,8 @@ function matchAny(column, values, elementType) {
 export const insertThreadReferences = prepareQuery(
   (db, {mailboxId, internetMessageIds, newThreadId, messageId = null}) => sql`
     with known as (
-      select distinct thread_id from thread_references
-      where mailbox_id = ${mailboxId} and ${matchAny('internetMessageId', internetMessageIds, 'text')}
+      select distinct thread_id
+      from (${selectRowsByKey('threadReferences', mailboxId, 'internetMessageId', sql`${internetMessageIds}::text[]`)}) as matches
     ), chosen as (
       select coalesce((select thread_id from known order by thread_id limit 1), ${newThreadId}) as thread_id
     ), inserted as (
@@ -55,7 +65,7 @@ export async function deleteEmptyThreadReferences(db, mailboxId, threadIds) {
 }
 
 /** Totals cover what a folder's view shows: Spam alone, Trash alone, or all other folders together. */
-function selectConversationRows(isSelectedThread) {
+function selectConversationRows(threadMessages) {
   return sql`
     select distinct on (thread_id, folder)
       mailbox_id,
@@ -71,8 +81,7 @@ function selectConversationRows(isSelectedThread) {
       open_count > 0 as is_opened,
       (array_agg(id) filter (where follow_up_status in ('waiting', 'due')) over visible)[1]
         as follow_up_id
-    from messages
-    where ${isSelectedThread}
+    from (${threadMessages}) as messages
     window visible as (
       partition by thread_id, case when folder = any(${ISOLATED_FOLDERS}) then folder end
       order by attachment_name is null, received_at desc, id desc
@@ -88,13 +97,23 @@ function selectConversationRows(isSelectedThread) {
  */
 export const rebuildConversations = prepareQuery(
   (db, {mailboxId, threadIds, addedBytes}) => {
-    const isSelectedThread = sql`mailbox_id = ${mailboxId} and ${matchAny('threadId', threadIds, 'uuid')}`;
+    const selectThreadRows = tableName =>
+      selectRowsByKey(
+        tableName,
+        mailboxId,
+        'threadId',
+        sql`${threadIds}::uuid[]`,
+      );
     return sql`
-    with new_rows as (${selectConversationRows(isSelectedThread)}),
+    with new_rows as (${selectConversationRows(selectThreadRows('messages'))}),
+    old_rows as (${selectThreadRows('conversations')}),
     deleted as (
       delete from conversations
-      where ${isSelectedThread}
-        and (thread_id, folder) not in (select thread_id, folder from new_rows)
+      where (mailbox_id, thread_id, folder) in (
+        select mailbox_id, thread_id, folder from old_rows
+        except
+        select mailbox_id, thread_id, folder from new_rows
+      )
     ),
     upserted as (
       insert into conversations select * from new_rows
@@ -112,8 +131,7 @@ export const rebuildConversations = prepareQuery(
     differences as (
       select folder, unread_count, 1 as delta from new_rows
       union all
-      -- A statement does not see its own writes, so these are the old rows.
-      select folder, unread_count, -1 from conversations where ${isSelectedThread}
+      select folder, unread_count, -1 from old_rows
     ),
     counted as (
       insert into folder_counters (mailbox_id, folder, total_count, unread_count)

@@ -9,9 +9,10 @@ import {
   readMessage,
   receiveMessage,
   sendMessage,
+  storeMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
-import {transferMail} from './transferMail.js';
+import {SEARCH_BATCH_SIZE, transferMail} from './transferMail.js';
 
 const server = await startTestServer();
 
@@ -83,4 +84,17 @@ test('transferMail keeps the record of a partly delivered message', async () => 
     recipients.map(({status}) => status),
     ['accepted', 'failed'],
   );
+});
+
+test('transferred mail beyond the first batch can be found once the job has run', async () => {
+  const {source, target, runTransfer} = await createTransfer();
+  await storeMessages(server, source, [
+    {subject: 'Walnut'},
+    ...Array(SEARCH_BATCH_SIZE).fill({subject: 'Oak'}),
+  ]);
+
+  await runTransfer();
+  await server.waitForJobs();
+
+  assert.deepEqual(await listSubjects(target, {q: 'walnut'}), ['Walnut']);
 });

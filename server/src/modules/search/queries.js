@@ -3,6 +3,8 @@ import {sql} from 'kysely';
 
 /** Fills a page for any word that is in more than about 2% of the messages. */
 const NEWEST_MESSAGE_COUNT = 3000;
+/** Such a word is almost always in one of this many messages. */
+const SAMPLED_MESSAGE_COUNT = 200;
 
 function joinConditions(conditions) {
   return sql.join(conditions.filter(Boolean), sql` and `);
@@ -54,17 +56,27 @@ async function selectNewestOfEachThread(db, candidates, criteria) {
   return rows.map(row => row.messageId);
 }
 
-export function searchNewestMessages(db, criteria) {
-  const candidates = sql`
+function selectNewestMatches(criteria, messageCount) {
+  return sql`
     select message_id, received_at
     from (
       select * from message_search
       where ${matchPage(criteria)}
       order by received_at desc, message_id desc
-      limit ${NEWEST_MESSAGE_COUNT}
+      limit ${messageCount}
     ) as newest
     where ${matchText(criteria)}
   `;
+}
+
+export async function hasRecentMatch(db, criteria) {
+  const matches = selectNewestMatches(criteria, SAMPLED_MESSAGE_COUNT);
+  const {rows} = await sql`${matches} limit 1`.execute(db);
+  return rows.length > 0;
+}
+
+export function searchNewestMessages(db, criteria) {
+  const candidates = selectNewestMatches(criteria, NEWEST_MESSAGE_COUNT);
   return selectNewestOfEachThread(db, candidates, criteria);
 }
 

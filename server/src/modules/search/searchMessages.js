@@ -1,5 +1,9 @@
 import {parseSearchQuery} from './parseSearchQuery.js';
-import {searchAllMessages, searchNewestMessages} from './queries.js';
+import {
+  hasRecentMatch,
+  searchAllMessages,
+  searchNewestMessages,
+} from './queries.js';
 
 const OPERATORS_BY_FILTER = {
   unread: 'is:unread',
@@ -29,7 +33,9 @@ export async function searchMessages(
   if (!criteria.tsquery && !criteria.isUnreadOnly) {
     return [];
   }
-  const messageIds = await searchNewestMessages(db, criteria);
+  const messageIds = (await hasRecentMatch(db, criteria))
+    ? await searchNewestMessages(db, criteria)
+    : [];
   return messageIds.length === limit
     ? messageIds
     : searchAllMessages(db, criteria);
