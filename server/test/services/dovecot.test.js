@@ -4,6 +4,7 @@ import {after, test} from 'node:test';
 import {MINUTE_MS} from '@firmpost/common/units';
 import {createTemporaryDatabase} from '../../../dev/harness/databases.js';
 import {connectImap} from '../../src/modules/mailImports/imapConnection.js';
+import {runAsRoot} from '../support/daemons.js';
 import {startFaultyProxy} from '../support/faultyProxy.js';
 import {
   getFolderCounts,
@@ -147,6 +148,25 @@ test('the date, read state and star are kept', async () => {
   assert.deepEqual(
     {receivedAt, isRead, isStarred},
     {receivedAt: date.toISOString(), isRead: false, isStarred: true},
+  );
+});
+
+test('a folder that cannot be opened is skipped', async () => {
+  const account = await createImapAccount([{path: 'Clients'}, {path: 'Junk'}]);
+  await runAsRoot(
+    'chmod',
+    '0',
+    `${dovecot.directory}/data/${account.username}/Maildir/.Clients`,
+  );
+
+  const {status, importedCount, skippedCount} = await importAccount(
+    await server.createOwner(),
+    account,
+  );
+
+  assert.deepEqual(
+    {status, importedCount, skippedCount},
+    {status: 'done', importedCount: 1, skippedCount: 1},
   );
 });
 

@@ -1,121 +1,28 @@
-import {execFile, spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {chmod, mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {connect, createServer} from 'node:net';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {after} from 'node:test';
-import {promisify} from 'node:util';
 import {generate as generateCertificate} from 'selfsigned';
-import {EICAR} from '../../../dev/fakes/server/virusScanner.js';
-import {waitUntil} from '../../../dev/harness/waitUntil.js';
+import {
+  launchDovecot,
+  launchPostfix,
+  POSTFIX_SERVICES,
+  startDaemon,
+} from './daemons.js';
+import {startClamdDaemon, startRspamdDaemon} from './scanners.js';
 
-/** Debian installs these services in /usr/sbin, which is not on an ordinary user's PATH. */
-const ENVIRONMENT = {...process.env, PATH: `${process.env.PATH}:/usr/sbin`};
+export {findFreePort} from './daemons.js';
+export {CLAMD_STREAM_LIMIT_MEBIBYTES} from './scanners.js';
 
-export const CLAMD_STREAM_LIMIT_MEBIBYTES = 50;
-
-export async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const {port} = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
-
-async function isListening(port) {
-  const socket = connect(port, '127.0.0.1');
-  const [{status}] = await Promise.allSettled([once(socket, 'connect')]);
-  socket.destroy();
-  return status === 'fulfilled';
-}
-
-/** Writes `getFiles(directory, port)`, calls `launch(directory)`, and cleans up after the file's tests. */
-async function startService(name, getFiles, launch) {
-  const directory = await mkdtemp(path.join(tmpdir(), `firmpost-${name}-`));
-  const port = await findFreePort();
-  await chmod(directory, 0o755);
-  for (const [fileName, content] of Object.entries(getFiles(directory, port))) {
-    await writeFile(
-      path.join(directory, fileName),
-      `${content.trim().replace(/^ +/gm, '')}\n`,
-    );
-  }
-  const stop = await launch(directory);
-  after(async () => {
-    await stop();
-    await rm(directory, {recursive: true, force: true});
-  });
-  await waitUntil(() => isListening(port), 60_000);
-  return {port, stop};
-}
-
-async function spawnDaemon(command, commandArguments) {
-  const child = spawn(command, commandArguments, {
-    env: ENVIRONMENT,
-    stdio: 'ignore',
-  });
-  await once(child, 'spawn');
-  const exit = once(child, 'exit');
-  return () => {
-    child.kill();
-    return exit;
-  };
-}
-
-function runAsRoot(...commandLine) {
-  const [command, ...commandArguments] =
-    process.getuid() === 0 ? commandLine : ['sudo', '-n', ...commandLine];
-  return promisify(execFile)(command, commandArguments, {env: ENVIRONMENT});
+async function removeAfterTests(startingDaemon) {
+  const daemon = await startingDaemon;
+  after(daemon.remove);
+  return daemon;
 }
 
 export function startClamd() {
-  const getFiles = (directory, port) => ({
-    'test.ndb': `Eicar-Test-Signature:0:*:${Buffer.from(EICAR).toString('hex')}`,
-    'clamd.conf': `
-      Foreground yes
-      DatabaseDirectory ${directory}
-      TemporaryDirectory ${directory}
-      TCPAddr 127.0.0.1
-      TCPSocket ${port}
-      StreamMaxLength ${CLAMD_STREAM_LIMIT_MEBIBYTES}M
-      MaxFileSize 400M
-      MaxScanSize 100M
-      AlertExceedsMax yes`,
-  });
-  return startService('clamd', getFiles, directory =>
-    spawnDaemon('clamd', ['-c', `${directory}/clamd.conf`]),
-  );
+  return removeAfterTests(startClamdDaemon());
 }
 
-/** Loads no module and names a loopback DNS server, so that it contacts nothing outside. */
 export function startRspamd() {
-  const getFiles = (directory, port) => ({
-    'tlds.dat': 'com\nnet\norg\nexample',
-    'rspamd.conf': `
-      options {
-        pidfile = "${directory}/rspamd.pid";
-        tempdir = "${directory}";
-        hs_cache_dir = "${directory}";
-        url_tld = "${directory}/tlds.dat";
-        disable_hyperscan = true;
-        dns { nameserver = ["127.0.0.1:${port}"]; }
-      }
-      logging { type = "console"; level = "error"; }
-      actions { reject = 15; add_header = 6; }
-      worker "normal" { bind_socket = "127.0.0.1:${port}"; count = 1; }`,
-  });
-  // Without --insecure, rspamd refuses to start as root, which a CI container is.
-  return startService('rspamd', getFiles, directory =>
-    spawnDaemon('rspamd', [
-      '--no-fork',
-      '--insecure',
-      `--var=DBDIR=${directory}`,
-      `--var=RUNDIR=${directory}`,
-      '-c',
-      `${directory}/rspamd.conf`,
-    ]),
-  );
+  return removeAfterTests(startRspamdDaemon());
 }
 
 /** Relays to `sinkPort`, and rejects the local part `unknown` with 550. Needs root or passwordless sudo. */
@@ -138,24 +45,9 @@ export function startPostfix(sinkPort) {
       message_size_limit = 52428800`,
     'master.cf': `
       127.0.0.1:${port} inet n - n - - smtpd
-      cleanup unix n - n - 0 cleanup
-      qmgr unix n - n 300 1 qmgr
-      rewrite unix - - n - - trivial-rewrite
-      bounce unix - - n - 0 bounce
-      defer unix - - n - 0 bounce
-      proxymap unix - - n - - proxymap
-      smtp unix - - n - - smtp
-      anvil unix - - n - 1 anvil
-      scache unix - - n - 1 scache`,
+      ${POSTFIX_SERVICES}`,
   });
-  return startService('postfix', getFiles, async directory => {
-    await mkdir(`${directory}/queue`);
-    await runAsRoot('postfix', '-c', directory, 'start');
-    return async () => {
-      await runAsRoot('postfix', '-c', directory, 'stop');
-      await runAsRoot('rm', '-r', `${directory}/queue`, `${directory}/data`);
-    };
-  });
+  return removeAfterTests(startDaemon('postfix', getFiles, launchPostfix));
 }
 
 /** Serves IMAP over TLS as `hostname`, to any user name with `password`. Needs root or passwordless sudo. */
@@ -194,16 +86,8 @@ export async function startDovecot(hostname, password) {
         }
       }`,
   });
-  const service = await startService('dovecot', getFiles, async directory => {
-    const configArguments = ['-c', `${directory}/dovecot.conf`];
-    await mkdir(`${directory}/data`);
-    await chmod(`${directory}/data`, 0o1777);
-    const exit = runAsRoot('dovecot', '-F', ...configArguments);
-    return async () => {
-      await runAsRoot('doveadm', ...configArguments, 'stop');
-      await exit;
-      await runAsRoot('rm', '-r', `${directory}/data`);
-    };
-  });
+  const service = await removeAfterTests(
+    startDaemon('dovecot', getFiles, launchDovecot),
+  );
   return {...service, certificate: pems.cert};
 }

@@ -1,4 +1,5 @@
 import MailComposer from 'nodemailer/lib/mail-composer';
+import {formatExportedMessageId} from '../../mime/messageIds.js';
 import {toAttachmentPart} from '../../mime/toAttachmentPart.js';
 import {readAttachmentContent} from '../attachments/index.js';
 
@@ -36,7 +37,9 @@ export async function rebuildMessage({config, db}, message, attachments) {
     parts.push(await loadAttachmentPart(db, attachment));
   }
   const mime = new MailComposer({
-    messageId: message.internetMessageId ?? `<${id}@${config.mailHostname}>`,
+    messageId:
+      message.internetMessageId ??
+      formatExportedMessageId(id, config.mailHostname),
     date: message.sentAt ?? message.receivedAt,
     from: toParticipant(message.fromAddress),
     to: message.to.map(toParticipant),

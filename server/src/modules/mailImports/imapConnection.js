@@ -9,7 +9,7 @@ const STARTTLS_PORT = 143;
 const TLS_ERROR_CODE_PATTERN = /CERT|TLS|SSL|SIGNATURE|^EPROTO$/;
 const MAX_RESPONSE_BYTES = MAX_INBOUND_MESSAGE_BYTES + MEBIBYTE;
 
-/** A login that is rejected with one of these may succeed later (RFC 5530 section 3). */
+/** A command that is rejected with one of these may succeed later (RFC 5530 section 3). */
 const TEMPORARY_RESPONSE_CODES = ['UNAVAILABLE', 'INUSE', 'LIMIT', 'OVERQUOTA'];
 
 const CLIENT_OPTIONS = {
@@ -105,4 +105,20 @@ export async function connectImap(context, {host, port, username, password}) {
     throw convertConnectionError(error);
   }
   return client;
+}
+
+/** Opens a folder read-only. Resolves to `null` when the server rejects it for a lasting reason. */
+export async function openFolder(client, path) {
+  try {
+    return await client.mailboxOpen(path, {readOnly: true});
+  } catch (error) {
+    if (
+      ['NO', 'BAD'].includes(error.responseStatus) &&
+      error.code !== 'ETHROTTLE' &&
+      !TEMPORARY_RESPONSE_CODES.includes(error.serverResponseCode)
+    ) {
+      return null;
+    }
+    throw error;
+  }
 }

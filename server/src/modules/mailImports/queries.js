@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {parseExportedMessageId} from '../../mime/messageIds.js';
 
 /** Resolves to `undefined` while the mailbox has a running import. */
 export function insertMailImport(db, fields) {
@@ -59,6 +60,7 @@ export function recordProgress(
 /**
  * Finds a copy whose bytes differ, as after export by another program. Some senders reuse a Message-ID,
  * so the sender, subject and date must match too. Mail to oneself is kept as both sent and received.
+ * A draft from the mailbox's own export is found by its id.
  */
 export async function hasEquivalentMessage(
   db,
@@ -71,7 +73,11 @@ export async function hasEquivalentMessage(
     where mailbox_id = ${mailboxId} and internet_message_id = ${internetMessageId}
       and from_address = ${fromAddress} and subject = ${subject}
       and (state = 'received') = ${state === 'received'}
-      and date_trunc('second', sent_at) = date_trunc('second', least(${date}::timestamptz, ${receivedAt}))
+      and date_trunc('second', coalesce(sent_at, received_at))
+        = date_trunc('second', least(${date}::timestamptz, ${receivedAt}))
+    union all
+    select from messages
+    where mailbox_id = ${mailboxId} and id = ${parseExportedMessageId(internetMessageId)}
   `.execute(db);
   return rows.length > 0;
 }

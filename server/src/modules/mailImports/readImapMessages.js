@@ -1,5 +1,5 @@
 import {MAX_INBOUND_MESSAGE_BYTES} from '@firmpost/common/limits/mail';
-import {connectImap, decryptImapAccount} from './imapConnection.js';
+import {connectImap, decryptImapAccount, openFolder} from './imapConnection.js';
 
 /** Read first, so that a message that is also in another folder is filed by these. */
 const STANDARD_SPECIAL_USES = ['\\Inbox', '\\Sent', '\\Drafts'];
@@ -68,6 +68,34 @@ function toSourceMessage(
   };
 }
 
+/** Yields `{checkpointKey, checkpointValue, message?}` for each message of `folder` after `checkpoint`. */
+async function* readFolder(client, folder, checkpoint) {
+  const mailbox = await openFolder(client, folder.path);
+  if (!mailbox) {
+    // Its messages count as skipped, or as one when their number is unknown too.
+    const checkpointKey = `unreadable ${folder.path}`;
+    const messageCount = folder.status?.messages ?? 1;
+    for (
+      let index = checkpoint[checkpointKey] ?? 0;
+      index < messageCount;
+      index += 1
+    ) {
+      yield {checkpointKey, checkpointValue: index + 1};
+    }
+    return;
+  }
+  // A folder whose UIDs were reassigned gets a new key, and is read again.
+  const checkpointKey = `${mailbox.uidValidity} ${folder.path}`;
+  const uids =
+    mailbox.exists > 0
+      ? await listUidsAfter(client, checkpoint[checkpointKey] ?? 0)
+      : [];
+  for (const uid of uids) {
+    const message = await client.fetchOne(uid, FETCH_QUERY, {uid: true});
+    yield {checkpointKey, checkpointValue: uid, message};
+  }
+}
+
 /** Yields the account's messages, and changes nothing there. The checkpoint holds each folder's last UID. */
 export async function* readImapMessages(context, mailImport) {
   const {encryptedImapAccount, importedCount, duplicateCount, skippedCount} =
@@ -85,16 +113,12 @@ export async function* readImapMessages(context, mailImport) {
       0,
     );
     for (const folder of folders) {
-      const {uidValidity, exists} = await client.mailboxOpen(folder.path, {
-        readOnly: true,
-      });
-      // A folder whose UIDs were reassigned gets a new key, and is read again.
-      const key = `${uidValidity} ${folder.path}`;
-      const uids =
-        exists > 0 ? await listUidsAfter(client, checkpoint[key] ?? 0) : [];
-      for (const uid of uids) {
-        const message = await client.fetchOne(uid, FETCH_QUERY, {uid: true});
-        checkpoint = {...checkpoint, [key]: uid};
+      for await (const {checkpointKey, checkpointValue, message} of readFolder(
+        client,
+        folder,
+        checkpoint,
+      )) {
+        checkpoint = {...checkpoint, [checkpointKey]: checkpointValue};
         readCount += 1;
         yield {
           ...(message && toSourceMessage(message, folder)),
