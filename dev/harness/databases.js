@@ -67,19 +67,21 @@ async function hashMigrations() {
   return hash.digest('hex').slice(0, 12);
 }
 
-async function ensureTemplate(client) {
-  const templateName = TEMPLATE_PREFIX + (await hashMigrations());
+async function dropDatabases(client, namePrefix) {
   const names = await listDatabaseNames(client);
-  if (names.includes(templateName)) {
-    return templateName;
-  }
-  for (const staleName of names.filter(name =>
-    name.startsWith(TEMPLATE_PREFIX),
-  )) {
+  for (const name of names.filter(each => each.startsWith(namePrefix))) {
     await client.query(
-      `drop database ${pg.escapeIdentifier(staleName)} with (force)`,
+      `drop database ${pg.escapeIdentifier(name)} with (force)`,
     );
   }
+}
+
+async function ensureTemplate(client) {
+  const templateName = TEMPLATE_PREFIX + (await hashMigrations());
+  if ((await listDatabaseNames(client)).includes(templateName)) {
+    return templateName;
+  }
+  await dropDatabases(client, TEMPLATE_PREFIX);
   // Renamed last, so that a failed migration leaves no template that looks complete.
   const partialName = `${TEMPLATE_PREFIX}partial`;
   await client.query(
@@ -108,19 +110,44 @@ export async function ensureDevDatabase() {
   return {url};
 }
 
-/** Creates an empty, migrated database on the server that DATABASE_URL names. */
-export async function createTemporaryDatabase() {
+async function copyDatabase(client, templateName) {
   const name = `firmpost_temporary_${randomBytes(6).toString('hex')}`;
-  await runMaintenance(async client =>
-    client.query(
-      `create database ${name} template ${await ensureTemplate(client)}`,
-    ),
-  );
+  await client.query(`create database ${name} template ${templateName}`);
   return {
     url: getDatabaseUrl(name),
     drop: () =>
-      runMaintenance(client =>
-        client.query(`drop database ${name} with (force)`),
+      runMaintenance(newClient =>
+        newClient.query(`drop database ${name} with (force)`),
       ),
   };
+}
+
+/** Creates an empty, migrated database on the server that DATABASE_URL names. */
+export function createTemporaryDatabase() {
+  return runMaintenance(async client =>
+    copyDatabase(client, await ensureTemplate(client)),
+  );
+}
+
+/**
+ * Creates a temporary database with the rows that `seedDatabase(url)` writes. They are cached under
+ * `seedName` until a migration changes.
+ */
+export async function createSeededDatabase(seedName, seedDatabase) {
+  const namePrefix = `firmpost_seeded_${seedName}_`;
+  const templateName = namePrefix + (await hashMigrations());
+  if (!(await runMaintenance(listDatabaseNames)).includes(templateName)) {
+    const partialName = `${namePrefix}partial`;
+    await runMaintenance(async client => {
+      await dropDatabases(client, namePrefix);
+      await client.query(
+        `create database ${partialName} template ${await ensureTemplate(client)}`,
+      );
+    });
+    await seedDatabase(getDatabaseUrl(partialName));
+    await runMaintenance(client =>
+      client.query(`alter database ${partialName} rename to ${templateName}`),
+    );
+  }
+  return runMaintenance(client => copyDatabase(client, templateName));
 }

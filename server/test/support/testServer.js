@@ -35,7 +35,7 @@ async function signIn({context, apiUrl}, user) {
 }
 
 /** Resolves to `{socket, changes}`, where `changes` collects the live events. */
-function connectSocket(apiUrl, token) {
+export function connectSocket(apiUrl, token) {
   const socket = io(apiUrl, {
     transports: ['websocket'],
     auth: {token},
@@ -65,6 +65,7 @@ export async function startServerOnDatabase(
     publicClient: createHttpClient(apiUrl),
     createClient: accessToken => createHttpClient(apiUrl, () => accessToken),
     connectSocket: accessToken => connectSocket(apiUrl, accessToken),
+    signIn: user => signIn(server, user),
     createOwner: async options =>
       signIn(server, await createOwner(context, options)),
     createTeammate: async (owner, options) =>
