@@ -170,6 +170,11 @@ function buildConfig(readSetting) {
         parseCount,
         '10',
       ),
+      bookingReadsPerIp: readSetting(
+        'RATE_BOOKING_READS_PER_IP',
+        parseCount,
+        '1000',
+      ),
       bookingRequestsPerIp: readSetting(
         'RATE_BOOKING_REQUESTS_PER_IP',
         parseCount,

@@ -1,15 +1,17 @@
-import {NotFoundError} from '../../errors.js';
+import {NotFoundError, RateLimitError} from '../../errors.js';
 import {PUBLIC_ROUTE} from '../../http/access.js';
 import {handleError} from '../../http/errorHandler.js';
 import {getDownloadHeaders} from '../../http/files.js';
 import {getAsset} from './assets.js';
 import {writeGuestCalendar} from './calendarLinks.js';
 import {cancelBooking} from './changeBooking.js';
+import {createLimitedRoute} from './guestLimits.js';
 import {getGuestLocale} from './guestLocale.js';
 import {
   renderBookingPage,
   renderManagePage,
   renderNotFoundPage,
+  renderRateLimitPage,
 } from './renderPages.js';
 
 const PAGE_HEADERS = {
@@ -28,15 +30,22 @@ function sendPage(reply, html) {
   return reply.headers(PAGE_HEADERS).send(html);
 }
 
-/** The routes that a guest's browser navigates to, which answer an unknown link with a page. */
-export function registerPageRoutes(app, context) {
-  app.setErrorHandler((error, request, reply) =>
-    error instanceof NotFoundError
-      ? sendPage(reply.code(404), renderNotFoundPage())
-      : handleError(error, request, reply),
-  );
+function handlePageError(error, request, reply) {
+  if (error instanceof NotFoundError) {
+    return sendPage(reply.code(404), renderNotFoundPage());
+  }
+  if (error instanceof RateLimitError) {
+    return sendPage(reply.code(429), renderRateLimitPage());
+  }
+  return handleError(error, request, reply);
+}
 
-  app.get('/book/:slug', PUBLIC_ROUTE, async (request, reply) => {
+/** The routes that a guest's browser navigates to, which answer 404 and 429 with a page. */
+export function registerPageRoutes(app, context) {
+  const readRoute = createLimitedRoute(context, 'bookingReadsPerIp');
+  app.setErrorHandler(handlePageError);
+
+  app.get('/book/:slug', readRoute, async (request, reply) => {
     const options = {
       locale: getGuestLocale(request),
       proposal: request.query.proposal?.toString(),
@@ -48,7 +57,7 @@ export function registerPageRoutes(app, context) {
   });
 
   for (const [step, path] of Object.entries(MANAGE_PATHS)) {
-    app.get(path, PUBLIC_ROUTE, async (request, reply) => {
+    app.get(path, readRoute, async (request, reply) => {
       const options = {step, locale: getGuestLocale(request)};
       return sendPage(
         reply,

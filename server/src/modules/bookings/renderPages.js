@@ -55,7 +55,11 @@ function renderPicker({host, slots, currentTime}, scriptData) {
 }
 
 export function renderNotFoundPage() {
-  return renderPage('notFound', {});
+  return renderPage('notFound', {title: 'Link not found'});
+}
+
+export function renderRateLimitPage() {
+  return renderPage('rateLimit', {title: 'Try again later'});
 }
 
 export async function renderBookingPage(context, slug, {locale, proposal}) {

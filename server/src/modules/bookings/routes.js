@@ -4,13 +4,13 @@ import {
   rescheduleSchema,
   slotRangeSchema,
 } from '@firmpost/common/schemas/booking';
-import {HOUR_MS} from '@firmpost/common/units';
-import {MAILBOX_ROUTE, PUBLIC_ROUTE} from '../../http/access.js';
+import {MAILBOX_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
 import {createSinglePage} from '../../pagination.js';
 import {getHostBySlug} from '../bookingPages/index.js';
 import {rescheduleBooking} from './changeBooking.js';
 import {createBooking} from './createBooking.js';
+import {createLimitedRoute} from './guestLimits.js';
 import {getGuestLocale} from './guestLocale.js';
 import {registerPageRoutes} from './pageRoutes.js';
 import {
@@ -21,27 +21,18 @@ import {
 import {listOwnSlots, listRescheduleSlots, listSlots} from './slots.js';
 
 function registerGuestRoutes(app, context) {
-  const {config, db, rateLimiter} = context;
-  const limitedRoute = {
-    ...PUBLIC_ROUTE,
-    preHandler: ({ip}) =>
-      rateLimiter.consumeAttempt({
-        name: 'bookingRequestsPerIp',
-        key: ip,
-        maxCount: config.rateLimits.bookingRequestsPerIp,
-        windowMs: HOUR_MS,
-        errorCode: 'too_many_booking_requests',
-      }),
-  };
+  const {config, db} = context;
+  const readRoute = createLimitedRoute(context, 'bookingReadsPerIp');
+  const writeRoute = createLimitedRoute(context, 'bookingRequestsPerIp');
 
-  app.get('/book/:slug/slots', PUBLIC_ROUTE, async ({params, query}) => {
+  app.get('/book/:slug/slots', readRoute, async ({params, query}) => {
     const {from, to} = validateInput(slotRangeSchema, query);
     const range = {from: from && new Date(from), to: to && new Date(to)};
     const host = await getHostBySlug(db, params.slug);
     return createSinglePage(await listSlots(context, host, {range}));
   });
 
-  app.post('/book/:slug/bookings', limitedRoute, async (request, reply) => {
+  app.post('/book/:slug/bookings', writeRoute, async (request, reply) => {
     const input = {
       ...validateInput(bookingSchema, request.body),
       locale: getGuestLocale(request),
@@ -50,22 +41,18 @@ function registerGuestRoutes(app, context) {
     return reply.code(201).send(serializeForGuest(config, booking));
   });
 
-  app.get('/booked/:token/slots', PUBLIC_ROUTE, async ({params}) => {
+  app.get('/booked/:token/slots', readRoute, async ({params}) => {
     const booking = await getBookingByToken(context, params.token);
     return createSinglePage(await listRescheduleSlots(context, booking));
   });
 
-  app.post(
-    '/booked/:token/reschedule',
-    limitedRoute,
-    async ({params, body}) => {
-      const input = validateInput(rescheduleSchema, body);
-      return serializeForGuest(
-        config,
-        await rescheduleBooking(context, params.token, input),
-      );
-    },
-  );
+  app.post('/booked/:token/reschedule', writeRoute, async ({params, body}) => {
+    const input = validateInput(rescheduleSchema, body);
+    return serializeForGuest(
+      config,
+      await rescheduleBooking(context, params.token, input),
+    );
+  });
 }
 
 export async function registerRoutes(app, context) {
