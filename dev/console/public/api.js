@@ -19,7 +19,7 @@ export async function callApi(path, body) {
 export async function watchApi(path, signal, onChange) {
   let previousJson;
 
-  async function poll() {
+  async function pollApi() {
     // A failed poll means that the server is restarting, and the next one recovers.
     const result = await callApi(path).catch(() => undefined);
     if (signal.aborted) {
@@ -29,7 +29,7 @@ export async function watchApi(path, signal, onChange) {
       previousJson = JSON.stringify(result);
       onChange(result);
     }
-    setTimeout(poll, POLL_INTERVAL_MS);
+    setTimeout(pollApi, POLL_INTERVAL_MS);
   }
-  await poll();
+  await pollApi();
 }

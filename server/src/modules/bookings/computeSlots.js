@@ -56,17 +56,17 @@ function splitWindow({durationMin, timezone}, wallDay, window) {
   );
 }
 
-function overlaps(first, second) {
+function hasOverlap(first, second) {
   return first.start < second.end && first.end > second.start;
 }
 
 function removeBlockedSlots(slots, blockedIntervals) {
   const span = {start: slots[0]?.start, end: slots.at(-1)?.end};
   const nearbyIntervals = blockedIntervals.filter(interval =>
-    overlaps(interval, span),
+    hasOverlap(interval, span),
   );
   return slots.filter(
-    slot => !nearbyIntervals.some(interval => overlaps(interval, slot)),
+    slot => !nearbyIntervals.some(interval => hasOverlap(interval, slot)),
   );
 }
 

@@ -5,7 +5,7 @@ import {startTestServer} from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
 const admin = await server.createOwner();
-const stranger = await server.createOwner();
+const otherOwner = await server.createOwner();
 const teammate = await server.createTeammate(admin);
 
 const message = await receiveMessage(server, teammate, {
@@ -28,7 +28,7 @@ for (const [route, {id, ...body}] of [
     const [method, path] = route.replace(':id', id).split(' ');
 
     const responses = await Promise.all(
-      [stranger, admin].map(({client}) =>
+      [otherOwner, admin].map(({client}) =>
         client.sendRequest(method, path, id ? undefined : body),
       ),
     );

@@ -176,11 +176,11 @@ test('a delay notice is not a failure', async () => {
 
 test('a bounce sent to another mailbox changes nothing', async () => {
   const message = await sendMessage(server, owner);
-  const stranger = await server.createOwner();
+  const otherOwner = await server.createOwner();
 
   await externalMail.sendDeliveryReport({
     ...message.external,
-    sender: stranger.address,
+    sender: otherOwner.address,
   });
 
   assert.deepEqual(await getDeliveryState(message), ['sent', ['accepted']]);
