@@ -1,6 +1,7 @@
 import {gzipSync} from 'node:zlib';
 import AxeBuilder from '@axe-core/playwright';
 import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
+import {DAY_MS} from '@firmpost/common/units';
 import {
   bookMeeting,
   enableBookingPage,
@@ -41,6 +42,17 @@ async function listBookedUtcTimes(server, host) {
   return items.map(({start}) => start.slice(11, 16));
 }
 
+async function createFullyBookedPage(server) {
+  const owner = await server.createOwner();
+  await server.requestApi(owner, 'POST', '/events', {
+    title: 'Sabbatical',
+    timeZone: 'UTC',
+    start: new Date(),
+    end: new Date(Date.now() + 90 * DAY_MS),
+  });
+  return enableBookingPage(server, owner);
+}
+
 async function sendProposal(server, host) {
   const {start} = (await listFreeSlots(server, host))[20];
   const address = `${host.slug}@rossistudio.example`;
@@ -76,6 +88,26 @@ test('a guest reschedules', async ({page, server, host}) => {
 
   await expectHeading(page, 'You’re booked');
   expect(await listBookedUtcTimes(server, host)).toEqual(['12:00']);
+});
+
+test('a page with no free time says so', async ({page, server}) => {
+  await page.goto((await createFullyBookedPage(server)).url);
+
+  await expectHeading(page, 'No free times right now');
+});
+
+test('Add to calendar offers the meeting as a calendar file', async ({
+  page,
+  server,
+  host,
+}) => {
+  await page.goto((await bookMeeting(server, host)).manageUrl);
+
+  const url = await page
+    .getByRole('link', {name: 'Apple or other'})
+    .evaluate(link => link.href);
+
+  expect(await (await fetch(url)).text()).toContain('BEGIN:VEVENT');
 });
 
 test('a guest cancels', async ({page, server, host}) => {
@@ -154,12 +186,20 @@ for (const colorScheme of ['light', 'dark']) {
   }) => {
     const {manageUrl} = await bookMeeting(server, host);
     const {start} = (await listFreeSlots(server, host))[20];
+    const disabledPage = await enableBookingPage(
+      server,
+      await server.createOwner(),
+      {enabled: false},
+    );
+    const fullPage = await createFullyBookedPage(server);
     await page.emulateMedia({colorScheme});
 
     for (const url of [
       host.url,
       `${host.url}?start=${start}`,
       `${host.url}-unknown`,
+      disabledPage.url,
+      fullPage.url,
       manageUrl,
       `${manageUrl}/reschedule`,
       `${manageUrl}/cancel`,

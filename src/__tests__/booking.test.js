@@ -68,6 +68,33 @@ test('a day can have a second set of hours', async () => {
   expect(windows).toContainEqual({weekday: 1, from: '18:00', to: '21:00'});
 });
 
+test('a day off is saved', async () => {
+  const {owner} = await openSettings();
+  await pressControl('Add a day off');
+
+  await pickDateTime(getTime(5, 12), 'date');
+
+  expect((await saveSettings(owner)).daysOff).toEqual([
+    lightFormat(getTime(5, 12), 'yyyy-MM-dd'),
+  ]);
+});
+
+test('the link name can be changed', async () => {
+  const {owner, page} = await openSettings();
+
+  await fillFields({'Link name': `${page.slug}-visits`});
+
+  expect((await saveSettings(owner)).url).toBe(`${page.url}-visits`);
+});
+
+test('Copy link puts the page’s URL on the clipboard', async () => {
+  const {page, platform} = await openSettings();
+
+  await pressControl('Copy link');
+
+  expect(platform.clipboard.setString).toHaveBeenCalledWith(page.url);
+});
+
 test('the time zone is found by its city', async () => {
   const {owner} = await openSettings();
   await pressControl('Time zone');

@@ -101,7 +101,8 @@ const TabButton = styled(Touchable)`
 `;
 
 const TabLabel = styled(Text)`
-  min-width: 60px;
+  min-width: 48px;
+  margin: 0 5px;
 `;
 
 const Badge = styled.View`

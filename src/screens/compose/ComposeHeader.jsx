@@ -1,8 +1,12 @@
+import {useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/ui/Button';
 import Header from '../../components/ui/Header';
 import {useProfile} from '../../hooks/useAccount';
 import SendLaterButton from './SendLaterButton';
+
+// On a narrower screen, the icon would truncate the title.
+const MIN_WIDTH_FOR_ICON = 360;
 
 function getTitleKey({replyToMessageId, forwardMessageId}) {
   if (replyToMessageId) {
@@ -18,6 +22,7 @@ export default function ComposeHeader({
   onSend,
 }) {
   const {t} = useTranslation();
+  const {width} = useWindowDimensions();
   const {canSend} = useProfile().data;
   return (
     <Header
@@ -33,7 +38,7 @@ export default function ComposeHeader({
           <Button
             isCompact
             variant="accent"
-            icon="send"
+            icon={width >= MIN_WIDTH_FOR_ICON ? 'send' : undefined}
             label={t('compose.send')}
             disabled={!canSend}
             isLoading={isSending}

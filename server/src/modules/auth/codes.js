@@ -75,7 +75,7 @@ export async function consumeCode({config, db, clock}, key, code) {
 
 /**
  * Like `consumeCode`, for a base32 code, which anyone who knows the address can try. Its attempts are
- * counted for each `ip`, so that a stranger cannot use up the owner's. Its 50 bits make that safe.
+ * counted for each `ip`, so that an attacker cannot use up the owner's. Its 50 bits make that safe.
  */
 export async function consumeSignInCode(
   {config, db, clock, rateLimiter},

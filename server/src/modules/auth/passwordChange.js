@@ -17,7 +17,7 @@ export async function confirmPassword(
   password,
   field = 'password',
 ) {
-  // Counted apart from sign-ins, whose limit a stranger can reach.
+  // Counted apart from sign-ins, whose limit an attacker can reach.
   const key = `confirmation ${userId}`;
   await limitPasswordFailures(context, {key, ip: 'any'}, async () => {
     const {passwordHash} = await getUser(context.db, userId);

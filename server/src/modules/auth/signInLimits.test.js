@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {MAX_CODE_ATTEMPT_COUNT} from '@firmpost/common/limits/accounts';
 import {startTestServer} from '../../../test/support/testServer.js';
 
-const STRANGER_HEADERS = {'X-Forwarded-For': '192.0.2.1'};
+const OTHER_IP_HEADERS = {'X-Forwarded-For': '192.0.2.1'};
 
 const server = await startTestServer({
   settings: {
@@ -22,14 +22,14 @@ async function createGuessedCode() {
       publicClient.post(
         '/auth/magic/verify',
         {email, code: 'AAAAAAAAAA'},
-        STRANGER_HEADERS,
+        OTHER_IP_HEADERS,
       ),
     ),
   );
   return {email, code};
 }
 
-test("a stranger's guesses leave a sign-in code usable by its owner", async () => {
+test("an attacker's guesses leave a sign-in code usable by its owner", async () => {
   const response = await publicClient.post(
     '/auth/magic/verify',
     await createGuessedCode(),
@@ -42,7 +42,7 @@ test('an IP address that has used its attempts cannot use the right code', async
   const response = await publicClient.post(
     '/auth/magic/verify',
     await createGuessedCode(),
-    STRANGER_HEADERS,
+    OTHER_IP_HEADERS,
   );
 
   assert.equal(response.body.code, 'invalid_code');

@@ -56,6 +56,10 @@ export function saveOutOfOffice(context, mailboxId, settings) {
       timeZone,
     });
     await saveEvent(transaction, calendar, event);
+    // Dates after the previous period are a new absence, whose senders are answered afresh.
+    if (previous && start >= previous.end) {
+      await deletePeriod(db, mailboxId);
+    }
     await upsertPeriod(db, {
       ...settings,
       mailboxId,

@@ -8,7 +8,7 @@ import {runWithMailboxLock} from '../storage/index.js';
 import {allowsAutomaticReply} from './allowsAutomaticReply.js';
 import {countRepliesSince, findPeriod, insertReply} from './queries.js';
 
-/** A return path can be forged, so this bounds the mail that a stranger can make a mailbox send. */
+/** A return path can be forged, so this bounds the mail that an attacker can make a mailbox send. */
 const MAX_DAILY_REPLY_COUNT = 200;
 
 function createConcealer(ownAddresses, {kind, address}) {

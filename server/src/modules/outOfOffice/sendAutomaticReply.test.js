@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS} from '@firmpost/common/units';
 import {listSubjects, sendMessage} from '../../../test/support/mail.js';
 import {putOutOfOffice} from '../../../test/support/outOfOffice.js';
 import {
@@ -117,4 +118,15 @@ test('two absent teammates exchange one reply', async () => {
     [await listSubjects(owner), await listSubjects(teammate)],
     [['Auto: Quote'], ['Quote']],
   );
+});
+
+test('a sender is answered again after the period moves to later dates', async () => {
+  const owner = await createAbsentOwner();
+  const from = createExternalAddress();
+  await collectReplies(owner, {from});
+
+  await putOutOfOffice(server, owner, {firstOffset: 6, lastOffset: 9});
+  await server.advanceClock(7 * DAY_MS);
+
+  assert.equal((await collectReplies(owner, {from})).length, 2);
 });
