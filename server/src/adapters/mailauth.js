@@ -1,3 +1,6 @@
+import {Readable} from 'node:stream';
+import {setImmediate} from 'node:timers/promises';
+import {KIBIBYTE} from '@firmpost/common/units';
 import {authenticate} from 'mailauth';
 import {getDomain} from 'tldts';
 import {splitAddress} from '../mime/addresses.js';
@@ -6,6 +9,17 @@ const ENFORCING_POLICIES = ['quarantine', 'reject'];
 
 /** Each costs a DNS query, and real mail has two or three. */
 const MAX_SIGNATURE_COUNT = 10;
+
+/** DKIM hashes this much in about a millisecond. */
+const CHUNK_BYTES = 32 * KIBIBYTE;
+
+/** Yields to the event loop between chunks. mailauth hashes a Buffer without doing so. */
+async function* splitIntoChunks(raw) {
+  for (let offset = 0; offset < raw.length; offset += CHUNK_BYTES) {
+    await setImmediate();
+    yield raw.subarray(offset, offset + CHUNK_BYTES);
+  }
+}
 
 /** Relaxed alignment (RFC 7489 section 3.1), which mailauth reports only for a domain that has a DMARC record. */
 function passesAlignedCheck({spf, dkim}, fromAddress) {
@@ -32,16 +46,19 @@ async function authenticateSender(
   {ip, helo, sender},
 ) {
   try {
-    const results = await authenticate(raw, {
-      ip,
-      helo,
-      sender,
-      mta: config.mailHostname,
-      resolver: dnsResolver.resolveRecords,
-      maxSignatures: MAX_SIGNATURE_COUNT,
-      disableArc: true,
-      disableBimi: true,
-    });
+    const results = await authenticate(
+      Readable.from(splitIntoChunks(raw), {objectMode: false}),
+      {
+        ip,
+        helo,
+        sender,
+        mta: config.mailHostname,
+        resolver: dnsResolver.resolveRecords,
+        maxSignatures: MAX_SIGNATURE_COUNT,
+        disableArc: true,
+        disableBimi: true,
+      },
+    );
     const {
       dmarc,
       dkim: {headerFrom},

@@ -86,9 +86,13 @@ async function deliverToMailbox(context, recipient, parsedMessage, verdict) {
     }
     return message;
   });
-  // After the commit, which releases the mailbox lock. A crash here loses only a suggestion.
+  // After the commit, which releases the mailbox lock. A failure here loses only a suggestion.
   if (!spamReason && !parsedMessage.isAutomatic) {
-    await recordContacts(context, storedMessage, [storedMessage.fromAddress]);
+    await recordContacts(context, storedMessage, [
+      storedMessage.fromAddress,
+    ]).catch(error =>
+      context.logger.warn({err: error}, 'Contact not recorded'),
+    );
   }
 }
 
