@@ -41,7 +41,7 @@ async function isListening(port) {
 
 /**
  * Writes `getFiles(directory, port)` and calls `launch(directory)`, which resolves to `stop`.
- * `remove` stops the daemon and deletes its directory.
+ * `removeDaemon` stops the daemon and deletes its directory.
  */
 export async function startDaemon(name, getFiles, launch) {
   const directory = await mkdtemp(path.join(tmpdir(), `firmpost-${name}-`));
@@ -55,7 +55,7 @@ export async function startDaemon(name, getFiles, launch) {
   }
   const stop = await launch(directory);
 
-  async function remove() {
+  async function removeDaemon() {
     await stop();
     await rm(directory, {recursive: true, force: true});
   }
@@ -63,10 +63,10 @@ export async function startDaemon(name, getFiles, launch) {
   try {
     await waitUntil(() => isListening(port), START_TIMEOUT_MS);
   } catch (error) {
-    await remove();
+    await removeDaemon();
     throw error;
   }
-  return {directory, port, stop, remove};
+  return {directory, port, stop, removeDaemon};
 }
 
 export async function spawnDaemon(command, commandArguments) {

@@ -13,7 +13,7 @@ export {CLAMD_STREAM_LIMIT_MEBIBYTES} from './scanners.js';
 
 async function removeAfterTests(startingDaemon) {
   const daemon = await startingDaemon;
-  after(daemon.remove);
+  after(daemon.removeDaemon);
   return daemon;
 }
 

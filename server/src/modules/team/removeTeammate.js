@@ -1,3 +1,4 @@
+import {retryOnDeadlock} from '../../db/retryOnDeadlock.js';
 import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError, InvalidInputError} from '../../errors.js';
 import {emitToAccount, emitToMailbox} from '../../liveEvents.js';
@@ -34,7 +35,7 @@ async function transferMailbox(transaction, source, target) {
   }
 }
 
-export function removeTeammate(
+function runRemoval(
   context,
   caller,
   mailboxId,
@@ -63,7 +64,7 @@ export function removeTeammate(
       );
     }
     await revokeUserSessions(transaction, teammate.userId);
-    // Without the lock, the cascade can deadlock with a delivery in progress.
+    // Without the lock, the cascade can deadlock with a change to mail in progress.
     await runWithMailboxLock(transaction, mailboxId, () =>
       runWithGuestNotices(transaction, [mailboxId], () =>
         deleteUser(db, teammate.userId),
@@ -72,4 +73,9 @@ export function removeTeammate(
     emitAccountChange(transaction, accountId);
     emitToAccount(transaction, accountId, {topic: 'calendar'});
   });
+}
+
+/** A delivery writes its rows before it takes the mailbox lock, so the two can deadlock. */
+export function removeTeammate(context, caller, mailboxId, options) {
+  return retryOnDeadlock(() => runRemoval(context, caller, mailboxId, options));
 }
