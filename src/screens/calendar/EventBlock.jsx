@@ -36,6 +36,8 @@ export default function EventBlock({event, frame, isNarrow}) {
     Math.floor(titleHeight / theme.typography[titleVariant].lineHeight),
     1,
   );
+  // In a week's column, wrapping would break a long word across lines.
+  const hasOneWordPerLine = isNarrow && titleLineCount > 1;
   const titleProps = {
     variant: titleVariant,
     weight: 'semibold',
@@ -51,11 +53,11 @@ export default function EventBlock({event, frame, isNarrow}) {
   return (
     <Frame {...touchableProps} style={frame}>
       <Block style={[colorStyle, isNarrow ? NARROW_STYLE : wideStyle]}>
-        {isNarrow ? (
+        {hasOneWordPerLine ? (
           title.split(/\s+/, titleLineCount).map((word, index) => (
-            <UnwrappedText key={index} numberOfLines={1} {...titleProps}>
+            <Text key={index} numberOfLines={1} {...titleProps}>
               {word}
-            </UnwrappedText>
+            </Text>
           ))
         ) : (
           <Text numberOfLines={titleLineCount} {...titleProps}>
@@ -86,9 +88,4 @@ const Block = styled.View`
   flex: 1;
   overflow: hidden;
   border-width: 1px;
-`;
-
-// Wider than a week's column, which cuts a long word off instead of breaking it across lines.
-const UnwrappedText = styled(Text)`
-  width: 120px;
 `;
