@@ -34,6 +34,18 @@ test('an archived row returns when the server rejects the move', async () => {
   expect(await findRow('Kitchen quote')).toBeOnTheScreen();
 });
 
+test('a move that gets a 500 is retried', async () => {
+  const proxy = await startProxy();
+  const {owner} = await renderInbox([{}], proxy);
+  const failure = proxy.setFault('failRequest', /threads\/move/);
+  await runRowAction('Kitchen quote', 'archive');
+  await failure;
+
+  proxy.clearFault();
+
+  await expectServerSubjects(owner, 'archive', ['Kitchen quote']);
+});
+
 test('a list that failed to load can be tried again', async () => {
   const proxy = await startProxy();
   proxy.setFault('rejectRequest', /GET \/(messages|socket.io)/);

@@ -18,6 +18,13 @@ function forwardRequest(request, onResponse) {
   request.pipe(upstreamRequest);
 }
 
+function createStatusFault(status) {
+  return (request, response, onDone) => {
+    response.writeHead(status).end();
+    onDone();
+  };
+}
+
 /** What can happen to a request. Each calls `onDone` once the server has had its part. */
 const FAULTS = {
   dropRequest(request, response, onDone) {
@@ -36,10 +43,8 @@ const FAULTS = {
       upstreamResponse.resume().on('end', onDone),
     );
   },
-  rejectRequest(request, response, onDone) {
-    response.writeHead(400).end();
-    onDone();
-  },
+  rejectRequest: createStatusFault(400),
+  failRequest: createStatusFault(500),
 };
 
 function passRequest(request, response) {
