@@ -2,16 +2,12 @@ import {useCallback} from 'react';
 import {queryOptions, useQueries, useQuery} from '@tanstack/react-query';
 import {addMonths} from 'date-fns/addMonths';
 import {eachMonthOfInterval} from 'date-fns/eachMonthOfInterval';
-import {useDispatch, useSelector} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
 import {usePlatform} from '../context/PlatformContext';
 import * as calendarService from '../services/calendarService';
-import {preferencesSlice, updatePreferences} from '../store/preferencesSlice';
 import {getInterval, getOccurrenceKey} from '../utils/events';
+import {useCalendarPreferences} from './useCalendarPreferences';
 import {useServiceMutation} from './useServiceMutation';
-
-const NO_CALENDAR_IDS = [];
-const IMPORT_POLL_INTERVAL_MS = 400;
 
 function useTimeZone() {
   return usePlatform().device.getLocale().timeZone;
@@ -58,25 +54,6 @@ export function usePrefetchCalendar() {
       options => ({...options, notifyOnChangeProps: []}),
     ),
   });
-}
-
-export function useCalendarPreferences() {
-  const dispatch = useDispatch();
-  const {calendarView = 'day', hiddenCalendarIds = NO_CALENDAR_IDS} =
-    useSelector(preferencesSlice.selectSlice);
-  return {
-    view: calendarView,
-    hiddenCalendarIds,
-    setView: view => dispatch(updatePreferences({calendarView: view})),
-    setCalendarVisible(calendarId, isVisible) {
-      const otherIds = hiddenCalendarIds.filter(id => id !== calendarId);
-      dispatch(
-        updatePreferences({
-          hiddenCalendarIds: isVisible ? otherIds : [...otherIds, calendarId],
-        }),
-      );
-    },
-  };
 }
 
 /**
@@ -150,20 +127,8 @@ export function useInvitation(messageId, {enabled}) {
   });
 }
 
-export function useImport(importId) {
-  const client = useApiClient();
-  return useQuery({
-    queryKey: ['imports', importId],
-    queryFn: () => calendarService.fetchImport(client, importId),
-    enabled: Boolean(importId),
-    refetchInterval: ({state: {data}}) =>
-      (!data || data.status === 'running') && IMPORT_POLL_INTERVAL_MS,
-    meta: {isMemoryOnly: true},
-  });
-}
-
 /** Adds the device's `timeZone` to the variables. */
-function useCalendarMutation(callService) {
+export function useCalendarMutation(callService) {
   const timeZone = useTimeZone();
   return useServiceMutation(
     (client, variables) => callService(client, {...variables, timeZone}),
@@ -188,15 +153,3 @@ export const useRespondToInvitation = () =>
 
 export const useApplyInvitation = () =>
   useCalendarMutation(calendarService.applyInvitation);
-
-export const useStartCalendarImport = () =>
-  useCalendarMutation(calendarService.startCalendarImport);
-
-/** Downloads `{calendarId, name}` and opens the share sheet with it. */
-export function useExportCalendar() {
-  const {share} = usePlatform();
-  return useServiceMutation(async (client, file) => {
-    const uri = await calendarService.downloadCalendar(client, file);
-    await share.shareFile({uri, name: file.name, mime: 'text/calendar'});
-  });
-}

@@ -7,6 +7,8 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: {
     appearance: 'system',
+    calendarView: 'day',
+    hiddenCalendarIds: [],
     pendingSignUp: null,
     recoveryPromptSkippedBy: null,
   },
@@ -15,6 +17,8 @@ export const preferencesSlice = createSlice({
   },
   selectors: {
     selectAppearance: preferences => preferences.appearance,
+    selectCalendarView: preferences => preferences.calendarView,
+    selectHiddenCalendarIds: preferences => preferences.hiddenCalendarIds,
     selectPendingSignUp: preferences => preferences.pendingSignUp,
     selectIsRecoveryPromptSkipped: (preferences, userId) =>
       preferences.recoveryPromptSkippedBy === userId,
@@ -25,6 +29,8 @@ const {preferencesChanged} = preferencesSlice.actions;
 
 export const {
   selectAppearance,
+  selectCalendarView,
+  selectHiddenCalendarIds,
   selectIsRecoveryPromptSkipped,
   selectPendingSignUp,
 } = preferencesSlice.selectors;

@@ -5,7 +5,7 @@ import ProfileButton from '../../components/ProfileButton';
 import HeaderButton from '../../components/ui/HeaderButton';
 import RootHeader from '../../components/ui/RootHeader';
 import SegmentedControl from '../../components/ui/SegmentedControl';
-import {useCalendarPreferences} from '../../hooks/useCalendar';
+import {useCalendarPreferences} from '../../hooks/useCalendarPreferences';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import CalendarsSheet from './CalendarsSheet';

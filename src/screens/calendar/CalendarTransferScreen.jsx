@@ -10,10 +10,10 @@ import Screen from '../../components/ui/Screen';
 import Spinner from '../../components/ui/Spinner';
 import {usePlatform} from '../../context/PlatformContext';
 import {
+  useCalendarImport,
   useExportCalendar,
-  useImport,
   useStartCalendarImport,
-} from '../../hooks/useCalendar';
+} from '../../hooks/useCalendarTransfer';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {showPickerError} from '../../utils/pickerErrors';
 import {showErrorToast} from '../../utils/toast';
@@ -27,7 +27,7 @@ export default function CalendarTransferScreen({route}) {
   const exportCalendar = useExportCalendar();
   const startImport = useStartCalendarImport();
   const calendarImport =
-    useImport(startImport.data?.id).data ?? startImport.data;
+    useCalendarImport(startImport.data?.id).data ?? startImport.data;
   const [uploadProgress, setUploadProgress] = useState(0);
   const isImporting =
     startImport.isPending || calendarImport?.status === 'running';
