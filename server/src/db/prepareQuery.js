@@ -14,13 +14,25 @@ function listDefinedKeys(record) {
   return Object.keys(record).filter(key => record[key] !== undefined);
 }
 
-function compileQuery(db, buildQuery, keyLists) {
-  const placeholderRecords = keyLists.map((keys, recordIndex) =>
-    Object.fromEntries(
-      keys.map(key => [key, sql.val(new Placeholder(recordIndex, key))]),
-    ),
+/** Maps each record of `inputs`, which holds records and arrays of records, and keeps that nesting. */
+function mapRecords(inputs, transformRecord) {
+  return inputs.map(input =>
+    Array.isArray(input) ? input.map(transformRecord) : transformRecord(input),
   );
-  const query = buildQuery(db, ...placeholderRecords).compile(db);
+}
+
+function compileQuery(db, buildQuery, inputs) {
+  let recordCount = 0;
+  const placeholderInputs = mapRecords(inputs, record => {
+    const recordIndex = recordCount++;
+    return Object.fromEntries(
+      listDefinedKeys(record).map(key => [
+        key,
+        sql.val(new Placeholder(recordIndex, key)),
+      ]),
+    );
+  });
+  const query = buildQuery(db, ...placeholderInputs).compile(db);
   if (!statementNames.has(query.sql)) {
     statementNames.set(query.sql, `firmpost_${statementNames.size}`);
   }
@@ -29,7 +41,8 @@ function compileQuery(db, buildQuery, keyLists) {
 
 /**
  * For a query on a hot path, which Kysely then compiles once and PostgreSQL plans once for each
- * connection. Returns `(db, ...records)`, which resolves to the rows. `buildQuery` takes the same
+ * connection. Returns `(db, ...inputs)`, which resolves to the rows. Each input is a record or a short
+ * array of records, and each length of array is a statement of its own. `buildQuery` takes the same
  * arguments, with an SQL parameter in place of each defined value.
  *
  * The best plan must not depend on the values. The result must name its columns, since a prepared
@@ -38,11 +51,11 @@ function compileQuery(db, buildQuery, keyLists) {
 export function prepareQuery(buildQuery) {
   const queriesByKeys = new Map();
 
-  return async function executeQuery(db, ...records) {
-    const keyLists = records.map(listDefinedKeys);
-    const cacheKey = keyLists.join(';');
+  return async function executeQuery(db, ...inputs) {
+    const records = inputs.flat();
+    const cacheKey = JSON.stringify(mapRecords(inputs, listDefinedKeys));
     if (!queriesByKeys.has(cacheKey)) {
-      queriesByKeys.set(cacheKey, compileQuery(db, buildQuery, keyLists));
+      queriesByKeys.set(cacheKey, compileQuery(db, buildQuery, inputs));
     }
     const query = queriesByKeys.get(cacheKey);
     const parameters = query.parameters.map(parameter =>

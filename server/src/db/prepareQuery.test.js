@@ -50,3 +50,18 @@ test('a connection prepares a repeated query once', async () => {
 
   assert.equal(rows.length, 1);
 });
+
+test('an array of records gives a value for each', async () => {
+  const selectSum = prepareQuery(
+    (db, terms) =>
+      sql`select ${sql.join(
+        terms.map(({number}) => sql`${number}::integer`),
+        sql` + `,
+      )} as sum`,
+  );
+  await selectSum(context.db, [{number: 1}]);
+
+  const rows = await selectSum(context.db, [{number: 2}, {number: 3}]);
+
+  assert.deepEqual(rows, [{sum: 5}]);
+});

@@ -164,7 +164,7 @@ function hasAutomaticHeader({headers}) {
   );
 }
 
-/** Parses any bytes into the fields that `storeMessage` takes. Never rejects because of its input. */
+/** Parses any bytes into the fields that `storeMessages` takes. Never rejects because of its input. */
 export async function parseMessage(raw) {
   const mail = await parseMime(raw);
   const {deliveryReport, reportedMessageId} = parseDeliveryReport(mail);

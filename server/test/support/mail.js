@@ -6,7 +6,7 @@ import {
 } from '@firmpost/common/limits/mail';
 import {runInTransaction} from '../../src/db/runInTransaction.js';
 import {parseMessage} from '../../src/mime/parseMessage.js';
-import {storeMessage} from '../../src/modules/messages/index.js';
+import {storeMessages} from '../../src/modules/messages/index.js';
 import {addStorageUsage} from '../../src/modules/storage/index.js';
 import {addMilliseconds} from '../../src/time.js';
 import {createExternalAddress} from './testServer.js';
@@ -137,7 +137,7 @@ export async function countRows({context}, {mailboxId}, tableName) {
 }
 
 /** Stores plain-text mail without SMTP, for tests that need many messages. Each is newer than the last. */
-export async function storeMessages({context}, {mailboxId, address}, messages) {
+export async function seedMessages({context}, {mailboxId, address}, messages) {
   const startTime = context.clock.getCurrentTime();
   await runInTransaction(context, async transaction => {
     for (const [
@@ -146,12 +146,12 @@ export async function storeMessages({context}, {mailboxId, address}, messages) {
     ] of messages.entries()) {
       const raw = `From: jonas@weberhaus.example\r\nTo: ${address}\r\nSubject: ${subject}\r\nMessage-ID: <${randomUUID()}@external.example>\r\nReferences: ${references}\r\n\r\n${text}`;
       const receivedAt = addMilliseconds(startTime, index - messages.length);
-      await storeMessage(
-        transaction,
-        mailboxId,
-        await parseMessage(Buffer.from(raw)),
-        {folder, receivedAt},
-      );
+      await storeMessages(transaction, mailboxId, [
+        {
+          parsedMessage: await parseMessage(Buffer.from(raw)),
+          attributes: {folder, receivedAt},
+        },
+      ]);
     }
   });
 }

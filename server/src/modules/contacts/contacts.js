@@ -16,27 +16,42 @@ function toSearchText({address, name}) {
   return toSpacedTokens(`${name} ${address}`).join('');
 }
 
-/** Remembers `addresses`, which are the sender or recipients of `message`, for completion. */
-export async function recordContacts(
-  {db},
-  {mailboxId, state, displayNames, receivedAt},
-  addresses,
-) {
-  const contacts = addresses
-    .filter(
-      address => isEmailAddress(address) && !NO_REPLY_PATTERN.test(address),
-    )
-    .map(address => ({address, name: displayNames[address] ?? ''}));
+/** Of several `{address, name, lastSeenAt}` with one address, the last counts. */
+async function recordContacts(db, mailboxId, candidates, sentCount) {
+  const contactsByAddress = new Map(
+    candidates.map(each => [each.address, each]),
+  );
+  const contacts = [...contactsByAddress.values()].filter(
+    ({address}) => isEmailAddress(address) && !NO_REPLY_PATTERN.test(address),
+  );
   if (contacts.length > 0) {
     await upsertContacts(db, {
       mailboxId,
-      sentCount: state === 'received' ? 0 : 1,
-      lastSeenAt: receivedAt,
+      sentCount,
       addresses: contacts.map(contact => contact.address),
       names: contacts.map(contact => contact.name),
       searchTexts: contacts.map(toSearchText),
+      lastSeenTimes: contacts.map(contact => contact.lastSeenAt),
     });
   }
+}
+
+function toContact({displayNames, receivedAt}, address) {
+  return {address, name: displayNames[address] ?? '', lastSeenAt: receivedAt};
+}
+
+/** Remembers the senders of results of `storeMessages` for completion, except of spam and automatic mail. */
+export function recordSenders({db}, mailboxId, messages) {
+  const contacts = messages
+    .filter(({folder, isAutomatic}) => folder !== 'spam' && !isAutomatic)
+    .map(message => toContact(message, message.fromAddress));
+  return recordContacts(db, mailboxId, contacts, 0);
+}
+
+/** Remembers `addresses`, to which `message` was sent, for completion. */
+export function recordRecipients({db}, message, addresses) {
+  const contacts = addresses.map(address => toContact(message, address));
+  return recordContacts(db, message.mailboxId, contacts, 1);
 }
 
 /** People whom the caller has written to come first, then teammates, then other senders. */

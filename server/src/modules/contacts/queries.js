@@ -2,15 +2,15 @@ import {sql} from 'kysely';
 import {isAnyOf} from '../../db/expressions.js';
 import {prepareQuery} from '../../db/prepareQuery.js';
 
-/** `addresses`, `names` and `searchTexts` are parallel arrays. An empty name keeps the known one. */
+/** The arrays are parallel. An empty name keeps the known one. */
 export const upsertContacts = prepareQuery(
   (
     db,
-    {mailboxId, sentCount, lastSeenAt, addresses, names, searchTexts},
+    {mailboxId, sentCount, addresses, names, searchTexts, lastSeenTimes},
   ) => sql`
-    insert into contacts (mailbox_id, sent_count, last_seen_at, address, name, search_text)
-    select ${mailboxId}, ${sentCount}, ${lastSeenAt}, *
-    from unnest(${addresses}::text[], ${names}::text[], ${searchTexts}::text[])
+    insert into contacts (mailbox_id, sent_count, address, name, search_text, last_seen_at)
+    select ${mailboxId}, ${sentCount}, *
+    from unnest(${addresses}::text[], ${names}::text[], ${searchTexts}::text[], ${lastSeenTimes}::timestamptz[])
     on conflict (mailbox_id, address) do update set
       name = case excluded.name when '' then contacts.name else excluded.name end,
       search_text = case excluded.name when '' then contacts.search_text else excluded.search_text end,

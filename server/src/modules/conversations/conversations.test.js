@@ -13,7 +13,7 @@ import {
   receiveMessage,
   saveDraft,
   sendMessage,
-  storeMessages,
+  seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 
@@ -71,7 +71,7 @@ test('GET /messages summarizes a thread by its newest message in the folder', as
 test('GET /messages pages through every conversation, newest first', async () => {
   const owner = await server.createOwner();
   const subjects = Array.from({length: 52}, (_, index) => `Order ${index}`);
-  await storeMessages(
+  await seedMessages(
     server,
     owner,
     subjects.map(subject => ({subject})),

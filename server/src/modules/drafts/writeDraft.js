@@ -47,10 +47,9 @@ export async function writeDraft(transaction, draft, {text, html}, columns) {
     currentSource?.threadId ?? previous?.threadId ?? randomUUID();
   const sizeBytes = Buffer.byteLength(text) + Buffer.byteLength(html);
 
-  const message = await writeMessage(transaction, {
+  const message = await writeMessage(transaction, mailboxId, {
     message: {
       ...columns,
-      mailboxId,
       threadId,
       to,
       cc,

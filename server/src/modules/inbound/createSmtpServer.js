@@ -8,6 +8,7 @@ import {SECOND_MS} from '@firmpost/common/units';
 import {SMTPServer} from 'smtp-server';
 import {splitAddress} from '../../mime/addresses.js';
 import {createDataReader} from './createDataReader.js';
+import {createMailboxDeliverer} from './createMailboxDeliverer.js';
 import {acceptRecipient, receiveMessage} from './receiveMessage.js';
 import {SmtpError} from './SmtpError.js';
 
@@ -57,6 +58,7 @@ function measureHandler(histogram, handleCommand) {
 export function createSmtpServer(context) {
   const {config, logger, metrics} = context;
   const readData = createDataReader();
+  const deliverToMailbox = createMailboxDeliverer(context);
   const recipientsByCommand = new WeakMap();
 
   async function handleRecipient(command) {
@@ -68,7 +70,7 @@ export function createSmtpServer(context) {
 
   function handleData(stream, {envelope, remoteAddress, hostNameAppearsAs}) {
     return readData(stream, raw =>
-      receiveMessage(context, raw, {
+      receiveMessage(context, deliverToMailbox, raw, {
         ip: remoteAddress,
         helo: hostNameAppearsAs,
         sender: envelope.mailFrom.address,

@@ -182,3 +182,32 @@ test('bytes that are not mail at all are still delivered', async () => {
     ['original.eml'],
   );
 });
+
+function createRawMessage(sender) {
+  return `From: ${sender}@external.example\r\nSubject: ${sender}\r\n\r\nHello\r\n`;
+}
+
+test('messages that arrive at once each get the folder for their own sender', async () => {
+  const owner = await server.createOwner();
+  await owner.client.post('/blocked-senders', {address: 'c@external.example'});
+
+  await Promise.all(
+    [...'abcde'].map(sender =>
+      deliverRaw([owner.address], createRawMessage(sender)),
+    ),
+  );
+
+  assert.deepEqual(await listSubjects(owner, {folder: 'spam'}), ['c']);
+});
+
+test('copies that arrive at once among other mail are stored once', async () => {
+  const owner = await server.createOwner();
+
+  await Promise.all(
+    [...'abbbcc'].map(sender =>
+      deliverRaw([owner.address], createRawMessage(sender)),
+    ),
+  );
+
+  assert.deepEqual((await listSubjects(owner)).sort(), ['a', 'b', 'c']);
+});

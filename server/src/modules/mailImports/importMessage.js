@@ -1,7 +1,7 @@
 import {escapeHtml} from '../../html/textConversion.js';
 import {muteLiveEvents} from '../../liveEvents.js';
-import {recordContacts} from '../contacts/index.js';
-import {isDuplicateMessageError, storeMessage} from '../messages/index.js';
+import {recordRecipients, recordSenders} from '../contacts/index.js';
+import {isDuplicateMessageError, storeMessages} from '../messages/index.js';
 import {assertStorageAvailable, runWithMailboxLock} from '../storage/index.js';
 import {mapLabels} from './mapLabels.js';
 import {
@@ -47,22 +47,19 @@ async function storeImportedMessage(
   parsedMessage,
   attributes,
 ) {
-  const {fromAddress, to, cc, bcc, text, isAutomatic} = parsedMessage;
+  const {to, cc, bcc, text} = parsedMessage;
   await assertStorageAvailable(transaction.db, mailboxId);
-  const message = await storeMessage(
+  const [message] = await storeMessages(
     muteLiveEvents(transaction),
     mailboxId,
-    parsedMessage,
-    attributes,
+    [{parsedMessage, attributes}],
   );
   if (message.state === 'draft') {
     await updateDraftHtml(transaction.db, message.id, toDraftHtml(text));
   } else if (message.state === 'sent') {
-    await recordContacts(transaction, message, [
-      ...new Set([...to, ...cc, ...bcc]),
-    ]);
-  } else if (message.folder !== 'spam' && !isAutomatic) {
-    await recordContacts(transaction, message, [fromAddress]);
+    await recordRecipients(transaction, message, [...to, ...cc, ...bcc]);
+  } else {
+    await recordSenders(transaction, mailboxId, [message]);
   }
 }
 

@@ -11,12 +11,12 @@ export {
 export {listRecipients} from './recipientQueries.js';
 export {refreshThreads} from './refreshThreads.js';
 export {registerRoutes} from './routes.js';
-export {isDuplicateMessageError, storeMessage} from './storeMessage.js';
+export {isDuplicateMessageError, storeMessages} from './storeMessages.js';
 export {
   serializeFollowUp,
   serializeSummary,
   SUMMARY_FIELDS,
 } from './summary.js';
-export {assignThread} from './threading.js';
+
 export {transferMail} from './transferMail.js';
 export {writeMessage} from './writeMessage.js';

@@ -1,9 +1,7 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
-import {isAnyOf, toExcludedColumns} from '../../db/expressions.js';
-import {prepareQuery} from '../../db/prepareQuery.js';
+import {isAnyOf} from '../../db/expressions.js';
 import {NotFoundError} from '../../errors.js';
-import {SUMMARY_FIELDS} from './summary.js';
 
 /** Spam and Trash are each viewed alone. Any other `folder`, or none, shows everything outside them. */
 export function isVisibleFromFolder(folder) {
@@ -91,64 +89,6 @@ export function listReadableMessages(db, mailboxId, threadId, folder) {
     .orderBy('receivedAt')
     .orderBy('id')
     .execute();
-}
-
-function upsertByMessageId(db, tableName, row) {
-  return db
-    .insertInto(tableName)
-    .values(row)
-    .onConflict(conflict =>
-      conflict.column('messageId').doUpdateSet(toExcludedColumns(row)),
-    );
-}
-
-const WRITTEN_MESSAGE_COLUMNS = [
-  ...SUMMARY_FIELDS,
-  'mailboxId',
-  'internetMessageId',
-  'followUpDueAt',
-  'followUpStatus',
-];
-
-const executeMessageUpsert = prepareQuery(
-  (db, message, content, {lexemeText}) => {
-    const {id: messageId, mailboxId, receivedAt} = message;
-    return db
-      .with('contentRow', query =>
-        upsertByMessageId(query, 'messageContents', {...content, messageId}),
-      )
-      .with('searchRow', query =>
-        upsertByMessageId(query, 'messageSearch', {
-          messageId,
-          mailboxId,
-          receivedAt,
-          searchVector: sql`array_to_tsvector(string_to_array(${lexemeText}, ' '))`,
-        }),
-      )
-      .insertInto('messages')
-      .values(message)
-      .onConflict(conflict =>
-        conflict
-          .column('id')
-          .doUpdateSet(toExcludedColumns(message))
-          .where('messages.mailboxId', '=', mailboxId),
-      )
-      .returning(WRITTEN_MESSAGE_COLUMNS);
-  },
-);
-
-/**
- * Writes a message's rows in one statement. Throws if its id belongs to another mailbox, and relies on
- * the resulting rollback to undo the other writes.
- */
-export async function upsertMessageRows(db, {message, content, lexemes}) {
-  const [row] = await executeMessageUpsert(db, message, content, {
-    lexemeText: lexemes.join(' '),
-  });
-  if (!row) {
-    throw new NotFoundError('Message', message.id);
-  }
-  return row;
 }
 
 /** Follow it with `refreshThreads`, under the mailbox lock. */

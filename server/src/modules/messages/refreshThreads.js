@@ -7,7 +7,7 @@ const MAX_EVENT_THREAD_COUNT = 100;
 /**
  * Ends every change to messages, under the mailbox lock: updates the summaries and counters of
  * `changedThreadIds`, adds `addedBytes` to the storage usage, and tells the mailbox's devices after the
- * commit. Resolves to `{hasOpenFollowUp}` for those threads.
+ * commit. Resolves to the ids of those threads that have an open follow-up.
  */
 export async function refreshThreads(
   transaction,
@@ -16,7 +16,7 @@ export async function refreshThreads(
   addedBytes = 0,
 ) {
   const threadIds = [...new Set(changedThreadIds)];
-  const followUps = await rebuildConversations(transaction.db, {
+  const followUpRows = await rebuildConversations(transaction.db, {
     mailboxId,
     threadIds,
     addedBytes,
@@ -25,5 +25,5 @@ export async function refreshThreads(
     topic: 'mail',
     ...(threadIds.length <= MAX_EVENT_THREAD_COUNT && {threadIds}),
   });
-  return {hasOpenFollowUp: followUps.length > 0};
+  return followUpRows.map(row => row.threadId);
 }

@@ -19,27 +19,10 @@ function selectRowsByKey(tableName, mailboxId, column, values) {
   `;
 }
 
-/**
- * Resolves to a `{threadId}` for each thread that `internetMessageIds` already belong to, sorted. The ids
- * that belong to none, and the message `messageId` if there is one, join the first of those threads. When
- * there is none, they join `newThreadId`.
- */
-export const insertThreadReferences = prepareQuery(
-  (db, {mailboxId, internetMessageIds, newThreadId, messageId = null}) => sql`
-    with known as (
-      select distinct thread_id
-      from (${selectRowsByKey('threadReferences', mailboxId, 'internetMessageId', sql`${internetMessageIds}::text[]`)}) as matches
-    ), chosen as (
-      select coalesce((select thread_id from known order by thread_id limit 1), ${newThreadId}) as thread_id
-    ), inserted as (
-      insert into thread_references (mailbox_id, internet_message_id, thread_id)
-      select ${mailboxId}, unnest(${internetMessageIds}::text[]), thread_id from chosen
-      on conflict do nothing
-    ), moved as (
-      update messages set thread_id = chosen.thread_id from chosen
-      where id = ${messageId} and messages.thread_id <> chosen.thread_id
-    )
-    select thread_id from known order by thread_id
+export const listThreadReferences = prepareQuery(
+  (db, {mailboxId, internetMessageIds}) => sql`
+    select internet_message_id, thread_id
+    from (${selectRowsByKey('threadReferences', mailboxId, 'internetMessageId', sql`${internetMessageIds}::text[]`)}) as known
   `,
 );
 
@@ -93,7 +76,7 @@ function selectConversationRows(threadMessages) {
 
 /**
  * Rebuilds the threads' conversation rows, and updates the folder counters and the storage usage. Resolves
- * to a `{followUpId}` for each of those rows that has an open follow-up.
+ * to a `{threadId}` for each of those rows that has an open follow-up.
  */
 export const rebuildConversations = prepareQuery(
   (db, {mailboxId, threadIds, addedBytes}) => {
@@ -143,7 +126,7 @@ export const rebuildConversations = prepareQuery(
         unread_count = folder_counters.unread_count + excluded.unread_count
     ),
     usage_row as (${buildUsageUpdate(db, mailboxId, addedBytes)})
-    select follow_up_id from new_rows where follow_up_id is not null
+    select thread_id from new_rows where follow_up_id is not null
   `;
   },
 );

@@ -1,35 +1,41 @@
+import {randomUUID} from 'node:crypto';
 import {refreshThreads} from './refreshThreads.js';
-import {insertThreadReferences, replaceThreadIds} from './threadQueries.js';
+import {listThreadReferences, replaceThreadIds} from './threadQueries.js';
+
+/** The Message-IDs that tie a message to its thread. */
+export function listThreadKeys({internetMessageId}, {referenceIds}) {
+  return [...referenceIds, internetMessageId].filter(Boolean);
+}
+
+async function mergeThreads(transaction, mailboxId, oldThreadIds, threadId) {
+  await replaceThreadIds(transaction.db, mailboxId, oldThreadIds, threadId);
+  await refreshThreads(transaction, mailboxId, oldThreadIds);
+}
 
 /**
- * Resolves to the thread of a message that has or refers to `internetMessageIds`, merging threads that
- * it links. Subjects play no part. `messageId` optionally names a stored message to move to that thread.
- * The caller holds the mailbox lock.
+ * Resolves to a thread id for each result of `listThreadKeys` in `keyLists`, merging the threads that a
+ * list links. Subjects play no part. The caller holds the mailbox lock, and then writes the messages.
  */
-export async function assignThread(
-  transaction,
-  mailboxId,
-  internetMessageIds,
-  newThreadId,
-  messageId,
-) {
-  const knownThreads = await insertThreadReferences(transaction.db, {
+export async function resolveThreadIds(transaction, mailboxId, keyLists) {
+  const references = await listThreadReferences(transaction.db, {
     mailboxId,
-    internetMessageIds: internetMessageIds.filter(Boolean),
-    newThreadId,
-    messageId,
+    internetMessageIds: [...new Set(keyLists.flat())],
   });
-  const [threadId = newThreadId, ...linkedThreadIds] = knownThreads.map(
-    row => row.threadId,
+  const threadIdsByKey = new Map(
+    references.map(row => [row.internetMessageId, row.threadId]),
   );
-  if (linkedThreadIds.length > 0) {
-    await replaceThreadIds(
-      transaction.db,
-      mailboxId,
-      linkedThreadIds,
-      threadId,
+
+  for (const keys of keyLists) {
+    const [threadId = randomUUID(), ...linkedThreadIds] = new Set(
+      keys.flatMap(key => threadIdsByKey.get(key) ?? []),
     );
-    await refreshThreads(transaction, mailboxId, linkedThreadIds);
+    if (linkedThreadIds.length > 0) {
+      await mergeThreads(transaction, mailboxId, linkedThreadIds, threadId);
+    }
+    const linkedKeys = [...threadIdsByKey.keys()].filter(key =>
+      linkedThreadIds.includes(threadIdsByKey.get(key)),
+    );
+    [...keys, ...linkedKeys].forEach(key => threadIdsByKey.set(key, threadId));
   }
-  return threadId;
+  return keyLists.map(([key]) => threadIdsByKey.get(key) ?? randomUUID());
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import fc from 'fast-check';
 import {assertMailboxConsistent} from '../../../test/support/consistency.js';
 import {
   listConversations,
@@ -7,6 +8,8 @@ import {
   sendMessage,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
+import {parseMessage} from '../../mime/parseMessage.js';
+import {storeMessages} from './storeMessages.js';
 
 const server = await startTestServer();
 
@@ -70,4 +73,49 @@ test('a reference to mail in another mailbox joins nothing there', async () => {
   });
 
   assert.notEqual(reply.threadId, original.threadId);
+});
+
+/** A message `{name, referenceNames}` has the Message-ID `<name@external.example>`. */
+async function storeBatch({mailboxId}, messages) {
+  const toMessageId = name => `<${name}@external.example>`;
+  const entries = [];
+  for (const {name, referenceNames} of messages) {
+    const raw = `Subject: ${name}\r\nMessage-ID: ${toMessageId(name)}\r\nReferences: ${referenceNames.map(toMessageId).join(' ')}\r\n\r\nHello`;
+    entries.push({
+      parsedMessage: await parseMessage(Buffer.from(raw)),
+      attributes: {folder: 'inbox', receivedAt: new Date()},
+    });
+  }
+  await storeMessages(server.context, mailboxId, entries);
+}
+
+async function storeBatches(batches) {
+  const owner = await server.createOwner();
+  for (const batch of batches) {
+    await storeBatch(owner, batch);
+  }
+  await assertMailboxConsistent(server, owner);
+  return (await listMessageCounts(owner)).sort();
+}
+
+test('messages stored in batches form the same conversations as one by one', async () => {
+  const referenceNames = fc.array(fc.nat(11), {maxLength: 2});
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(referenceNames, {minLength: 10, maxLength: 10}),
+      async nameLists => {
+        const messages = nameLists.map((names, name) => ({
+          name,
+          referenceNames: names,
+        }));
+
+        assert.deepEqual(
+          await storeBatches([messages.slice(0, 4), messages.slice(4)]),
+          await storeBatches(messages.map(message => [message])),
+        );
+      },
+    ),
+    {seed: 1, numRuns: 10},
+  );
 });

@@ -9,7 +9,7 @@ import {
   readMessage,
   receiveMessage,
   sendMessage,
-  storeMessages,
+  seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 import {SEARCH_BATCH_SIZE, transferMail} from './transferMail.js';
@@ -88,7 +88,7 @@ test('transferMail keeps the record of a partly delivered message', async () => 
 
 test('transferred mail beyond the first batch can be found once the job has run', async () => {
   const {source, target, runTransfer} = await createTransfer();
-  await storeMessages(server, source, [
+  await seedMessages(server, source, [
     {subject: 'Walnut'},
     ...Array(SEARCH_BATCH_SIZE).fill({subject: 'Oak'}),
   ]);

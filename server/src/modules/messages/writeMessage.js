@@ -2,17 +2,14 @@ import {insertAttachmentLinks} from '../attachments/index.js';
 import {listMessageLexemes} from '../search/index.js';
 import {addStorageUsage} from '../storage/index.js';
 import {createSnippet} from './createSnippet.js';
-import {upsertMessageRows} from './queries.js';
+import {listThreadKeys} from './threading.js';
+import {upsertMessageRows} from './writeQueries.js';
 
-/**
- * Inserts or replaces a message, deriving its snippet, attachment summary and search vector. `message`
- * and `content` hold columns of `messages` and `message_contents`.
- */
-export async function writeMessageRows(db, {message, content, attachments}) {
+function deriveRows({message, content, attachments}) {
   const fileNames = attachments
     .filter(attachment => !attachment.isInline)
     .map(attachment => attachment.name);
-  const row = await upsertMessageRows(db, {
+  return {
     message: {
       ...message,
       snippet: createSnippet(content.text),
@@ -21,14 +18,26 @@ export async function writeMessageRows(db, {message, content, attachments}) {
     },
     content: {...content, sanitizedBody: null, sanitizerVersion: null},
     lexemes: listMessageLexemes(message, content.text, fileNames),
-  });
-  await insertAttachmentLinks(db, row.id, attachments);
-  return row;
+    threadKeys: listThreadKeys(message, content),
+  };
 }
 
-/** Like `writeMessageRows`, and adds `addedBytes` to the storage usage. The caller holds the mailbox lock. */
-export async function writeMessage({db}, {addedBytes, ...parts}) {
-  const row = await writeMessageRows(db, parts);
-  await addStorageUsage(db, row.mailboxId, addedBytes);
+/**
+ * Inserts or replaces messages, deriving their snippets, attachment summaries, search vectors and thread
+ * references. Each entry is `{message, content, attachments}`, with columns of `messages` and
+ * `message_contents`. Resolves to the rows in the same order. The caller holds the mailbox lock.
+ */
+export async function writeMessageRows(db, mailboxId, entries) {
+  const rows = await upsertMessageRows(db, mailboxId, entries.map(deriveRows));
+  for (const {message, attachments} of entries) {
+    await insertAttachmentLinks(db, message.id, attachments);
+  }
+  return rows;
+}
+
+/** Like `writeMessageRows` for one entry, and adds `addedBytes` to the storage usage. */
+export async function writeMessage({db}, mailboxId, {addedBytes, ...entry}) {
+  const [row] = await writeMessageRows(db, mailboxId, [entry]);
+  await addStorageUsage(db, mailboxId, addedBytes);
   return row;
 }

@@ -1,4 +1,4 @@
-import {deleteContacts, recordContacts} from '../contacts/index.js';
+import {deleteContacts, recordRecipients} from '../contacts/index.js';
 import {
   listRecipients,
   refreshThreads,
@@ -72,7 +72,7 @@ export async function recordDeliveryResults(context, message, results) {
       await reportFailures(transaction, message, newFailures, recipients);
     }
 
-    await recordContacts(
+    await recordRecipients(
       transaction,
       message,
       listAddresses(results.filter(result => result.status === 'accepted')),

@@ -7,7 +7,7 @@ import {addMilliseconds} from '../../time.js';
 import {concealRealAddresses} from '../aliases/index.js';
 import {resolveDraft, writeDraft} from '../drafts/index.js';
 import {assertFollowUpTime} from '../followUps/index.js';
-import {assignThread, serializeSummary} from '../messages/index.js';
+import {serializeSummary} from '../messages/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {composeBody} from './composeBody.js';
 import {insertRecipients} from './deliveryQueries.js';
@@ -57,12 +57,6 @@ async function queueMessage(transaction, {draft, body}, idempotencyKey) {
       sendRequestId,
       internetMessageId: `<${sendRequestId}@${identity.domainName}>`,
     },
-  );
-  await assignThread(
-    transaction,
-    mailboxId,
-    [message.internetMessageId],
-    message.threadId,
   );
   await insertRecipients(
     db,

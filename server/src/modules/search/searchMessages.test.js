@@ -5,7 +5,7 @@ import {
   listAllPages,
   listSubjects,
   receiveMessage,
-  storeMessages,
+  seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 
@@ -88,7 +88,7 @@ test('a search applies the list filter', async () => {
 test('a thread that matches on two pages is listed once', async () => {
   const user = await server.createOwner();
   const threaded = {subject: 'Oak', references: '<root@external.example>'};
-  await storeMessages(server, user, [
+  await seedMessages(server, user, [
     threaded,
     ...Array(55).fill({subject: 'Oak'}),
     threaded,

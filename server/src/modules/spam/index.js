@@ -1,3 +1,3 @@
-export {findSpamReason} from './findSpamReason.js';
+export {listSpamReasons} from './listSpamReasons.js';
 export {registerRoutes} from './routes.js';
 export {setSenderRule} from './senderRules.js';

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {isAnyOf} from '../../db/expressions.js';
 import {prepareQuery} from '../../db/prepareQuery.js';
 
@@ -17,17 +18,17 @@ export async function upsertSpamSettings(db, mailboxId, settings) {
     .execute();
 }
 
-/** Resolves to one `{sensitivity, action}`, either of which is `null` when it has not been set. */
-export const selectSenderPolicy = prepareQuery((db, {mailboxId, address}) => {
-  const selectColumn = (tableName, column) =>
-    db.selectFrom(tableName).select(column).where('mailboxId', '=', mailboxId);
-  return db.selectNoFrom([
-    selectColumn('spamSettings', 'sensitivity').as('sensitivity'),
-    selectColumn('senderRules', 'action')
-      .where('address', '=', address)
-      .as('action'),
-  ]);
-});
+/** Resolves to one `{sensitivity, actions}`, with an action for each address. What is not set is `null`. */
+export const selectSenderPolicy = prepareQuery(
+  (db, {mailboxId, addresses}) => sql`
+    select
+      (select sensitivity from spam_settings where mailbox_id = ${mailboxId}) as sensitivity,
+      array(
+        select (select action from sender_rules where mailbox_id = ${mailboxId} and address = sender)
+        from unnest((select ${addresses}::text[])) as sender
+      ) as actions
+  `,
+);
 
 export function listSenderRuleRows(
   db,

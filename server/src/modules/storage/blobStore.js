@@ -31,9 +31,12 @@ export async function createBlob(db, mailboxId) {
   return id;
 }
 
-/** Fills a new blob from a stream or an array of buffers, and resolves to its size in bytes. */
-export async function writeBlobChunks(db, blobId, buffers) {
-  let byteCount = 0;
+/**
+ * Fills a new blob from a stream or an array of buffers, and resolves to its size in bytes. `byteOffset`
+ * is the size of the full chunks that it has already.
+ */
+export async function writeBlobChunks(db, blobId, buffers, byteOffset = 0) {
+  let byteCount = byteOffset;
   for await (const bytes of splitIntoChunks(buffers)) {
     await db
       .insertInto('blobChunks')
@@ -44,23 +47,41 @@ export async function writeBlobChunks(db, blobId, buffers) {
   return byteCount;
 }
 
-const insertSingleChunkBlob = prepareQuery((db, {id, mailboxId, bytes}) =>
+const insertBlobsWithChunks = prepareQuery((db, blobs, chunks) =>
   db
-    .with('blobRow', query => query.insertInto('blobs').values({id, mailboxId}))
+    .with('blobRows', query => query.insertInto('blobs').values(blobs))
     .insertInto('blobChunks')
-    .values({blobId: id, chunkIndex: 0, bytes}),
+    .values(chunks),
 );
 
-export async function storeBlob(db, mailboxId, content) {
-  if (content.length >= CHUNK_BYTES) {
-    const blobId = await createBlob(db, mailboxId);
-    await writeBlobChunks(db, blobId, [content]);
-    return blobId;
+/** Resolves to a blob id for each of a few buffers. Most mail fits one chunk, and takes one round trip. */
+export async function storeBlobs(db, mailboxId, contents) {
+  const blobIds = contents.map(() => randomUUID());
+  await insertBlobsWithChunks(
+    db,
+    blobIds.map(id => ({id, mailboxId})),
+    contents.map((content, index) => ({
+      blobId: blobIds[index],
+      chunkIndex: 0,
+      bytes: content.subarray(0, CHUNK_BYTES),
+    })),
+  );
+  for (const [index, content] of contents.entries()) {
+    if (content.length >= CHUNK_BYTES) {
+      await writeBlobChunks(
+        db,
+        blobIds[index],
+        [content.subarray(CHUNK_BYTES)],
+        CHUNK_BYTES,
+      );
+    }
   }
-  // Most mail fits one chunk, which needs only one round trip.
-  const id = randomUUID();
-  await insertSingleChunkBlob(db, {id, mailboxId, bytes: content});
-  return id;
+  return blobIds;
+}
+
+export async function storeBlob(db, mailboxId, content) {
+  const [blobId] = await storeBlobs(db, mailboxId, [content]);
+  return blobId;
 }
 
 /** Yields non-empty chunks, holding no connection between them. Throws if the blob is deleted. */

@@ -3,6 +3,7 @@ export {
   deleteBlobs,
   readBlob,
   storeBlob,
+  storeBlobs,
   writeBlobChunks,
 } from './blobStore.js';
 export {runWithMailboxLock} from './mailboxLock.js';

@@ -75,7 +75,7 @@ function runRemoval(
   });
 }
 
-/** A delivery writes its rows before it takes the mailbox lock, so the two can deadlock. */
+/** A delivery writes its files before it takes the mailbox lock, so the two can deadlock. */
 export function removeTeammate(context, caller, mailboxId, options) {
   return retryOnDeadlock(() => runRemoval(context, caller, mailboxId, options));
 }

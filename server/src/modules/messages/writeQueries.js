@@ -1,0 +1,90 @@
+import {sql} from 'kysely';
+import {toExcludedColumns} from '../../db/expressions.js';
+import {prepareQuery} from '../../db/prepareQuery.js';
+import {NotFoundError} from '../../errors.js';
+import {SUMMARY_FIELDS} from './summary.js';
+
+const RETURNED_COLUMNS = [
+  ...SUMMARY_FIELDS,
+  'mailboxId',
+  'internetMessageId',
+  'followUpDueAt',
+  'followUpStatus',
+];
+
+function upsertByMessageId(db, tableName, rows) {
+  return db
+    .insertInto(tableName)
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.column('messageId').doUpdateSet(toExcludedColumns(rows[0])),
+    );
+}
+
+function toSearchRow({lexemeText, ...columns}) {
+  return {
+    ...columns,
+    searchVector: sql`array_to_tsvector(string_to_array(${lexemeText}, ' '))`,
+  };
+}
+
+function insertThreadReferences({mailboxId, internetMessageIds, threadIds}) {
+  return sql`(
+    insert into thread_references (mailbox_id, internet_message_id, thread_id)
+    select ${mailboxId}, * from unnest(${internetMessageIds}::text[], ${threadIds}::uuid[])
+    on conflict do nothing
+  )`;
+}
+
+const executeMessageUpsert = prepareQuery(
+  (db, messages, contents, searchTexts, references) =>
+    db
+      .with('contentRows', query =>
+        upsertByMessageId(query, 'messageContents', contents),
+      )
+      .with('searchRows', query =>
+        upsertByMessageId(query, 'messageSearch', searchTexts.map(toSearchRow)),
+      )
+      .with('referenceRows', () => insertThreadReferences(references))
+      .insertInto('messages')
+      .values(messages)
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(toExcludedColumns(messages[0]))
+          .whereRef('messages.mailboxId', '=', 'excluded.mailboxId'),
+      )
+      .returning(RETURNED_COLUMNS),
+);
+
+/**
+ * Writes each `{message, content, lexemes, threadKeys}` in one statement. Throws if an id belongs to
+ * another mailbox, and relies on the resulting rollback to undo the other writes.
+ */
+export async function upsertMessageRows(db, mailboxId, entries) {
+  const rows = await executeMessageUpsert(
+    db,
+    entries.map(({message}) => ({...message, mailboxId})),
+    entries.map(({message, content}) => ({...content, messageId: message.id})),
+    entries.map(({message, lexemes}) => ({
+      messageId: message.id,
+      mailboxId,
+      receivedAt: message.receivedAt,
+      lexemeText: lexemes.join(' '),
+    })),
+    {
+      mailboxId,
+      internetMessageIds: entries.flatMap(entry => entry.threadKeys),
+      threadIds: entries.flatMap(({message, threadKeys}) =>
+        threadKeys.map(() => message.threadId),
+      ),
+    },
+  );
+  return entries.map(({message}) => {
+    const row = rows.find(({id}) => id === message.id);
+    if (!row) {
+      throw new NotFoundError('Message', message.id);
+    }
+    return row;
+  });
+}
