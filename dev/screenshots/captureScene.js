@@ -2,7 +2,7 @@ import path from 'node:path';
 import {collectConsoleProblems, createAppDriver} from '../preview/browser.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
-const DESKTOP_SIZE = {width: 1440, height: 900};
+const DESKTOP_VIEWPORT = {width: 1440, height: 900};
 const ACTION_TIMEOUT_MS = 15_000;
 
 function waitForPaint(page) {
@@ -14,32 +14,34 @@ function waitForPaint(page) {
   });
 }
 
-async function saveScreenshots(page, baseName) {
-  const {width, height} = page.viewportSize();
+/** Saves the app in every viewport and both themes, and ends in the first viewport. */
+async function saveScreenshots(page, baseName, viewports) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({colorScheme});
-    await waitForPaint(page);
-    await page.screenshot({
-      path: path.join(
-        OUTPUT_DIRECTORY,
-        `${width}x${height}`,
-        `${baseName}-${colorScheme}.png`,
-      ),
-    });
+    for (const viewport of viewports.toReversed()) {
+      await page.setViewportSize(viewport);
+      await waitForPaint(page);
+      await page.screenshot({
+        path: path.join(
+          OUTPUT_DIRECTORY,
+          `${viewport.width}x${viewport.height}`,
+          `${baseName}-${colorScheme}.png`,
+        ),
+      });
+    }
   }
 }
 
-/** Saves the whole of a public web page at phone and desktop width. */
-async function savePageScreenshots(page, baseName) {
-  const phoneSize = page.viewportSize();
-  for (const size of [DESKTOP_SIZE, phoneSize]) {
-    await page.setViewportSize(size);
+/** Saves the whole of a public web page at desktop width and in every viewport. */
+async function savePageScreenshots(page, baseName, viewports) {
+  for (const viewport of [DESKTOP_VIEWPORT, ...viewports.toReversed()]) {
+    await page.setViewportSize(viewport);
     await page.screenshot({
       fullPage: true,
       path: path.join(
         OUTPUT_DIRECTORY,
         'pages',
-        `${baseName}-${size.width}.png`,
+        `${baseName}-${viewport.width}.png`,
       ),
     });
   }
@@ -48,12 +50,13 @@ async function savePageScreenshots(page, baseName) {
 /** Runs a scene in a new page and captures its last state. Returns its errors and console warnings. */
 export async function captureScene(
   {area, name, runScene},
-  {context, preview, ...helpers},
+  {context, preview, viewports, ...helpers},
 ) {
   const page = await context.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const problems = collectConsoleProblems(page);
-  const captureStep = stepName => saveScreenshots(page, `${area}-${stepName}`);
+  const captureStep = stepName =>
+    saveScreenshots(page, `${area}-${stepName}`, viewports);
 
   try {
     await runScene({
@@ -61,7 +64,8 @@ export async function captureScene(
       page,
       app: createAppDriver(page, preview),
       captureStep,
-      capturePage: pageName => savePageScreenshots(page, `${area}-${pageName}`),
+      capturePage: pageName =>
+        savePageScreenshots(page, `${area}-${pageName}`, viewports),
     });
   } catch (error) {
     problems.push(error.message);

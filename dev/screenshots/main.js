@@ -1,12 +1,14 @@
 /**
  * Captures the scenes in scenes/, light and dark, into screenshots/<size>/.
  *
- *   npm run screenshots -- [--size 320x568]... [area | area/scene | scene]...
+ *   npm run screenshots -- [--size 320x568]... [--scale 1] [area | area/scene | scene]...
  *
+ * A scene runs once, at the first size, and each capture resizes the page for the others.
  * A scenes file exports `scenes`, async functions by name. Each leaves the app in the state to
  * capture, and receives `{app, page, server, signInDemoUser, captureStep}`.
  */
 import {readdirSync, readFileSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {chromium} from '@playwright/test';
@@ -16,6 +18,7 @@ import {findChromium} from '../preview/browser.js';
 import {startPreviewServer} from '../preview/previewServer.js';
 import {captureScene} from './captureScene.js';
 
+const WORKER_COUNT = Math.ceil(availableParallelism() / 2);
 const SCENES_URL = new URL('scenes/', import.meta.url);
 const LOGINS = JSON.parse(
   readFileSync(new URL('../seed/logins.json', import.meta.url), 'utf8'),
@@ -55,7 +58,10 @@ function parseViewport(size) {
 
 const {values: flags, positionals: filters} = parseArgs({
   allowPositionals: true,
-  options: {size: {type: 'string', multiple: true, default: ['390x844']}},
+  options: {
+    size: {type: 'string', multiple: true, default: ['390x844', '320x568']},
+    scale: {type: 'string', default: '2'},
+  },
 });
 const viewports = flags.size.map(parseViewport);
 const scenes = await loadScenes(filters);
@@ -75,18 +81,21 @@ async function signInDemoUser(role = 'admin') {
   return {address: email, password, session};
 }
 
-for (const viewport of viewports) {
+/** Captures scenes from the shared `queue` until it is empty. Each worker has its own storage. */
+async function runWorker(queue) {
   const context = await browser.newContext({
-    viewport,
-    deviceScaleFactor: 2,
+    viewport: viewports[0],
+    deviceScaleFactor: Number(flags.scale),
     locale: 'en-GB',
     reducedMotion: 'reduce',
     permissions: ['clipboard-write'],
   });
-  for (const scene of scenes) {
+  while (queue.length > 0) {
+    const scene = queue.shift();
     const problems = await captureScene(scene, {
       context,
       preview,
+      viewports,
       server,
       signInDemoUser,
     });
@@ -101,4 +110,5 @@ for (const viewport of viewports) {
   await context.close();
 }
 
+await Promise.all(Array.from({length: WORKER_COUNT}, () => runWorker(scenes)));
 await Promise.all([browser.close(), preview.close(), serverProcess.stop()]);

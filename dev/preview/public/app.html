@@ -43,6 +43,30 @@
         min-width: 0;
         outline: none;
       }
+      /* On a phone, text in a row keeps its width unless a style lets it shrink. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        max-width: 100%;
+      }
+      /* The track and thumb of a switch, at the size that iOS draws them. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+      }
+      div:has(+ div + input[role='switch']) {
+        height: 100% !important;
+        border-radius: 16px !important;
+      }
+      div:has(+ input[role='switch']) {
+        left: 0 !important;
+        width: 27px !important;
+        height: 27px !important;
+        margin: 2px !important;
+        background: #fff !important;
+      }
+      div:has(+ input[role='switch']:checked) {
+        left: 20px !important;
+      }
       /* FlashList measures a display: none screen as empty, and then mounts every row. */
       #root div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -3,12 +3,13 @@ import {
   enableBookingPage,
   listFreeSlots,
 } from '../../samples/booking.js';
-import {findConversation, openInbox, waitForModal} from '../mailActions.js';
-
-async function openBusinessTab({app}, user) {
-  await app.openApp(user);
-  await app.pressControl('Business', 'tab');
-}
+import {
+  findConversation,
+  holdRequests,
+  openBusinessTab,
+  openInbox,
+  waitForModal,
+} from '../sceneActions.js';
 
 export const scenes = {
   async upcoming(context) {
@@ -20,17 +21,40 @@ export const scenes = {
     await app.waitForText('Next free time');
     await captureStep('settings');
     await app.getField('Link name').scrollIntoViewIfNeeded();
-    await captureStep('days-off');
+    await captureStep('daysOff');
     await app.pressControl('Time zone');
     await app.getControl('London', 'radio').waitFor();
     await waitForModal(context);
-    await captureStep('time-zone');
+    await captureStep('timeZone');
     await app.pressControl('Dismiss');
     await app.pressControl('Upcoming bookings');
     await app.getControl('Sam Achebe').waitFor();
   },
 
-  async away(context) {
+  async error(context) {
+    const {app, server, captureStep} = context;
+    const failRequests = await holdRequests(context, '**/booking-page?*');
+    await openBusinessTab(context, await server.createOwner());
+    await app.pressControl('Booking page');
+    await captureStep('loading');
+    await failRequests();
+    await app.waitForText('Couldn’t load your booking page');
+  },
+
+  async invalidHours(context) {
+    const {app, page, server, captureStep} = context;
+    await openBusinessTab(context, await server.createOwner());
+    await app.pressControl('Booking page');
+    await app.pressControl('Monday, end 1');
+    await page.getByTestId('date-time-picker').fill('07:00');
+    await waitForModal(context);
+    await captureStep('timePicker');
+    await app.pressControl('Done');
+    await app.pressControl('Save');
+    await page.getByRole('alert').first().waitFor();
+  },
+
+  async outOfOffice(context) {
     const {app} = context;
     await openBusinessTab(context, await context.signInDemoUser());
     await app.pressControl('Away');
@@ -47,7 +71,7 @@ export const scenes = {
     await app.pressControl('Propose times');
     await page.getByRole('checkbox').first().click();
     await waitForModal(context);
-    await captureStep('propose-times');
+    await captureStep('proposeTimes');
     await app.pressControl('Add 1 time');
     await app.waitForText('New message');
   },
@@ -92,7 +116,7 @@ export const scenes = {
     await page.goto(`${bookingPage.url}?start=${start}`);
     await capturePage('taken');
     for (const [name, settings] of [
-      ['no-times', {windows: []}],
+      ['noTimes', {windows: []}],
       ['off', {enabled: false}],
     ]) {
       await page.goto((await enableBookingPage(server, owner, settings)).url);

@@ -1,5 +1,11 @@
 import {createIcs} from '../../samples/invitations.js';
-import {findConversation, openInbox, waitForModal} from '../mailActions.js';
+import {
+  chooseFile,
+  findConversation,
+  holdRequests,
+  openInbox,
+  waitForModal,
+} from '../sceneActions.js';
 
 async function openCalendar({app, signInDemoUser}) {
   await app.openApp(await signInDemoUser());
@@ -72,38 +78,40 @@ export const scenes = {
     await waitForModal(context, 'All events');
   },
 
-  async error({app, page, server, captureStep}) {
-    const routes = [];
-    await page.route('**/events?*', route => routes.push(route));
+  async error(context) {
+    const {app, server, captureStep} = context;
+    const failRequests = await holdRequests(context, '**/events?*');
     await app.openApp(await server.createOwner());
     await app.pressControl('Calendar', 'tab');
     await app.getControl('Loading', 'progressbar').waitFor();
     await captureStep('loading');
-    const failRequest = route => route.fulfill({status: 500});
-    await page.route('**/events?*', failRequest);
-    await Promise.all(routes.map(failRequest));
+    await failRequests();
     await app.waitForText('Couldn’t load your events');
   },
 
-  async import(context) {
-    const {app, page} = context;
+  async importFailed(context) {
+    const {app, server, captureStep} = context;
     const content = createIcs([
       ['SUMMARY:Opening day', 'DTSTART:20190401T090000Z'],
       ['SUMMARY:Stocktake'],
     ]);
-    await openCalendar(context);
+    const importFile = () =>
+      chooseFile(context, 'Import a calendar file', 'old.ics', content);
+    await app.openApp(await server.createOwner());
+    await app.pressControl('Calendar', 'tab');
     await app.pressControl('Calendars');
     await app.pressControl('Import and export');
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      app.pressControl('Import a calendar file'),
-    ]);
-    await chooser.setFiles({
-      name: 'old.ics',
-      mimeType: 'text/calendar',
-      buffer: Buffer.from(content),
-    });
+    await app.waitForText('Import a calendar file');
+    await captureStep('transfer');
+    await importFile();
     await app.waitForText('Stocktake');
+    await captureStep('importDone');
+    const failRequests = await holdRequests(context, '**/imports/ics?*');
+    await importFile();
+    await app.waitForText('Uploading your file');
+    await captureStep('importUploading');
+    await failRequests();
+    await app.waitForText('Something went wrong');
   },
 
   async offline({app, page, server}) {

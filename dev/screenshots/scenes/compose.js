@@ -1,15 +1,7 @@
-import {openInbox, waitForModal} from '../mailActions.js';
+import {chooseFile, openInbox, waitForModal} from '../sceneActions.js';
 
-async function attachFile({app, page}, name) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.pressControl('Attach a file');
-  await (
-    await fileChooser
-  ).setFiles({
-    name,
-    mimeType: 'application/pdf',
-    buffer: Buffer.alloc(1_300_000),
-  });
+function attachFile(context, name) {
+  return chooseFile(context, 'Attach a file', name, Buffer.alloc(1_300_000));
 }
 
 async function writeProposal({app, page}) {
@@ -57,7 +49,7 @@ export const scenes = {
     await writeProposal(context);
     await app.pressControl('Send later');
     await waitForModal(context);
-    await captureStep('send-later');
+    await captureStep('sendLater');
     await app.pressControl('Dismiss');
     await app.pressControl('Send');
     await waitForModal(context, 'Undo');

@@ -5,7 +5,7 @@ import {
   openFolder,
   openInbox,
   waitForModal,
-} from '../mailActions.js';
+} from '../sceneActions.js';
 
 function createSearchScene(subject) {
   return async context => {

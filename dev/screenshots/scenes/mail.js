@@ -1,4 +1,4 @@
-import {getRow, openFolder, openInbox, waitForModal} from '../mailActions.js';
+import {getRow, openFolder, openInbox, waitForModal} from '../sceneActions.js';
 
 const LIST_URL_PATTERN = /\/messages\?/;
 
@@ -14,7 +14,7 @@ export const scenes = {
     }
     await context.app.pressControl('Empty Trash');
     await waitForModal(context, 'Cancel');
-    await context.captureStep('empty-trash');
+    await context.captureStep('emptyTrash');
     await context.app.pressControl('Cancel');
     await context.app.pressControl(/choose a folder$/);
     await waitForModal(context);
@@ -39,10 +39,10 @@ export const scenes = {
     await openInbox(context);
     await app.pressControl('Search mail');
     await app.waitForText('From someone');
-    await captureStep('search-start');
+    await captureStep('searchStart');
     await app.fillField('Search', 'zeppelin');
     await app.waitForText('No matches');
-    await captureStep('search-empty');
+    await captureStep('searchEmpty');
     await app.fillField('Search', 'oak');
     await getRow(context, '').waitFor();
   },

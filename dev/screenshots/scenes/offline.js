@@ -1,4 +1,4 @@
-import {getRow, openInbox, waitForModal} from '../mailActions.js';
+import {getRow, openInbox, waitForModal} from '../sceneActions.js';
 
 async function openOffline(context) {
   await openInbox(context);
@@ -8,7 +8,7 @@ async function openOffline(context) {
 }
 
 export const scenes = {
-  async 'sign-out'(context) {
+  async signOut(context) {
     const {app, captureStep} = context;
     await openOffline(context);
     await app.pressControl('Compose');

@@ -44,7 +44,7 @@ export const scenes = {
     await app.waitForText('will be deleted');
   },
 
-  async loadFailed({app, page, signInDemoUser}) {
+  async loadError({app, page, signInDemoUser}) {
     await page.route('**/me', route => route.abort());
     await app.openApp(await signInDemoUser());
     await app.waitForText('Couldn’t open your account');

@@ -1,4 +1,5 @@
 import {errorMessages} from '@firmpost/common/messages/index';
+import {chooseFile, holdRequests} from '../sceneActions.js';
 
 const MBOX = ['Quote', 'Invoice', 'Invoice']
   .map(
@@ -41,15 +42,7 @@ export const scenes = {
     await openSetting({app, server}, 'Import mail');
     await app.waitForText('Bring your old mail');
     await captureStep('importEmpty');
-    const fileChooser = page.waitForEvent('filechooser');
-    await app.pressControl('From an mbox file');
-    await (
-      await fileChooser
-    ).setFiles({
-      name: 'Inbox.mbox',
-      mimeType: 'application/mbox',
-      buffer: Buffer.from(MBOX),
-    });
+    await chooseFile({app, page}, 'From an mbox file', 'Inbox.mbox', MBOX);
     await app.waitForText('Finished');
     await captureStep('importDone');
     await app.pressControl('From another account');
@@ -73,6 +66,28 @@ export const scenes = {
     await captureStep('importRunning');
     await app.pressControl('Stop');
     await app.waitForText('Stop this import?');
+  },
+
+  async uploadError(context) {
+    const {app, captureStep} = context;
+    const failRequests = await holdRequests(context, '**/imports/mbox');
+    await openSetting(context, 'Import mail');
+    await chooseFile(context, 'From an mbox file', 'All mail.mbox', MBOX);
+    await app.waitForText('Keep this screen open');
+    await captureStep('uploading');
+    await failRequests();
+    await app.waitForText('Something went wrong');
+  },
+
+  async exportFailed(context) {
+    const {app, captureStep} = context;
+    const failRequests = await holdRequests(context, '**/me/export');
+    await openSetting(context, 'Export my data');
+    await app.pressControl('Download my data');
+    await app.waitForText('Keep this screen open');
+    await captureStep('downloading');
+    await failRequests();
+    await app.waitForText('Something went wrong');
   },
 
   async exportDone({app, server, captureStep}) {

@@ -1,4 +1,4 @@
-import {waitForModal} from '../mailActions.js';
+import {waitForModal} from '../sceneActions.js';
 
 export const scenes = {
   async blocked(context) {

@@ -32,7 +32,7 @@ export const scenes = {
     await app.waitForText('shown only once');
   },
 
-  async unprovenDomain({app, server}) {
+  async unverifiedDomain({app, server}) {
     await openTeam(app, await server.createOwner({publishedKinds: []}));
   },
 };

@@ -4,7 +4,7 @@ import {
   SAMPLE_WEBSITE,
   publishWebsite,
 } from '../../samples/websites.js';
-import {waitForModal} from '../mailActions.js';
+import {waitForModal} from '../sceneActions.js';
 
 const CONTENTS = {
   full: SAMPLE_WEBSITE,

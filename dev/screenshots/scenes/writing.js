@@ -1,4 +1,4 @@
-import {openInbox, waitForModal} from '../mailActions.js';
+import {openInbox, waitForModal} from '../sceneActions.js';
 
 async function openBusinessRow({app}, user, name) {
   await app.openApp(user);
@@ -11,10 +11,10 @@ export const scenes = {
     const {app, page, captureStep} = context;
     await openBusinessRow(context, await context.signInDemoUser(), 'Templates');
     await app.getControl(/invoice/i).waitFor();
-    await captureStep('templates-list');
+    await captureStep('templatesList');
     await app.pressControl(/invoice/i);
     await page.frameLocator('iframe').locator('message-frame[style]').waitFor();
-    await captureStep('templates-preloaded');
+    await captureStep('templatesPreloaded');
     await app.pressControl('Make a copy');
     await app.getField('Template name').waitFor();
   },
@@ -27,11 +27,11 @@ export const scenes = {
       'Signatures',
     );
     await app.waitForText('Default');
-    await captureStep('signatures-list');
+    await captureStep('signaturesList');
     await app.pressControl(/^Edit the Classic/);
     for (const layout of ['Classic', 'Centered', 'Banner', 'Minimal']) {
       await app.pressControl(layout, 'radio');
-      await captureStep(`signatures-${layout.toLowerCase()}`);
+      await captureStep(`signature${layout}`);
     }
     await app.getText('Use by default').scrollIntoViewIfNeeded();
   },
@@ -40,7 +40,7 @@ export const scenes = {
     const {app, captureStep} = context;
     await openBusinessRow(context, await context.signInDemoUser(), 'Aliases');
     await app.waitForText('Delivers to');
-    await captureStep('aliases-list');
+    await captureStep('aliasesList');
     await app.pressControl('New alias');
     await app.fillField('Address', 'tom');
     await app.pressControl('Create alias');
@@ -51,10 +51,10 @@ export const scenes = {
     const {app, server, captureStep} = context;
     await openBusinessRow(context, await server.createOwner(), 'Aliases');
     await app.waitForText('One inbox');
-    await captureStep('aliases-empty');
+    await captureStep('aliasesEmpty');
     await app.pressControl('Back');
     await app.pressControl('Signatures');
-    await captureStep('signatures-empty');
+    await captureStep('signaturesEmpty');
     await app.pressControl('Back');
     await app.pressControl('Templates');
     await app.pressControl('Mine', 'tab');
@@ -72,7 +72,7 @@ export const scenes = {
     await app.pressControl('In 3 days');
     await app.pressControl('Insert a template');
     await waitForModal(context);
-    await captureStep('insert-template');
+    await captureStep('insertTemplate');
     await app.pressControl(/invoice/i);
     await app.getControl('Dismiss').waitFor({state: 'hidden'});
     await captureStep('compose');

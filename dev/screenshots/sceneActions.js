@@ -10,6 +10,35 @@ export async function openInbox(context) {
   await getRow(context, 'Kitchen refit').waitFor();
 }
 
+export async function openBusinessTab({app}, user) {
+  await app.openApp(user);
+  await app.pressControl('Business', 'tab');
+}
+
+/** Presses `controlName` and answers the file dialog with a file `name` that holds `content`. */
+export async function chooseFile({app, page}, controlName, name, content) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.pressControl(controlName),
+  ]);
+  await fileChooser.setFiles({
+    name,
+    mimeType: name.endsWith('.pdf') ? 'application/pdf' : 'text/plain',
+    buffer: Buffer.from(content),
+  });
+}
+
+/** Leaves requests to `url` unanswered. Resolves to a function that fails them and later ones. */
+export async function holdRequests({page}, url) {
+  const heldRoutes = [];
+  const failRequest = route => route.fulfill({status: 500});
+  await page.route(url, route => heldRoutes.push(route));
+  return async function failRequests() {
+    await page.route(url, failRequest);
+    await Promise.all(heldRoutes.map(failRequest));
+  };
+}
+
 export async function openFolder({app}, name) {
   await app.pressControl(/choose a folder$/);
   await app.pressControl(name);
