@@ -27,6 +27,8 @@ const lightColors = {
   textSecondary: '#5B6A88',
   border: '#E5EAF2',
   borderStrong: '#C9D2E3',
+  chipBorder: '#DDE3EE',
+  selectedSegment: '#FFFFFF',
   iconMuted: '#8592AD',
   star: '#C98A00',
   toast: '#131C33',
@@ -53,6 +55,8 @@ const darkColors = {
   textSecondary: '#9DABC7',
   border: '#26334F',
   borderStrong: '#41527A',
+  chipBorder: '#35456A',
+  selectedSegment: '#41527A',
   iconMuted: '#6F7FA3',
   star: '#FFC933',
   toast: '#33456E',
@@ -130,10 +134,12 @@ export const lightTheme = {
   ...sharedTokens,
   colorScheme: 'light',
   colors: lightColors,
+  backdropOpacity: 0.55,
   calendarColors: lightPalette,
   palette: Object.values(lightPalette),
   shadows: {
     card: {boxShadow: '0 1px 3px rgba(30, 43, 79, 0.07)'},
+    illustration: {boxShadow: '0 6px 16px rgba(30, 43, 79, 0.14)'},
     floating: {boxShadow: '0 6px 20px rgba(30, 43, 79, 0.18)'},
   },
 };
@@ -142,10 +148,12 @@ export const darkTheme = {
   ...sharedTokens,
   colorScheme: 'dark',
   colors: darkColors,
+  backdropOpacity: 0.78,
   calendarColors: darkPalette,
   palette: Object.values(darkPalette),
   shadows: {
     card: {},
+    illustration: {},
     floating: {boxShadow: '0 6px 20px rgba(0, 0, 0, 0.45)'},
   },
 };

@@ -3,7 +3,6 @@ import {FlashList} from '@shopify/flash-list';
 import {isSameDay} from 'date-fns/isSameDay';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
-import {useBottomInset} from '../hooks/useBottomInset';
 import {useDateFormat} from '../hooks/useDateFormat';
 import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {getColor, getSpacing} from '../theme';
@@ -14,6 +13,7 @@ import {ICON_ROW_INSET} from './ui/RowGroup';
 import SectionTitle from './ui/SectionTitle';
 import Spinner from './ui/Spinner';
 import TextButton from './ui/TextButton';
+import {useFloatingButtonInset} from './ui/useFloatingButtonInset';
 
 // Within this distance of the top, a new row scrolls into view instead of staying above it.
 const SCROLL_ANCHORING = {autoscrollToTopThreshold: 40};
@@ -42,16 +42,14 @@ export default function DayList({
   errorTitle,
 }) {
   const theme = useTheme();
-  const bottomInset = useBottomInset();
+  const bottomInset = useFloatingButtonInset();
   const {formatDay} = useDateFormat();
   const refreshProps = usePullToRefresh(query);
   const items = useMemo(
     () => groupByDay(query.data ?? [], dateField),
     [query.data, dateField],
   );
-  const contentStyle = {
-    paddingBottom: bottomInset + theme.sizes.floatingButton + theme.spacing.xl,
-  };
+  const contentStyle = {paddingBottom: bottomInset};
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) {

@@ -63,7 +63,7 @@ export default function RecoveryEmailForm({
       <PasswordField
         {...form.getTextFieldProps('password')}
         ref={passwordRef}
-        label={t('settings.recoveryEmail.password')}
+        label={t('auth.yourPassword')}
         returnKeyType="send"
         onSubmitEditing={form.submitForm}
       />

@@ -1,23 +1,16 @@
-import {Linking} from 'react-native';
-import {useTranslation} from 'react-i18next';
-import {showErrorToast} from '../../utils/toast';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
+import {useOpenUrl} from '../useOpenUrl';
 
 const URL_PATTERN = /(https?:\/\/[^\s<>"]{0,2000}[^\s<>"'.,;:!?)\]])/;
 
 /** An icon beside `text`, in which web addresses such as meeting links can be pressed. */
 export default function DetailLine({icon, text, variant = 'row'}) {
-  const {t} = useTranslation();
+  const openUrl = useOpenUrl();
   if (!text) {
     return null;
   }
-
-  const openUrl = url =>
-    Linking.openURL(url).catch(() =>
-      showErrorToast({message: t('mail.message.cannotOpenLink')}),
-    );
 
   // `split` puts each match of the capturing group at an odd index.
   const parts = text.split(URL_PATTERN).map((part, index) =>

@@ -1,10 +1,10 @@
-import {useRef} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useBookingPage, useFreeSlots} from '../../hooks/useBooking';
 import EmptyState from '../ui/EmptyState';
 import QueryContent from '../ui/QueryContent';
 import Sheet from '../ui/Sheet';
+import {useDeferredAction} from '../ui/useDeferredAction';
 import SlotPicker from './SlotPicker';
 
 /** Picks free slots. `onConfirm(starts)` runs once the sheet has closed, so it may navigate. */
@@ -16,16 +16,11 @@ export default function ProposeTimesSheet({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const pendingActionRef = useRef(null);
+  const {deferAction, runDeferredAction} = useDeferredAction();
 
   function closeThenRun(action) {
-    pendingActionRef.current = action;
+    deferAction(action);
     onClose();
-  }
-
-  function handleHidden() {
-    pendingActionRef.current?.();
-    pendingActionRef.current = null;
   }
 
   return (
@@ -33,7 +28,7 @@ export default function ProposeTimesSheet({
       isVisible={isVisible}
       title={t('booking.propose.title')}
       onClose={onClose}
-      onHidden={handleHidden}>
+      onHidden={runDeferredAction}>
       <FreeSlots
         initialStarts={initialStarts}
         onConfirm={starts => closeThenRun(() => onConfirm(starts))}

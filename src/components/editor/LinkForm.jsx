@@ -21,11 +21,13 @@ export default function LinkForm({initialText, onSubmit}) {
         inputMode="url"
         label={t('compose.link.url')}
         placeholder={t('compose.link.urlPlaceholder')}
+        returnKeyType="done"
         onSubmitEditing={form.submitForm}
         {...form.getTextFieldProps('url')}
       />
       <TextField
         label={t('compose.link.text')}
+        returnKeyType="done"
         onSubmitEditing={form.submitForm}
         {...form.getTextFieldProps('text')}
       />

@@ -28,6 +28,7 @@ export default function ContactSuggestions({
           }
           title={contact.name || contact.address}
           subtitle={contact.name ? contact.address : undefined}
+          lineCount={1}
           hasChevron={false}
           onPress={() => onSelect(contact)}
         />

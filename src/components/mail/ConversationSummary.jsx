@@ -13,6 +13,7 @@ import UnreadDot from '../ui/UnreadDot';
 export default function ConversationSummary({
   conversation,
   isSelected = false,
+  hasStar = false,
   children,
 }) {
   const {t} = useTranslation();
@@ -34,9 +35,9 @@ export default function ConversationSummary({
       <Stack fill>
         <FirstLine horizontal>
           {isUnread && <UnreadDot />}
-          <Name weight={isUnread ? 'bold' : 'regular'} numberOfLines={1}>
+          <Text shrink weight={isUnread ? 'bold' : 'regular'} numberOfLines={1}>
             {correspondent.label || t(missingNameKey)}
-          </Name>
+          </Text>
           {conversation.messageCount > 1 && (
             <Text variant="caption" color="textSecondary">
               {conversation.messageCount}
@@ -55,7 +56,7 @@ export default function ConversationSummary({
           numberOfLines={1}>
           {getTopic(conversation) || t('mail.noSubject')}
         </Text>
-        <LastLines>
+        <LastLines $hasStar={hasStar}>
           <Text variant="detail" color="textSecondary" numberOfLines={1}>
             {conversation.snippet || t('mail.noText')}
           </Text>
@@ -83,16 +84,11 @@ const FirstLine = styled(Stack)`
   gap: 6px;
 `;
 
-const Name = styled(Text)`
-  flex-shrink: 1;
-`;
-
 const Time = styled(Text)`
-  flex-shrink: 0;
   margin-left: auto;
 `;
 
 // Leaves room for the row's star.
 const LastLines = styled.View`
-  padding-right: ${getSpacing('xl')};
+  padding-right: ${({theme, $hasStar}) => ($hasStar ? theme.spacing.xl : 0)}px;
 `;

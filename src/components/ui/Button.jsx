@@ -40,13 +40,14 @@ export default function Button({
       {!isLoading && icon && (
         <Icon name={icon} size={20} color={colors.color} />
       )}
-      <Label
+      <Text
+        shrink
         variant={isCompact ? 'row' : 'body'}
         weight="semibold"
         color={colors.color}
         numberOfLines={1}>
         {label}
-      </Label>
+      </Text>
     </Container>
   );
 }
@@ -62,8 +63,4 @@ const Container = styled(Touchable)`
   border-width: 1px;
   border-color: ${({theme, $colors}) => theme.colors[$colors.border]};
   background-color: ${({theme, $colors}) => theme.colors[$colors.background]};
-`;
-
-const Label = styled(Text)`
-  flex-shrink: 1;
 `;

@@ -1,8 +1,6 @@
-import styled from 'styled-components/native';
-import {getRadius, getSize} from '../../theme';
+import ChipFrame from './ChipFrame';
 import Icon from './Icon';
 import Text from './Text';
-import Touchable from './Touchable';
 
 export default function Chip({
   label,
@@ -11,42 +9,23 @@ export default function Chip({
   ...touchableProps
 }) {
   const color = isSelected ? 'onPrimary' : 'text';
+
   return (
-    <TouchTarget label={label} aria-selected={isSelected} {...touchableProps}>
-      <Pill
-        $background={isSelected ? 'primary' : 'surface'}
-        $border={isSelected ? 'primary' : 'border'}>
-        {icon && <Icon name={icon} size={17} color={color} />}
-        <Label
-          variant="caption"
-          weight="semibold"
-          color={color}
-          numberOfLines={1}>
-          {label}
-        </Label>
-      </Pill>
-    </TouchTarget>
+    <ChipFrame
+      label={label}
+      aria-selected={isSelected}
+      background={isSelected ? 'primary' : 'surface'}
+      border={isSelected ? 'primary' : 'chipBorder'}
+      {...touchableProps}>
+      {icon && <Icon name={icon} size={17} color={color} />}
+      <Text
+        shrink
+        variant="caption"
+        weight="semibold"
+        color={color}
+        numberOfLines={1}>
+        {label}
+      </Text>
+    </ChipFrame>
   );
 }
-
-const TouchTarget = styled(Touchable)`
-  max-width: 100%;
-  min-height: ${getSize('touchTarget')};
-  justify-content: center;
-`;
-
-const Pill = styled.View`
-  flex-direction: row;
-  align-items: center;
-  gap: 6px;
-  min-height: ${getSize('chip')};
-  padding: 0 14px;
-  border-radius: ${getRadius('pill')};
-  border-width: 1px;
-  border-color: ${({theme, $border}) => theme.colors[$border]};
-  background-color: ${({theme, $background}) => theme.colors[$background]};
-`;
-
-const Label = styled(Text)`
-  flex-shrink: 1;
-`;

@@ -75,6 +75,8 @@ const Panel = styled.View`
   flex-shrink: 1;
   margin: ${getSpacing('xxl')} ${getSpacing('xl')};
   border-radius: ${getRadius('dialog')};
+  border-width: 1px;
+  border-color: ${getColor('border')};
   background-color: ${getColor('surface')};
 `;
 

@@ -1,4 +1,3 @@
-import styled from 'styled-components/native';
 import Icon from './Icon';
 import Stack from './Stack';
 import Text from './Text';
@@ -10,13 +9,14 @@ export default function FieldError({message, style}) {
   return (
     <Stack horizontal gap="xs" align="flex-start" style={style}>
       <Icon name="alert-circle-outline" size={17} color="danger" />
-      <Message role="alert" aria-live="polite" variant="caption" color="danger">
+      <Text
+        fill
+        role="alert"
+        aria-live="polite"
+        variant="caption"
+        color="danger">
         {message}
-      </Message>
+      </Text>
     </Stack>
   );
 }
-
-const Message = styled(Text)`
-  flex: 1;
-`;

@@ -1,26 +1,21 @@
-import {useRef} from 'react';
 import styled from 'styled-components/native';
 import {getRadius, getSize, getSpacing} from '../../theme';
 import Icon from './Icon';
 import Sheet from './Sheet';
 import Text from './Text';
 import Touchable from './Touchable';
+import {useDeferredAction} from './useDeferredAction';
 
 /**
  * A sheet of choices, each `{label, onPress, icon, value, isSelected, isDestructive}`.
  * The choice runs once the sheet has closed, so it may open another modal.
  */
 export default function OptionSheet({isVisible, title, options, onClose}) {
-  const chosenOption = useRef(null);
+  const {deferAction, runDeferredAction} = useDeferredAction();
 
   function handleChoice(option) {
-    chosenOption.current = option;
+    deferAction(option.onPress);
     onClose();
-  }
-
-  function handleHidden() {
-    chosenOption.current?.onPress();
-    chosenOption.current = null;
   }
 
   return (
@@ -29,7 +24,7 @@ export default function OptionSheet({isVisible, title, options, onClose}) {
       title={title}
       inset="sm"
       onClose={onClose}
-      onHidden={handleHidden}>
+      onHidden={runDeferredAction}>
       {options.map((option, index) => (
         <Option key={index} {...option} onPress={() => handleChoice(option)} />
       ))}
@@ -54,12 +49,13 @@ function Option({
       onPress={onPress}
       $background={isSelected ? 'infoBackground' : 'transparent'}>
       {icon && <Icon name={icon} color={emphasisColor || 'text'} />}
-      <Label
+      <Text
+        fill
         color={emphasisColor || 'text'}
         weight={isSelected ? 'semibold' : 'regular'}
         numberOfLines={2}>
         {label}
-      </Label>
+      </Text>
       {Boolean(value) && (
         <Text variant="detail" color={emphasisColor || 'textSecondary'}>
           {value}
@@ -77,8 +73,4 @@ const OptionRow = styled(Touchable)`
   padding: ${getSpacing('xs')} ${getSpacing('md')};
   border-radius: ${getRadius('control')};
   background-color: ${({theme, $background}) => theme.colors[$background]};
-`;
-
-const Label = styled(Text)`
-  flex: 1;
 `;

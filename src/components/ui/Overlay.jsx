@@ -56,7 +56,7 @@ export default function Overlay({
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
       backdropColor={theme.colors.backdrop}
-      backdropOpacity={0.55}
+      backdropOpacity={theme.backdropOpacity}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
       navigationBarTranslucent

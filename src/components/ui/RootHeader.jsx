@@ -1,4 +1,3 @@
-import styled from 'styled-components/native';
 import Icon from './Icon';
 import PatternedHeader from './PatternedHeader';
 import Stack from './Stack';
@@ -17,13 +16,14 @@ export default function RootHeader({
   const titleBlock = (
     <>
       <Stack horizontal gap="xs">
-        <Title
+        <Text
+          shrink
           role="heading"
           variant="title"
           color="onHeader"
           numberOfLines={1}>
           {title}
-        </Title>
+        </Text>
         {onTitlePress && (
           <Icon name="chevron-down" size={24} color="onHeader" />
         )}
@@ -52,7 +52,3 @@ export default function RootHeader({
     </PatternedHeader>
   );
 }
-
-const Title = styled(Text)`
-  flex-shrink: 1;
-`;

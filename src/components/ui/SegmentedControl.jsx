@@ -7,7 +7,7 @@ const VARIANTS = {
   page: {
     track: 'surfaceMuted',
     text: 'textSecondary',
-    thumb: 'surface',
+    thumb: 'selectedSegment',
     selectedText: 'text',
   },
   header: {

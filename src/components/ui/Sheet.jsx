@@ -8,7 +8,10 @@ import Overlay from './Overlay';
 import Stack from './Stack';
 import Text from './Text';
 
-/** A bottom sheet whose content scrolls. `inset` is a key of the theme's spacing. */
+// Rows at the small inset have padding of their own, and the title lines up with their content.
+const TITLE_INSETS = {sm: 20, lg: 16};
+
+/** A bottom sheet whose content scrolls. `inset` is the spacing `lg`, or `sm` for rows. */
 export default function Sheet({
   isVisible,
   title,
@@ -32,10 +35,10 @@ export default function Sheet({
       onClose={onClose}
       onHidden={onHidden}>
       <Panel $topInset={insets.top}>
-        <TitleBar horizontal>
-          <Title role="heading" variant="heading" numberOfLines={2}>
+        <TitleBar horizontal $leftInset={TITLE_INSETS[inset]}>
+          <Text fill role="heading" variant="heading" numberOfLines={2}>
             {title}
-          </Title>
+          </Text>
           <IconButton
             icon="close"
             label={t('common.dismiss')}
@@ -62,9 +65,6 @@ const Panel = styled.View`
 `;
 
 const TitleBar = styled(Stack)`
-  padding: ${getSpacing('md')} ${getSpacing('sm')} ${getSpacing('xs')} 20px;
-`;
-
-const Title = styled(Text)`
-  flex: 1;
+  padding: ${getSpacing('md')} ${getSpacing('sm')} ${getSpacing('xs')}
+    ${({$leftInset}) => $leftInset}px;
 `;

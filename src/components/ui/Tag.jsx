@@ -3,14 +3,20 @@ import {TONES, getRadius, getSpacing} from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Tag({label, icon, tone = 'neutral'}) {
+/** A long `label` is truncated, and `suffix` after it is not. */
+export default function Tag({label, suffix, icon, tone = 'neutral'}) {
   const {color, background} = TONES[tone];
   return (
     <Container $background={background}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Label variant="tag" color={color} numberOfLines={1}>
+      <Text shrink variant="tag" color={color} numberOfLines={1}>
         {label}
-      </Label>
+      </Text>
+      {Boolean(suffix) && (
+        <Text variant="tag" color={color}>
+          {suffix}
+        </Text>
+      )}
     </Container>
   );
 }
@@ -18,13 +24,10 @@ export default function Tag({label, icon, tone = 'neutral'}) {
 const Container = styled.View`
   flex-direction: row;
   flex-shrink: 1;
+  max-width: 100%;
   align-items: center;
   gap: ${getSpacing('xs')};
   padding: 3px ${getSpacing('sm')};
   border-radius: ${getRadius('tag')};
   background-color: ${({theme, $background}) => theme.colors[$background]};
-`;
-
-const Label = styled(Text)`
-  flex-shrink: 1;
 `;

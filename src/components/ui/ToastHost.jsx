@@ -1,3 +1,4 @@
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import styled, {useTheme} from 'styled-components/native';
@@ -18,13 +19,23 @@ const TOAST_CONFIG = {
 export default function ToastHost() {
   const theme = useTheme();
   const tabBarEdges = useTabBarEdges();
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    isVisible ? height : 0,
+  );
   const duration = useReducedMotion() ? 0 : theme.motionDurationMs;
+  // Above the keyboard, the tab bar's height clears a form's footer.
+  const bottomOffset =
+    Math.max(tabBarEdges.top, keyboardHeight + theme.sizes.tabBar) +
+    theme.spacing.md;
+
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={tabBarEdges.top + theme.spacing.md}
+      // The library follows the keyboard only on iOS.
+      avoidKeyboard={false}
+      bottomOffset={bottomOffset}
       animationConfig={{type: 'timing', duration}}
     />
   );
@@ -50,9 +61,9 @@ function ToastMessage({message, icon, action, countdownMs, shownAt}) {
         <Countdown key={shownAt} startedAt={shownAt} durationMs={countdownMs} />
       )}
       {icon && <Icon name={icon} color="accent" />}
-      <Message variant="row" color="onSolid" numberOfLines={3}>
+      <Text fill variant="row" color="onSolid" numberOfLines={3}>
         {message}
-      </Message>
+      </Text>
       {action && (
         <TextButton
           label={action.label}
@@ -73,8 +84,4 @@ const Container = styled(Stack)`
   padding: 6px ${getSpacing('lg')};
   border-radius: ${getRadius('card')};
   background-color: ${getColor('toast')};
-`;
-
-const Message = styled(Text)`
-  flex: 1;
 `;

@@ -30,7 +30,7 @@ export default function AliasForm({onCreated}) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="done"
+        returnKeyType="done"
         inputMode="email"
         label={t('aliases.address')}
         placeholder={t('aliases.placeholder')}

@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {DELETION_GRACE_DAY_COUNT} from '@firmpost/common/limits/accounts';
 import {loginSchema} from '@firmpost/common/schemas/auth';
-import {isEmailAddress} from '@firmpost/common/schemas/fields';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
@@ -15,12 +13,12 @@ import Screen from '../../components/ui/Screen';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
 import TextButton from '../../components/ui/TextButton';
-import {useRequestMagicLink, useSignInWithPassword} from '../../hooks/useAuth';
+import {useSignInWithPassword} from '../../hooks/useAuth';
 import {useForm} from '../../hooks/useForm';
 import {useNextField} from '../../hooks/useNextField';
 import {selectSessionEndReason} from '../../store/sessionSlice';
 import {getColor, getRadius, getSpacing} from '../../theme';
-import {showErrorToast} from '../../utils/toast';
+import MagicLinkButton from './MagicLinkButton';
 import {useResumeSignUp} from './pendingSignUp';
 import WelcomeHero from './WelcomeHero';
 
@@ -94,34 +92,6 @@ export default function WelcomeScreen({navigation}) {
         </Stack>
       </Panel>
     </Screen>
-  );
-}
-
-function MagicLinkButton({form}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const requestLink = useRequestMagicLink();
-
-  function handlePress() {
-    const email = form.values.email.trim();
-    if (!isEmailAddress(email)) {
-      form.setFieldTouched('email');
-      return;
-    }
-    requestLink.mutate(email, {
-      onSuccess: () => navigation.navigate('SignInCode', {email}),
-      onError: error => showErrorToast(error),
-    });
-  }
-
-  return (
-    <Button
-      label={t('auth.welcome.sendLink')}
-      variant="secondary"
-      icon="email-fast-outline"
-      isLoading={requestLink.isPending}
-      onPress={handlePress}
-    />
   );
 }
 

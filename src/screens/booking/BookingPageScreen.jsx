@@ -39,7 +39,7 @@ function BookingPageEditor({page}) {
           autoCapitalize="none"
           autoCorrect={false}
           inputMode="url"
-          enterKeyHint="done"
+          returnKeyType="done"
           label={t('booking.slug')}
           hint={t('booking.slugHint')}
           {...form.getTextFieldProps('slug')}

@@ -1,4 +1,3 @@
-import {Linking} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -12,10 +11,12 @@ import Stack from '../../components/ui/Stack';
 import Switch from '../../components/ui/Switch';
 import Text from '../../components/ui/Text';
 import Touchable from '../../components/ui/Touchable';
+import {useOpenUrl} from '../../components/useOpenUrl';
 import {usePlatform} from '../../context/PlatformContext';
 import {useBookings, useFreeSlots} from '../../hooks/useBooking';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {getColor, getRadius, getSpacing} from '../../theme';
+import {showErrorToast} from '../../utils/toast';
 import {removeUrlScheme} from '../../utils/urls';
 
 export default function StatusCard({form, page}) {
@@ -75,12 +76,13 @@ export default function StatusCard({form, page}) {
 function PageLink({url}) {
   const {t} = useTranslation();
   const {share} = usePlatform();
+  const openUrl = useOpenUrl();
   return (
     <LinkFrame horizontal>
       <LinkButton
         role="link"
         label={t('booking.openLink')}
-        onPress={() => Linking.openURL(url)}>
+        onPress={() => openUrl(url)}>
         <Text variant="detail" numberOfLines={1} ellipsizeMode="head">
           {removeUrlScheme(url)}
         </Text>
@@ -92,7 +94,9 @@ function PageLink({url}) {
         size={20}
         label={t('booking.shareLink')}
         onPress={() =>
-          share.shareText({title: t('booking.shareTitle'), message: url})
+          share
+            .shareText({title: t('booking.shareTitle'), message: url})
+            .catch(showErrorToast)
         }
       />
     </LinkFrame>

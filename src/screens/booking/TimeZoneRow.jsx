@@ -60,7 +60,7 @@ function ZoneSearch({selectedCity, onSelect}) {
       <TextField
         isLabelHidden
         autoCorrect={false}
-        enterKeyHint="search"
+        returnKeyType="search"
         label={t('booking.timeZone.search')}
         placeholder={t('booking.timeZone.search')}
         hint={results?.length === 0 && t('booking.timeZone.noResults')}

@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
@@ -9,6 +8,7 @@ import Sheet from '../../components/ui/Sheet';
 import Stack from '../../components/ui/Stack';
 import Switch from '../../components/ui/Switch';
 import TextButton from '../../components/ui/TextButton';
+import {useDeferredAction} from '../../components/ui/useDeferredAction';
 import {useCalendars} from '../../hooks/useCalendar';
 import {useCalendarPreferences} from '../../hooks/useCalendarPreferences';
 import {getSpacing} from '../../theme';
@@ -19,18 +19,13 @@ export default function CalendarsSheet({isVisible, onClose}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const query = useCalendars();
-  const opensTransferRef = useRef(false);
+  const {deferAction, runDeferredAction} = useDeferredAction();
 
   function openTransfer() {
-    opensTransferRef.current = true;
+    deferAction(() =>
+      navigation.navigate('CalendarTransfer', {calendarId: query.data[0].id}),
+    );
     onClose();
-  }
-
-  function handleHidden() {
-    if (opensTransferRef.current) {
-      opensTransferRef.current = false;
-      navigation.navigate('CalendarTransfer', {calendarId: query.data[0].id});
-    }
   }
 
   return (
@@ -38,7 +33,7 @@ export default function CalendarsSheet({isVisible, onClose}) {
       isVisible={isVisible}
       title={t('calendar.layers.title')}
       onClose={onClose}
-      onHidden={handleHidden}>
+      onHidden={runDeferredAction}>
       <QueryContent query={query} errorTitle={t('calendar.layers.loadError')}>
         {calendars => (
           <Stack gap="sm">
@@ -86,5 +81,5 @@ function LayerLine({
 }
 
 const Title = styled(SectionTitle)`
-  padding: ${getSpacing('xs')} ${getSpacing('xs')} 0;
+  padding: ${getSpacing('xs')} 0 0;
 `;

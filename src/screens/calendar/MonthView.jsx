@@ -5,7 +5,7 @@ import {useTheme} from 'styled-components/native';
 import ListSkeleton from '../../components/ui/ListSkeleton';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
-import {useBottomInset} from '../../hooks/useBottomInset';
+import {useFloatingButtonInset} from '../../components/ui/useFloatingButtonInset';
 import {useEventFormat} from '../../hooks/useEventFormat';
 import {getOccurrenceKey, listEventsOnDay} from '../../utils/events';
 import AgendaRow from './AgendaRow';
@@ -21,7 +21,7 @@ export default function MonthView({
 }) {
   const {t} = useTranslation();
   const theme = useTheme();
-  const bottomInset = useBottomInset();
+  const bottomInset = useFloatingButtonInset();
   const {formatFullDay} = useEventFormat();
   const {events, selectedDay, now} = gridProps;
   const dayEvents = listEventsOnDay(events, selectedDay);
@@ -29,7 +29,7 @@ export default function MonthView({
   const contentStyle = {
     gap: theme.spacing.md,
     padding: theme.spacing.md,
-    paddingBottom: bottomInset + theme.sizes.floatingButton + theme.spacing.xl,
+    paddingBottom: bottomInset,
   };
 
   return (

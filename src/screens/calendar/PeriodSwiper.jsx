@@ -24,11 +24,11 @@ export default function PeriodSwiper({onSwipe, children}) {
     transform: [{translateX: offset.value}],
   }));
 
-  function followDrag({translationX}) {
+  function handleDragUpdate({translationX}) {
     offset.value = translationX;
   }
 
-  function finishDrag({translationX, velocityX, canceled}) {
+  function handleDragEnd({translationX, velocityX, canceled}) {
     const distance = translationX + velocityX * PROJECTION_SECONDS;
     if (!canceled && Math.abs(distance) >= SWIPE_DISTANCE) {
       const direction = -Math.sign(distance);
@@ -43,8 +43,8 @@ export default function PeriodSwiper({onSwipe, children}) {
     runOnJS: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onUpdate: followDrag,
-    onDeactivate: finishDrag,
+    onUpdate: handleDragUpdate,
+    onDeactivate: handleDragEnd,
   });
 
   return (

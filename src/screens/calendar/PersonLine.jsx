@@ -24,5 +24,4 @@ export default function PersonLine({leading, name, detail, children}) {
 
 const Line = styled(Stack)`
   min-height: 52px;
-  padding: 0 4px;
 `;

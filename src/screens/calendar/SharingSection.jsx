@@ -119,7 +119,7 @@ function CandidateLine({share: {displayName: name, address}, onPress}) {
 }
 
 const Hint = styled(Text)`
-  padding: 0 ${getSpacing('xs')} ${getSpacing('xs')};
+  padding-bottom: ${getSpacing('xs')};
 `;
 
 const AccessControl = styled(SegmentedControl)`

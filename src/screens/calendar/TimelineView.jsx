@@ -6,7 +6,7 @@ import Divider from '../../components/ui/Divider';
 import Skeleton from '../../components/ui/Skeleton';
 import SkeletonBlock from '../../components/ui/SkeletonBlock';
 import Stack from '../../components/ui/Stack';
-import {useBottomInset} from '../../hooks/useBottomInset';
+import {useFloatingButtonInset} from '../../components/ui/useFloatingButtonInset';
 import {getSpacing} from '../../theme';
 import AllDayBars from './AllDayBars';
 import DayColumn from './DayColumn';
@@ -29,14 +29,14 @@ export default function TimelineView({
   onCreate,
 }) {
   const theme = useTheme();
-  const bottomInset = useBottomInset();
+  const bottomInset = useFloatingButtonInset();
   const scrollRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const isWeek = days.length > 1;
   const contentStyle = {
     flexDirection: 'row',
     paddingTop: theme.spacing.lg,
-    paddingBottom: bottomInset + theme.sizes.floatingButton + theme.spacing.xl,
+    paddingBottom: bottomInset,
   };
 
   function scrollToFirstHour() {

@@ -5,14 +5,17 @@ import Header from '../../components/ui/Header';
 import {useProfile} from '../../hooks/useAccount';
 import SendLaterButton from './SendLaterButton';
 
-// On a narrower screen, the icon would truncate the title.
-const MIN_WIDTH_FOR_ICON = 360;
+// A narrower screen has room for neither the Send icon nor the full title.
+const MIN_REGULAR_WIDTH = 360;
 
-function getTitleKey({replyToMessageId, forwardMessageId}) {
+function getTitleKey({replyToMessageId, forwardMessageId}, isNarrow) {
   if (replyToMessageId) {
     return 'mail.message.reply';
   }
-  return forwardMessageId ? 'mail.message.forward' : 'compose.title';
+  if (forwardMessageId) {
+    return 'mail.message.forward';
+  }
+  return isNarrow ? 'compose.shortTitle' : 'compose.title';
 }
 
 export default function ComposeHeader({
@@ -22,12 +25,12 @@ export default function ComposeHeader({
   onSend,
 }) {
   const {t} = useTranslation();
-  const {width} = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const {canSend} = useProfile().data;
   return (
     <Header
       hasCloseButton
-      title={t(getTitleKey(draft))}
+      title={t(getTitleKey(draft, isNarrow))}
       actions={
         <>
           <SendLaterButton
@@ -38,7 +41,7 @@ export default function ComposeHeader({
           <Button
             isCompact
             variant="accent"
-            icon={width >= MIN_WIDTH_FOR_ICON ? 'send' : undefined}
+            icon={isNarrow ? undefined : 'send'}
             label={t('compose.send')}
             disabled={!canSend}
             isLoading={isSending}

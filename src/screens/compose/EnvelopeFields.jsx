@@ -48,7 +48,7 @@ export default function EnvelopeFields({form, onSubjectSubmit}) {
         <SubjectInput
           ref={subjectRef}
           label={t('mail.fields.subject')}
-          enterKeyHint="next"
+          returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={onSubjectSubmit}
           {...subjectProps}

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import ChipFrame from '../../components/ui/ChipFrame';
 import FieldError from '../../components/ui/FieldError';
 import Icon from '../../components/ui/Icon';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
-import Touchable from '../../components/ui/Touchable';
 import {useDateFormat} from '../../hooks/useDateFormat';
-import {getColor, getRadius, getSpacing} from '../../theme';
+import {getSpacing} from '../../theme';
 
 export default function ProposedTimes({form}) {
   const {t} = useTranslation();
@@ -23,29 +23,26 @@ export default function ProposedTimes({form}) {
   }
   return (
     <>
-      <Stack horizontal wrap gap="sm">
+      <Line horizontal wrap>
         {proposedTimes.map(start => (
-          <Touchable
+          <ChipFrame
             key={start}
-            hitSlop={4}
+            background="infoBackground"
+            border="infoBackground"
             label={t('common.removeItem', {name: formatDayAndTime(start)})}
             onPress={() => removeTime(start)}>
-            <Pill horizontal gap="xs">
-              <Text variant="detail" weight="semibold" color="info">
-                {formatDayAndTime(start)}
-              </Text>
-              <Icon name="close" size={16} color="info" />
-            </Pill>
-          </Touchable>
+            <Text variant="detail" weight="semibold" color="info">
+              {formatDayAndTime(start)}
+            </Text>
+            <Icon name="close" size={16} color="info" />
+          </ChipFrame>
         ))}
-      </Stack>
+      </Line>
       <FieldError message={form.getFieldError('proposedTimes')} />
     </>
   );
 }
 
-const Pill = styled(Stack)`
-  padding: 9px ${getSpacing('md')};
-  border-radius: ${getRadius('pill')};
-  background-color: ${getColor('infoBackground')};
+const Line = styled(Stack)`
+  column-gap: ${getSpacing('sm')};
 `;

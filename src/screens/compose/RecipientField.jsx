@@ -91,7 +91,7 @@ export default function RecipientField({
             autoComplete="off"
             autoCorrect={false}
             autoFocus={autoFocus}
-            enterKeyHint="next"
+            returnKeyType="next"
             inputMode="email"
             label={t(`mail.fields.${field}`)}
             submitBehavior="submit"

@@ -28,7 +28,7 @@ export default function SaveTemplateForm({
     <Stack gap="lg">
       <TextField
         autoFocus
-        enterKeyHint="done"
+        returnKeyType="done"
         label={t('templates.name')}
         hint={t('templates.saveAsHint')}
         onSubmitEditing={form.submitForm}

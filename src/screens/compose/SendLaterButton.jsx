@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {MAX_SCHEDULE_AHEAD_MS} from '@firmpost/common/limits/mail';
 import {isFuture} from 'date-fns/isFuture';
 import {startOfToday} from 'date-fns/startOfToday';
@@ -6,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import DateTimeDialog from '../../components/DateTimeDialog';
 import HeaderButton from '../../components/ui/HeaderButton';
 import OptionSheet from '../../components/ui/OptionSheet';
+import {useDeferredAction} from '../../components/ui/useDeferredAction';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {showErrorToast} from '../../utils/toast';
@@ -20,15 +20,10 @@ export default function SendLaterButton({
   const {formatTime, formatDayAndTime} = useDateFormat();
   const sheet = useDisclosure();
   const picker = useDisclosure();
-  const pickedDateRef = useRef(null);
+  const {deferAction, runDeferredAction} = useDeferredAction();
   const suggestions = getSuggestedSendTimes(new Date());
 
-  function schedulePickedDate() {
-    const date = pickedDateRef.current;
-    pickedDateRef.current = null;
-    if (!date) {
-      return;
-    }
+  function schedulePickedDate(date) {
     if (!isFuture(date)) {
       showErrorToast({message: t('compose.sendLater.pastTime')});
     } else if (date - Date.now() > MAX_SCHEDULE_AHEAD_MS) {
@@ -79,10 +74,8 @@ export default function SendLaterButton({
         title={t('compose.sendLater.custom')}
         value={suggestions[0].date}
         minimumDate={startOfToday()}
-        onConfirm={date => {
-          pickedDateRef.current = date;
-        }}
-        onHidden={schedulePickedDate}
+        onConfirm={date => deferAction(() => schedulePickedDate(date))}
+        onHidden={runDeferredAction}
       />
     </>
   );

@@ -22,7 +22,7 @@ import SpamNotice from './SpamNotice';
 import ThreadBookings from './ThreadBookings';
 import {useMarkAsRead} from './useMarkAsRead';
 
-const ACTIONS_THAT_STAY = ['star', 'unstar', 'markRead'];
+const NON_CLOSING_ACTIONS = ['star', 'unstar', 'markRead'];
 
 export default function ConversationScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -58,13 +58,13 @@ function Conversation({thread, folder, navigation}) {
       state !== 'draft' && messageFolder !== 'scheduled',
   );
 
-  const leaveAfterAction = useCallback(
-    name => !ACTIONS_THAT_STAY.includes(name) && navigation.goBack(),
+  const closeAfterAction = useCallback(
+    name => !NON_CLOSING_ACTIONS.includes(name) && navigation.goBack(),
     [navigation],
   );
   const {runAction, dialogProps} = useConfirmedThreadActions(
     folder,
-    leaveAfterAction,
+    closeAfterAction,
   );
   const runOnConversation = name => runAction(name, [conversation]);
   useMarkAsRead(thread, folder);

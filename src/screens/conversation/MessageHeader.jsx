@@ -47,22 +47,23 @@ export default function MessageHeader({message, onCollapse}) {
           aria-expanded={showsDetails}
           onPress={() => setShowsDetails(!showsDetails)}>
           <Stack horizontal gap="sm" justify="space-between">
-            <ShrinkingText weight="semibold" numberOfLines={1}>
+            <Text shrink weight="semibold" numberOfLines={1}>
               {name}
-            </ShrinkingText>
+            </Text>
             <Text variant="caption" color="textSecondary">
               {formatTimeOrDay(message.receivedAt)}
             </Text>
           </Stack>
           <Stack horizontal>
-            <ShrinkingText
+            <Text
+              shrink
               variant="caption"
               color="textSecondary"
               numberOfLines={1}>
               {t('mail.message.to', {
                 names: recipientNames.join(', ') || t('mail.message.me'),
               })}
-            </ShrinkingText>
+            </Text>
             <Icon
               name={showsDetails ? 'chevron-up' : 'chevron-down'}
               size={16}
@@ -92,10 +93,6 @@ export default function MessageHeader({message, onCollapse}) {
 const Names = styled(Touchable)`
   flex: 1;
   padding: 2px 0;
-`;
-
-const ShrinkingText = styled(Text)`
-  flex-shrink: 1;
 `;
 
 const OptionsButton = styled(IconButton)`

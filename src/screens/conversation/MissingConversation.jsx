@@ -11,7 +11,7 @@ export default function MissingConversation({onBack}) {
         icon="email-remove-outline"
         title={t('mail.conversation.missingTitle')}
         message={t('mail.conversation.missingMessage')}
-        action={{label: t('mail.conversation.goBack'), onPress: onBack}}
+        action={{label: t('common.goBack'), onPress: onBack}}
       />
     </Screen>
   );

@@ -1,16 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import DomainStatusTag from '../../components/DomainStatusTag';
-import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import QueryContent from '../../components/ui/QueryContent';
 import Screen from '../../components/ui/Screen';
-import Stack from '../../components/ui/Stack';
 import {useProfile} from '../../hooks/useAccount';
-import {useDomains, useVerifyDomain} from '../../hooks/useDomains';
-import {showErrorToast, showToast} from '../../utils/toast';
+import {useDomains} from '../../hooks/useDomains';
 import DomainDetails from './DomainDetails';
+import VerifyButtons from './VerifyButtons';
 
 /** Shows the domain `domainId`, or the one that the account's addresses use. */
 export default function DomainRecordsScreen({route}) {
@@ -62,55 +60,11 @@ function DomainSetup({domainId}) {
           <VerifyButtons domain={domain} isOnboarding={isOnboarding} />
         )
       }>
-      <QueryContent query={domainsQuery} errorTitle={t('domains.loadFailed')}>
+      <QueryContent query={domainsQuery} errorTitle={t('domains.loadError')}>
         {domains =>
           domain && <DomainDetails domain={domain} domains={domains} />
         }
       </QueryContent>
     </Screen>
-  );
-}
-
-function VerifyButtons({domain, isOnboarding}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const verifyDomain = useVerifyDomain();
-
-  function showResult({records}) {
-    const isComplete = records.every(record => record.ok || !record.isRequired);
-    showToast(
-      isComplete
-        ? t('domains.records.verified', {domain: domain.name})
-        : t('domains.records.notVerified'),
-    );
-  }
-
-  return (
-    <Stack horizontal gap="sm">
-      {isOnboarding && (
-        <Stack fill>
-          <Button
-            label={t('domains.records.finishLater')}
-            variant="secondary"
-            onPress={() => navigation.navigate('CreateMailbox')}
-          />
-        </Stack>
-      )}
-      <Stack fill>
-        <Button
-          label={
-            domain.status === 'active'
-              ? t('domains.records.verifyAgain')
-              : t('domains.records.verify')
-          }
-          variant={domain.status === 'active' ? 'secondary' : 'primary'}
-          needsConnection
-          isLoading={verifyDomain.isPending}
-          onPress={() =>
-            verifyDomain.mutateAsync(domain.id).then(showResult, showErrorToast)
-          }
-        />
-      </Stack>
-    </Stack>
   );
 }

@@ -14,7 +14,7 @@ export default function DomainsScreen() {
 
   return (
     <Screen layout="cards" header={<Header title={t('domains.title')} />}>
-      <QueryContent query={domainsQuery} errorTitle={t('domains.loadFailed')}>
+      <QueryContent query={domainsQuery} errorTitle={t('domains.loadError')}>
         {domains => (
           <>
             <DomainGroup

@@ -37,7 +37,7 @@ export default function AttendeeField({form}) {
     <Stack gap="sm">
       <EmailField
         autoComplete="off"
-        enterKeyHint="done"
+        returnKeyType="done"
         label={t('calendar.editor.guests')}
         placeholder={t('calendar.editor.guestsPlaceholder')}
         hint={typedAttendees ? undefined : t('calendar.editor.guestsHint')}

@@ -40,7 +40,7 @@ export default function EventEditorScreen({route}) {
       )}
       <TextField
         autoFocus={!id}
-        enterKeyHint="done"
+        returnKeyType="done"
         label={t('calendar.editor.title')}
         {...form.getTextFieldProps('title')}
       />
@@ -48,7 +48,7 @@ export default function EventEditorScreen({route}) {
       {source === 'manual' && <RecurrenceRows form={form} />}
       {canInvite && <AttendeeField form={form} />}
       <TextField
-        enterKeyHint="done"
+        returnKeyType="done"
         label={t('calendar.editor.location')}
         {...form.getTextFieldProps('location')}
       />

@@ -26,7 +26,7 @@ export default function EventScreen({navigation, route}) {
           title={t('calendar.event.missingTitle')}
           message={t('calendar.event.missingMessage')}
           action={{
-            label: t('mail.conversation.goBack'),
+            label: t('common.goBack'),
             onPress: () => navigation.goBack(),
           }}
         />

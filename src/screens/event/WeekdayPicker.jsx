@@ -34,14 +34,14 @@ export default function WeekdayPicker({weekdays, onChange}) {
             label={formatWeekday(weekday, 'long')}
             aria-checked={isSelected}
             onPress={() => toggleWeekday(weekday)}>
-            <Disc $background={isSelected ? 'primary' : 'surfaceMuted'}>
+            <Circle $background={isSelected ? 'primary' : 'surfaceMuted'}>
               <Text
                 variant="caption"
                 weight="semibold"
                 color={isSelected ? 'onPrimary' : 'text'}>
                 {formatWeekday(weekday, 'narrow')}
               </Text>
-            </Disc>
+            </Circle>
           </Option>
         );
       })}
@@ -59,7 +59,7 @@ const Option = styled(Touchable)`
   padding: 10px 0;
 `;
 
-const Disc = styled.View`
+const Circle = styled.View`
   width: 34px;
   height: 34px;
   align-items: center;

@@ -79,7 +79,7 @@ export default function ConversationBrowser({
       layout="list"
       offlineMessage={describeOfflineState()}
       header={selection.isActive ? selectionHeader : header}
-      overlay={overlay}>
+      overlay={!selection.isActive && overlay}>
       {placeholder || (
         <DayList
           key={folder}

@@ -61,6 +61,7 @@ function ConversationRow({
           onPress={isSelecting ? toggleSelection : () => onOpen(conversation)}
           onLongPress={toggleSelection}>
           <ConversationSummary
+            hasStar
             conversation={conversation}
             isSelected={isSelected}>
             <ConversationTags conversation={conversation} />

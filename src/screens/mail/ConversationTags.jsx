@@ -17,8 +17,11 @@ export default function ConversationTags({conversation}) {
           ? t('followUps.noReply')
           : formatDay(followUp.dueAt),
     },
-    attachmentCount > 0 && {icon: 'paperclip', label: attachmentName},
-    attachmentCount > 1 && {label: `+${attachmentCount - 1}`},
+    attachmentCount > 0 && {
+      icon: 'paperclip',
+      label: attachmentName,
+      suffix: attachmentCount > 1 ? `+${attachmentCount - 1}` : undefined,
+    },
   ];
   return <TagLine tags={tags} />;
 }

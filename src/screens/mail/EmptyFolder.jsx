@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/ui/EmptyState';
 import {FOLDER_ICONS} from './folderIcons';
 
-const FOLDERS_THAT_INVITE_WRITING = ['inbox', 'sent', 'drafts', 'scheduled'];
+const FOLDERS_WITH_COMPOSE_ACTION = ['inbox', 'sent', 'drafts', 'scheduled'];
 
 export default function EmptyFolder({
   view: {folder, filter},
@@ -18,7 +18,7 @@ export default function EmptyFolder({
         onPress: () => onChangeView({folder}),
       };
     }
-    return FOLDERS_THAT_INVITE_WRITING.includes(folder)
+    return FOLDERS_WITH_COMPOSE_ACTION.includes(folder)
       ? {label: t('mail.empty.write'), onPress: onCompose}
       : {
           label: t('mail.empty.backToInbox'),

@@ -45,7 +45,7 @@ export default function SearchScreen({route}) {
           autoFocus={text === ''}
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="search"
+          returnKeyType="search"
           label={t('mail.search.label')}
           maxLength={MAX_SEARCH_QUERY_LENGTH}
           placeholder={placeholder}

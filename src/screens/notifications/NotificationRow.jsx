@@ -47,22 +47,24 @@ export default function NotificationRow({notification}) {
         <Content horizontal gap="md" align="flex-start">
           <IconTile {...VARIANT_TILES[variant]} />
           <Stack fill>
-            <Text variant="row" numberOfLines={2}>
-              {prefix}
-              <Text variant="row" weight="semibold">
-                {contactName}
+            <Stack horizontal gap="sm" align="flex-start">
+              <Text fill variant="row" numberOfLines={3}>
+                {prefix}
+                <Text variant="row" weight="semibold">
+                  {contactName}
+                </Text>
+                {suffix}
               </Text>
-              {suffix}
-            </Text>
+              <Stack horizontal gap="xs">
+                <Text variant="caption" color="textSecondary">
+                  {formatTime(notification.createdAt)}
+                </Text>
+                {!read && <UnreadDot />}
+              </Stack>
+            </Stack>
             <Text variant="detail" color="textSecondary" numberOfLines={2}>
               {detail}
             </Text>
-          </Stack>
-          <Stack horizontal gap="xs">
-            <Text variant="caption" color="textSecondary">
-              {formatTime(notification.createdAt)}
-            </Text>
-            {!read && <UnreadDot />}
           </Stack>
         </Content>
       </Touchable>

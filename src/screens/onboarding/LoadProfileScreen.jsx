@@ -17,7 +17,7 @@ export default function LoadProfileScreen() {
     return (
       <Screen header={<StepHeader title={t('auth.welcome.brand')} />}>
         <ErrorState
-          title={t('app.loadFailed')}
+          title={t('app.loadError')}
           error={profileQuery.error}
           onRetry={profileQuery.refetch}
         />

@@ -90,6 +90,7 @@ export default function ImapImportScreen({navigation}) {
         {...form.getTextFieldProps('port')}
         label={t('settings.mailImport.imap.port')}
         inputMode="numeric"
+        returnKeyType="done"
       />
       <Notice
         tone="info"

@@ -26,7 +26,7 @@ export default function ImportMailScreen() {
       header={<Header title={t('settings.mailImport.title')} />}>
       <QueryContent
         query={importsQuery}
-        errorTitle={t('settings.mailImport.loadFailed')}>
+        errorTitle={t('settings.mailImport.loadError')}>
         {mailImports => <ImportContent mailImports={mailImports} />}
       </QueryContent>
     </Screen>

@@ -62,7 +62,7 @@ export default function DeleteAccountScreen({navigation}) {
       </RowGroup>
       <PasswordField
         {...form.getTextFieldProps('password')}
-        label={t('settings.recoveryEmail.password')}
+        label={t('auth.yourPassword')}
         returnKeyType="done"
       />
     </FormScreen>

@@ -23,7 +23,7 @@ export default function DevicesScreen() {
       header={<Header title={t('settings.devices.title')} />}>
       <QueryContent
         query={sessionsQuery}
-        errorTitle={t('settings.devices.loadFailed')}>
+        errorTitle={t('settings.devices.loadError')}>
         {sessions => <DeviceGroups sessions={sessions} />}
       </QueryContent>
     </Screen>

@@ -24,6 +24,7 @@ export default function LinkFields({form}) {
             autoCapitalize="none"
             autoCorrect={false}
             inputMode="url"
+            returnKeyType="done"
             label={label}
             placeholder={t('compose.link.urlPlaceholder')}
             trailing={

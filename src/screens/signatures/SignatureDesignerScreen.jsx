@@ -15,6 +15,7 @@ import TextField from '../../components/ui/TextField';
 import ThumbnailPicker from '../../components/ui/ThumbnailPicker';
 import {useProfile} from '../../hooks/useAccount';
 import {useForm} from '../../hooks/useForm';
+import {useNextField} from '../../hooks/useNextField';
 import {
   useDeleteSignature,
   useSaveSignature,
@@ -40,6 +41,8 @@ export default function SignatureDesignerScreen({navigation, route}) {
   const saveSignature = useSaveSignature();
   const deleteSignature = useDeleteSignature();
   const uploadPhoto = useUploadSignaturePhoto();
+  const [titleRef, nextToTitle] = useNextField();
+  const [phoneRef, nextToPhone] = useNextField();
   const form = useForm({
     initialValues: {
       ...EMPTY_SIGNATURE,
@@ -88,17 +91,22 @@ export default function SignatureDesignerScreen({navigation, route}) {
         autoCapitalize="words"
         autoComplete="name"
         label={t('signatures.name')}
+        {...nextToTitle}
         {...form.getTextFieldProps('name')}
       />
       <TextField
         autoCapitalize="words"
         label={t('signatures.jobTitle')}
+        ref={titleRef}
+        {...nextToPhone}
         {...form.getTextFieldProps('title')}
       />
       <TextField
         autoComplete="tel"
         inputMode="tel"
         label={t('signatures.phone')}
+        ref={phoneRef}
+        returnKeyType="done"
         {...form.getTextFieldProps('phone')}
       />
       <LinkFields form={form} />

@@ -18,7 +18,7 @@ export default function SenderForm({submitLabel, onSubmit}) {
       <EmailField
         autoFocus
         autoComplete="off"
-        enterKeyHint="done"
+        returnKeyType="done"
         label={t('spam.address')}
         onSubmitEditing={form.submitForm}
         {...form.getTextFieldProps('address')}

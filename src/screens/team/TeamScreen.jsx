@@ -29,7 +29,7 @@ export default function TeamScreen({navigation}) {
       layout="cards"
       header={<Header title={t('team.title')} />}
       footer={domain.isOwned && addButton}>
-      <QueryContent query={mailboxesQuery} errorTitle={t('team.loadFailed')}>
+      <QueryContent query={mailboxesQuery} errorTitle={t('team.loadError')}>
         {mailboxes => (
           <>
             <RowGroup
@@ -42,10 +42,12 @@ export default function TeamScreen({navigation}) {
               <EmptyState
                 icon="shield-alert-outline"
                 tone="warning"
-                title={t('team.unproven.title')}
-                message={t('team.unproven.message', {domain: domain.name})}
+                title={t('team.unverifiedDomain.title')}
+                message={t('team.unverifiedDomain.message', {
+                  domain: domain.name,
+                })}
                 action={{
-                  label: t('team.unproven.action'),
+                  label: t('team.unverifiedDomain.action'),
                   onPress: () => navigation.navigate('DomainRecords'),
                 }}
               />
@@ -86,7 +88,7 @@ function TeammateTag({mailbox}) {
   const {t} = useTranslation();
 
   if (mailbox.isPendingDeletion) {
-    return <Tag tone="danger" label={t('team.leaving')} />;
+    return <Tag tone="danger" label={t('team.pendingDeletion')} />;
   }
   if (mailbox.isPasswordTemporary) {
     return <Tag tone="warning" label={t('team.invited')} />;

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import ConfirmDialog from '../../components/ConfirmDialog';
 import Avatar from '../../components/ui/Avatar';
 import Card from '../../components/ui/Card';
 import EmptyState from '../../components/ui/EmptyState';
@@ -12,11 +11,9 @@ import Screen from '../../components/ui/Screen';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
 import {useProfile} from '../../hooks/useAccount';
-import {useDisclosure} from '../../hooks/useDisclosure';
-import {useChangeRole, useMailboxes} from '../../hooks/useTeam';
-import {showErrorToast, showToast} from '../../utils/toast';
+import {useMailboxes} from '../../hooks/useTeam';
 import ResetPasswordRow from './ResetPasswordRow';
-import RolePicker from './RolePicker';
+import RoleSection from './RoleSection';
 
 export default function TeammateScreen({route}) {
   const {t} = useTranslation();
@@ -24,7 +21,7 @@ export default function TeammateScreen({route}) {
 
   return (
     <Screen layout="cards" header={<Header title={t('team.teammate.title')} />}>
-      <QueryContent query={mailboxesQuery} errorTitle={t('team.loadFailed')}>
+      <QueryContent query={mailboxesQuery} errorTitle={t('team.loadError')}>
         {mailboxes => (
           <TeammateDetails
             mailbox={mailboxes.find(({id}) => id === route.params.mailboxId)}
@@ -78,34 +75,5 @@ function TeammateDetails({mailbox}) {
         </RowGroup>
       )}
     </>
-  );
-}
-
-function RoleSection({mailbox, isOwn}) {
-  const {t} = useTranslation();
-  const changeRole = useChangeRole();
-  const stepDownDialog = useDisclosure();
-
-  function saveRole(role) {
-    const message = t(`team.roleChanged.${role}`, {name: mailbox.displayName});
-    changeRole
-      .mutateAsync({mailboxId: mailbox.id, role})
-      .then(() => showToast(message), showErrorToast);
-  }
-
-  return (
-    <Stack>
-      <RolePicker
-        value={changeRole.isPending ? changeRole.variables.role : mailbox.role}
-        onChange={isOwn ? stepDownDialog.open : saveRole}
-      />
-      <ConfirmDialog
-        {...stepDownDialog.modalProps}
-        title={t('team.stepDown.title')}
-        message={t('team.stepDown.message')}
-        confirmLabel={t('team.stepDown.confirm')}
-        onDone={() => saveRole('member')}
-      />
-    </Stack>
   );
 }

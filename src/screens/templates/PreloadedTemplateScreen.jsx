@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import HtmlBody from '../../components/mail/HtmlBody';
 import Button from '../../components/ui/Button';
+import ButtonRow from '../../components/ui/ButtonRow';
 import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import Header from '../../components/ui/Header';
 import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
-import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
 import {createDraft} from '../../utils/drafts';
 
@@ -15,29 +15,25 @@ export default function PreloadedTemplateScreen({navigation, route}) {
   const {name, subject, bodyHtml} = route.params.template;
 
   const footer = (
-    <Stack horizontal gap="sm">
-      <Stack fill>
-        <Button
-          variant="secondary"
-          label={t('templates.copy')}
-          onPress={() =>
-            navigation.navigate('TemplateEditor', {
-              template: {name, subject, bodyHtml},
-            })
-          }
-        />
-      </Stack>
-      <Stack fill>
-        <Button
-          label={t('templates.use')}
-          onPress={() =>
-            navigation.navigate('Compose', {
-              draft: createDraft({subject, bodyHtml}),
-            })
-          }
-        />
-      </Stack>
-    </Stack>
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('templates.copy')}
+        onPress={() =>
+          navigation.navigate('TemplateEditor', {
+            template: {name, subject, bodyHtml},
+          })
+        }
+      />
+      <Button
+        label={t('templates.use')}
+        onPress={() =>
+          navigation.navigate('Compose', {
+            draft: createDraft({subject, bodyHtml}),
+          })
+        }
+      />
+    </ButtonRow>
   );
   return (
     <Screen layout="cards" header={<Header title={name} />} footer={footer}>

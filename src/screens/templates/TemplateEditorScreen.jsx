@@ -12,6 +12,7 @@ import Text from '../../components/ui/Text';
 import TextField from '../../components/ui/TextField';
 import {useEditor} from '../../hooks/useEditor';
 import {useForm} from '../../hooks/useForm';
+import {useNextField} from '../../hooks/useNextField';
 import {useDeleteTemplate, useSaveTemplate} from '../../hooks/useTemplates';
 import {getColor, getRadius} from '../../theme';
 import {showToast} from '../../utils/toast';
@@ -26,6 +27,7 @@ export default function TemplateEditorScreen({navigation, route}) {
     bodyHtml = '',
   } = route.params.template ?? {};
   const editor = useEditor();
+  const [subjectRef, nextToSubject] = useNextField();
   const saveTemplate = useSaveTemplate();
   const deleteTemplate = useDeleteTemplate();
   const form = useForm({
@@ -57,11 +59,14 @@ export default function TemplateEditorScreen({navigation, route}) {
         autoFocus={name === ''}
         label={t('templates.name')}
         placeholder={t('templates.namePlaceholder')}
+        {...nextToSubject}
         {...form.getTextFieldProps('name')}
       />
       <TextField
         label={t('mail.fields.subject')}
-        enterKeyHint="next"
+        ref={subjectRef}
+        returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={editor.focusEditor}
         {...form.getTextFieldProps('subject')}
       />

@@ -1,6 +1,5 @@
 import {totpCodeSchema} from '@firmpost/common/schemas/totp';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import CodeField from '../../components/CodeField';
 import CopyButton from '../../components/CopyButton';
 import FormScreen from '../../components/FormScreen';
@@ -10,22 +9,17 @@ import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
+import {useOpenUrl} from '../../components/useOpenUrl';
 import {useForm} from '../../hooks/useForm';
-import {showErrorToast} from '../../utils/toast';
 
 export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {
   const {t} = useTranslation();
+  const openUrl = useOpenUrl('settings.totp.authenticator.missing');
   const form = useForm({
     initialValues: {code: ''},
     schema: totpCodeSchema,
     onSubmit: values => onSubmit(values),
   });
-
-  function openAuthenticator() {
-    Linking.openURL(uri).catch(() =>
-      showErrorToast({message: t('settings.totp.authenticator.missing')}),
-    );
-  }
 
   return (
     <FormScreen
@@ -39,7 +33,7 @@ export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {
         variant="secondary"
         icon="open-in-new"
         label={t('settings.totp.authenticator.open')}
-        onPress={openAuthenticator}
+        onPress={() => openUrl(uri)}
       />
       <CodeField form={form} labelAction={null} inputMode="numeric" />
       <Card gap="md">

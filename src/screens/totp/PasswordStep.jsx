@@ -23,7 +23,7 @@ export default function PasswordStep({textKey, submitVariant, onSubmit}) {
       submitVariant={submitVariant}>
       <PasswordField
         {...form.getTextFieldProps('password')}
-        label={t('settings.recoveryEmail.password')}
+        label={t('auth.yourPassword')}
         autoFocus
         returnKeyType="go"
         onSubmitEditing={form.submitForm}

@@ -1,16 +1,17 @@
-import {Linking} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
+import {useOpenUrl} from '../../components/useOpenUrl';
 import {usePlatform} from '../../context/PlatformContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useUnpublishWebsite} from '../../hooks/useWebsite';
-import {showToast} from '../../utils/toast';
+import {showErrorToast, showToast} from '../../utils/toast';
 
 export default function LiveSiteRows({website}) {
   const {t} = useTranslation();
   const {share} = usePlatform();
+  const openUrl = useOpenUrl();
   const unpublishWebsite = useUnpublishWebsite();
   const dialog = useDisclosure();
 
@@ -21,16 +22,18 @@ export default function LiveSiteRows({website}) {
           <Row
             icon="open-in-new"
             title={t('website.visit')}
-            onPress={() => Linking.openURL(website.directUrl)}
+            onPress={() => openUrl(website.directUrl)}
           />
           <Row
             icon="export-variant"
             title={t('website.share')}
             onPress={() =>
-              share.shareText({
-                title: website.businessName,
-                message: website.url,
-              })
+              share
+                .shareText({
+                  title: website.businessName,
+                  message: website.url,
+                })
+                .catch(showErrorToast)
             }
           />
           <Row

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/ui/Button';
+import ButtonRow from '../../components/ui/ButtonRow';
 import FormError from '../../components/ui/FormError';
 import Notice from '../../components/ui/Notice';
-import Stack from '../../components/ui/Stack';
 import {useProfile} from '../../hooks/useAccount';
 
 export default function PublishBar({form, error, hasChanges}) {
@@ -25,24 +25,20 @@ export default function PublishBar({form, error, hasChanges}) {
         />
       )}
       <FormError message={error} />
-      <Stack horizontal gap="sm">
-        <Stack fill>
-          <Button
-            variant="secondary"
-            label={t('website.preview')}
-            onPress={() => navigation.navigate('WebsitePreview')}
-          />
-        </Stack>
-        <Stack fill>
-          <Button
-            needsConnection
-            label={t(hasChanges ? 'website.publish' : 'website.upToDate')}
-            disabled={!isDomainActive || !hasChanges}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </Stack>
-      </Stack>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('website.preview')}
+          onPress={() => navigation.navigate('WebsitePreview')}
+        />
+        <Button
+          needsConnection
+          label={t(hasChanges ? 'website.publish' : 'website.upToDate')}
+          disabled={!isDomainActive || !hasChanges}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </ButtonRow>
     </>
   );
 }

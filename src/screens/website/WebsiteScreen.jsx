@@ -5,6 +5,7 @@ import Screen from '../../components/ui/Screen';
 import TextField from '../../components/ui/TextField';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import WebsiteStatusTag from '../../components/WebsiteStatusTag';
+import {useNextField} from '../../hooks/useNextField';
 import {useWebsite} from '../../hooks/useWebsite';
 import DesignPicker from './DesignPicker';
 import LiveSiteRows from './LiveSiteRows';
@@ -29,6 +30,8 @@ export default function WebsiteScreen() {
 function WebsiteBuilder({website}) {
   const {t} = useTranslation();
   const {form, error, hasUnsavedChanges} = useWebsiteForm(website);
+  const [taglineRef, nextToTagline] = useNextField();
+  const [aboutRef, nextToAbout] = useNextField();
 
   return (
     <Screen
@@ -54,17 +57,21 @@ function WebsiteBuilder({website}) {
       <TextField
         autoCapitalize="words"
         label={t('website.businessName')}
+        {...nextToTagline}
         {...form.getTextFieldProps('businessName')}
       />
       <TextField
         label={t('website.tagline')}
         placeholder={t('website.taglinePlaceholder')}
+        ref={taglineRef}
+        {...nextToAbout}
         {...form.getTextFieldProps('tagline')}
       />
       <TextField
         multiline
         label={t('website.about')}
         placeholder={t('website.aboutPlaceholder')}
+        ref={aboutRef}
         {...form.getTextFieldProps('about')}
       />
       <SiteOptionRows form={form} contactAddress={website.contactAddress} />
