@@ -1,4 +1,5 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
+import {invalidateQueries} from '../services/queryClient';
 import {
   applyCommandToFolders,
   applyCommandToList,
@@ -25,11 +26,11 @@ export function getThreadScope(folder) {
 /** Refetches lists and counts, and the conversations in `threadIds`, or all when it is absent. */
 export function invalidateMail(queryClient, {threadIds} = {}) {
   return Promise.all([
-    queryClient.invalidateQueries({queryKey: MAIL_KEYS.folders}),
-    queryClient.invalidateQueries({queryKey: MAIL_KEYS.lists}),
-    queryClient.invalidateQueries({queryKey: MAIL_KEYS.localLists}),
-    queryClient.invalidateQueries({queryKey: MAIL_KEYS.contactActivities}),
-    queryClient.invalidateQueries({
+    invalidateQueries(queryClient, {queryKey: MAIL_KEYS.folders}),
+    invalidateQueries(queryClient, {queryKey: MAIL_KEYS.lists}),
+    invalidateQueries(queryClient, {queryKey: MAIL_KEYS.localLists}),
+    invalidateQueries(queryClient, {queryKey: MAIL_KEYS.contactActivities}),
+    invalidateQueries(queryClient, {
       queryKey: MAIL_KEYS.threads,
       predicate: ({queryKey: [, , threadId]}) =>
         !threadIds || threadIds.includes(threadId),

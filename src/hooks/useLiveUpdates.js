@@ -4,6 +4,7 @@ import {AppState} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useApiClient} from '../context/ApiClientContext';
 import {usePlatform} from '../context/PlatformContext';
+import {invalidateQueries} from '../services/queryClient';
 import {openSocket} from '../services/socket';
 import {selectUserId} from '../store/sessionSlice';
 import {createMailInvalidator} from './mailCache';
@@ -23,12 +24,12 @@ export function useLiveUpdates() {
     }
     const mailInvalidator = createMailInvalidator(queryClient);
     const handlers = {
-      onConnect: () => queryClient.invalidateQueries(),
+      onConnect: () => invalidateQueries(queryClient),
       onPush: push.receiveMessage,
       onChange: event =>
         event.topic === 'mail'
           ? mailInvalidator.addChange(event)
-          : queryClient.invalidateQueries({queryKey: [event.topic]}),
+          : invalidateQueries(queryClient, {queryKey: [event.topic]}),
     };
     let wasSuspended = false;
     let socket = openSocket(client, handlers);
@@ -41,7 +42,7 @@ export function useLiveUpdates() {
         wasSuspended = false;
         socket.close();
         socket = openSocket(client, handlers);
-        queryClient.invalidateQueries();
+        invalidateQueries(queryClient);
       }
     });
     return () => {

@@ -1,5 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useApiClient} from '../context/ApiClientContext';
+import {invalidateQueries} from '../services/queryClient';
 
 /** Wraps `callService(client, variables)` in a mutation that resolves once `topics` are refetched. */
 export function useServiceMutation(callService, topics = []) {
@@ -10,7 +11,9 @@ export function useServiceMutation(callService, topics = []) {
     mutationFn: variables => callService(client, variables),
     onSuccess: () =>
       Promise.all(
-        topics.map(topic => queryClient.invalidateQueries({queryKey: [topic]})),
+        topics.map(topic =>
+          invalidateQueries(queryClient, {queryKey: [topic]}),
+        ),
       ),
     // Variables and results can hold passwords.
     gcTime: 0,

@@ -24,3 +24,22 @@ export function createQueryClient() {
     },
   });
 }
+
+/**
+ * Like `queryClient.invalidateQueries`. That joins a first load that is in flight, whose response
+ * can predate the change, so such a query is invalidated again once it has loaded.
+ */
+export async function invalidateQueries(queryClient, filters) {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({...filters, fetchStatus: 'fetching'})
+    .filter(query => query.state.data === undefined);
+  await Promise.allSettled([
+    queryClient.invalidateQueries(filters),
+    ...loadingQueries.map(query => query.fetch()),
+  ]);
+  await queryClient.invalidateQueries({
+    predicate: query =>
+      loadingQueries.includes(query) && query.state.status === 'success',
+  });
+}
