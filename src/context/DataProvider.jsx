@@ -30,21 +30,22 @@ function createDataLayer(platform, apiUrl) {
     onConnectionError: monitor.probeServer,
     onSessionExpired: () => store.dispatch(endSession('expired')),
   });
-  return {store, queryClient, client, monitor};
+  return {store, queryClient, queryPersistence, client, monitor};
 }
 
 /** Provides the device services, the API client, the query cache and the store. */
 export default function DataProvider({platform, apiUrl, children}) {
-  const [{store, queryClient, client, monitor}] = useState(() =>
-    createDataLayer(platform, apiUrl),
+  const [{store, queryClient, queryPersistence, client, monitor}] = useState(
+    () => createDataLayer(platform, apiUrl),
   );
 
   useEffect(() => monitor.startMonitor(), [monitor]);
 
   useEffect(() => {
     store.dispatch(restoreState());
-    return () => queryClient.clear();
-  }, [store, queryClient]);
+    // Android can unmount the app and mount it again in one process.
+    return queryPersistence.closeCache;
+  }, [store, queryPersistence]);
 
   return (
     <PlatformContext value={platform}>

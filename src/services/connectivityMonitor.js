@@ -15,6 +15,7 @@ export function createConnectivityMonitor({apiUrl, connectivity, store}) {
   let isProbing = false;
   let failureCount = 0;
   let probeTimer = null;
+  let abortController = null;
 
   async function probeServer() {
     if (!isStarted || isProbing || !selectHasNetwork(store.getState())) {
@@ -23,29 +24,37 @@ export function createConnectivityMonitor({apiUrl, connectivity, store}) {
     isProbing = true;
     clearTimeout(probeTimer);
     const isServerReachable = await axios
-      .get(`${apiUrl}/health`, {timeout: REQUEST_TIMEOUT_MS})
+      .get(`${apiUrl}/health`, {
+        timeout: REQUEST_TIMEOUT_MS,
+        signal: abortController.signal,
+      })
       .then(
         () => true,
         () => false,
       );
     isProbing = false;
+    if (!isStarted) {
+      return;
+    }
     store.dispatch(connectivityChanged({isServerReachable}));
-    if (isStarted && !isServerReachable) {
-      probeTimer = setTimeout(probeServer, getRetryDelayMs(failureCount++));
-    } else {
+    if (isServerReachable) {
       failureCount = 0;
+    } else {
+      probeTimer = setTimeout(probeServer, getRetryDelayMs(failureCount++));
     }
   }
 
   /** Returns the function that stops it. */
   function startMonitor() {
     isStarted = true;
+    abortController = new AbortController();
     const unsubscribe = connectivity.subscribe(hasNetwork => {
       store.dispatch(connectivityChanged({hasNetwork}));
       probeServer();
     });
     return () => {
       isStarted = false;
+      abortController.abort();
       clearTimeout(probeTimer);
       unsubscribe();
     };

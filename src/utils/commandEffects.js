@@ -75,16 +75,22 @@ export function applyCommandToFolders(folders, command) {
   const {conversations = []} = command.payload;
   return folders.map(({folder, totalCount, unreadCount}) => {
     const {updateRow, addedRows} = getListEffect(command, {folder});
-    const before = conversations.filter(row => row.folder === folder);
+    const rowsBefore = conversations.filter(row => row.folder === folder);
     // Whether a saved draft is new is known only to the server.
     const movedRows = conversations.length > 0 ? addedRows : [];
-    const after = [...movedRows, ...before.map(updateRow).filter(Boolean)];
+    const rowsAfter = [
+      ...movedRows,
+      ...rowsBefore.map(updateRow).filter(Boolean),
+    ];
     return {
       folder,
-      totalCount: Math.max(0, totalCount + after.length - before.length),
+      totalCount: Math.max(
+        0,
+        totalCount + rowsAfter.length - rowsBefore.length,
+      ),
       unreadCount: Math.max(
         0,
-        unreadCount + countUnread(after) - countUnread(before),
+        unreadCount + countUnread(rowsAfter) - countUnread(rowsBefore),
       ),
     };
   });

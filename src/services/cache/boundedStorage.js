@@ -4,7 +4,7 @@ const KEY_PREFIX = 'cache/';
 export const MAX_ROW_LENGTH = 600_000;
 
 /** In UTF-16 code units. It fits 50 long conversations many times over. */
-export const MAX_TOTAL_LENGTH = 32_000_000;
+const MAX_TOTAL_LENGTH = 32_000_000;
 
 /** Keeps the index, which is rewritten with each row, small. */
 const MAX_ROW_COUNT = 400;
@@ -21,7 +21,7 @@ export function createBoundedStorage(
   const indexKey = `${KEY_PREFIX}${userId}`;
   const getRowKey = key => `${indexKey}/${key}`;
   let lengthsByRowKey = new Map();
-  let isCleared = false;
+  let isClosed = false;
 
   async function removeRowsExcept(keptKeys) {
     const keys = await storage.getAllKeys();
@@ -68,7 +68,7 @@ export function createBoundedStorage(
   let lastWrite = loadIndex().catch(() => {});
 
   function writeInOrder(write) {
-    lastWrite = isCleared ? lastWrite : lastWrite.then(write).catch(() => {});
+    lastWrite = isClosed ? lastWrite : lastWrite.then(write).catch(() => {});
     return lastWrite;
   }
 
@@ -81,10 +81,14 @@ export function createBoundedStorage(
           ? removeRow(getRowKey(key))
           : writeRow(getRowKey(key), value),
       ),
-    /** Removes every row, and ignores the writes of requests that finish afterwards. */
+    /** Ignores the writes of requests that finish afterwards. */
+    closeStorage() {
+      isClosed = true;
+    },
+    /** Removes every row, and closes the storage. */
     clearStorage() {
       const clearing = writeInOrder(() => removeRowsExcept(new Set()));
-      isCleared = true;
+      isClosed = true;
       return clearing;
     },
   };

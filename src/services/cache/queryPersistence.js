@@ -64,12 +64,19 @@ export function createQueryPersistence({storage, device}, queryClient) {
     });
   }
 
-  async function clearCache() {
+  /** Empties the memory, and stops writing to the device. */
+  function closeCache() {
     unsubscribe?.();
     setPersisters();
     queryClient.clear();
-    await userStorage?.clearStorage();
+    userStorage?.closeStorage();
   }
 
-  return {openCache, clearCache};
+  async function clearCache() {
+    const clearing = userStorage?.clearStorage();
+    closeCache();
+    await clearing;
+  }
+
+  return {openCache, closeCache, clearCache};
 }
