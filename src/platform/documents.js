@@ -1,21 +1,25 @@
+import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {viewDocument} from '@react-native-documents/viewer';
+import {convertUriToPath, sanitizeFileName} from './filePaths';
 
 /** A picked URI is temporary: Android revokes its `content://` grant and iOS deletes the file. */
 async function copyToCache(document) {
   const name = document.name ?? 'file';
   const [copy] = await keepLocalCopy({
-    files: [{uri: document.uri, fileName: name}],
+    files: [{uri: document.uri, fileName: sanitizeFileName(name)}],
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') {
     throw new Error(`Cannot copy ${document.uri}: ${copy.copyError}`);
   }
+  // An Android document provider may report no size.
+  const {size} = await FileSystem.stat(convertUriToPath(copy.localUri));
   return {
     uri: copy.localUri,
     name,
     mime: document.type ?? 'application/octet-stream',
-    size: document.size ?? 0,
+    size,
   };
 }
 

@@ -1,4 +1,5 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
+import {convertPathToUri, convertUriToPath} from './filePaths';
 
 // iOS moves the app's directory on an update, so paths are built on each use and never stored.
 const getDirectory = userId =>
@@ -10,17 +11,16 @@ export const fileStore = {
     await FileSystem.mkdir(getDirectory(userId), {
       NSURLIsExcludedFromBackupKey: true,
     });
-    // The library strips `file://` without decoding the rest, and reads `content://` as it is.
-    const source = sourceUri.startsWith('file://')
-      ? decodeURIComponent(sourceUri)
-      : sourceUri;
-    await FileSystem.copyFile(source, `${getDirectory(userId)}/${fileId}`);
+    await FileSystem.copyFile(
+      convertUriToPath(sourceUri),
+      `${getDirectory(userId)}/${fileId}`,
+    );
   },
 
   /** Returns null when there is no such copy. */
   async findUri(userId, fileId) {
     const path = `${getDirectory(userId)}/${fileId}`;
-    return (await FileSystem.exists(path)) ? `file://${encodeURI(path)}` : null;
+    return (await FileSystem.exists(path)) ? convertPathToUri(path) : null;
   },
 
   /** Removes each of the user's copies for whose id `shouldRemove` returns true. */

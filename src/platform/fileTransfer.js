@@ -1,20 +1,14 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {isUuid} from '@firmpost/common/schemas/fields';
 import {nanoid} from '@reduxjs/toolkit';
+import {convertPathToUri, sanitizeFileName} from './filePaths';
 import {postFormData} from './postFormData';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 const DOWNLOAD_DIRECTORY = `${FileSystem.CachesDirectoryPath}/${DOWNLOAD_DIRECTORY_NAME}`;
 const PROGRESS_INTERVAL_MS = 250;
-// File systems allow 255 bytes, and one character takes up to four.
-const MAX_FILE_NAME_LENGTH = 63;
-
-/** The sender chooses `name`, so it must not escape its directory. Truncation keeps the extension. */
-function sanitizeFileName(name) {
-  const characters = Array.from(name.replace(/[/\\:*?"<>|%#]/g, '_'));
-  const truncatedName = characters.slice(-MAX_FILE_NAME_LENGTH).join('');
-  return truncatedName.replace(/^\.+/, '') || 'file';
-}
+// The document picker copies into directories named by a UUID; on Android the image picker uses this prefix.
+const IMAGE_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** Each transfer resolves with the HTTP `status`, and rejects on a network failure or abort. */
 export const fileTransfer = {
@@ -56,14 +50,16 @@ export const fileTransfer = {
         reject(new Error(`Download of ${url} was aborted`));
       });
     });
-    return {status: statusCode, body, uri: `file://${encodeURI(path)}`};
+    return {status: statusCode, body, uri: convertPathToUri(path)};
   },
 
-  /** Removes the downloads, and the copies that the document picker made. */
+  /** Removes the downloads, and the copies that the pickers made. */
   async clearDownloads() {
     const entries = await FileSystem.readDir(FileSystem.CachesDirectoryPath);
     const isUserContent = ({name}) =>
-      name === DOWNLOAD_DIRECTORY_NAME || isUuid(name);
+      name === DOWNLOAD_DIRECTORY_NAME ||
+      isUuid(name) ||
+      name.startsWith(IMAGE_COPY_PREFIX);
     await Promise.allSettled(
       entries.filter(isUserContent).map(({path}) => FileSystem.unlink(path)),
     );

@@ -1,5 +1,14 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 
+function describeAsset({uri, fileName, type, fileSize}) {
+  // iOS reports the unregistered type image/jpg.
+  const mime = type === 'image/jpg' ? 'image/jpeg' : type;
+  // Android keeps the name of an image that it converted.
+  const name =
+    mime === 'image/jpeg' ? fileName.replace(/\.hei[cf]$/i, '.jpg') : fileName;
+  return {uri, name, mime, size: fileSize};
+}
+
 export const imagePicker = {
   /**
    * Returns at most `limit` (0 is unlimited) `{uri, name, mime, size}`, or `[]`
@@ -23,12 +32,6 @@ export const imagePicker = {
       error.code = errorCode === 'permission' ? 'permission_denied' : errorCode;
       throw error;
     }
-    return assets.map(asset => ({
-      uri: asset.uri,
-      name: asset.fileName,
-      // iOS reports the unregistered type image/jpg.
-      mime: asset.type === 'image/jpg' ? 'image/jpeg' : asset.type,
-      size: asset.fileSize,
-    }));
+    return assets.map(describeAsset);
   },
 };

@@ -15,8 +15,6 @@ import {createPushService} from './push';
 import RichTextEditor from './RichTextEditor';
 import {share} from './share';
 
-const storage = createAsyncStorage('firmpost');
-
 /** Every device service that the app uses. Components read it with `usePlatform()`. */
 export const platform = {
   clipboard: {setString: text => Clipboard.setString(text)},
@@ -28,10 +26,10 @@ export const platform = {
   fileTransfer,
   imagePicker,
   keychain,
-  push: createPushService(storage),
+  push: createPushService(),
   share,
   splashScreen: {hide: () => BootSplash.hide({fade: true})},
-  storage,
+  storage: createAsyncStorage('firmpost'),
   DateTimePicker,
   RichTextEditor,
   SafeAreaProvider,

@@ -11,13 +11,23 @@ const CHANNEL = {
   name: 'Mail and reminders',
   importance: AndroidImportance.HIGH,
 };
-const WAS_PROMPTED_KEY = 'wasPushPermissionRequested';
+const PERMISSIONS_BY_STATUS = {
+  [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
+  [AuthorizationStatus.DENIED]: 'denied',
+  [AuthorizationStatus.AUTHORIZED]: 'granted',
+  [AuthorizationStatus.PROVISIONAL]: 'granted',
+};
+
+async function getPermission() {
+  const {authorizationStatus} = await notifee.getNotificationSettings();
+  return PERMISSIONS_BY_STATUS[authorizationStatus];
+}
 
 /**
  * The PushService that shows the live socket's `push` events as local notifications. It works
  * while the app's process runs; reaching a closed app takes an APNs and FCM adapter instead.
  */
-export function createPushService(storage) {
+export function createPushService() {
   const listeners = new Set();
   let registeredToken = null;
   let unhandledPress = null;
@@ -47,23 +57,11 @@ export function createPushService(storage) {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 
-  // Android reports DENIED until its prompt has been answered, so the prompt is recorded here.
-  async function getPermission() {
-    const {authorizationStatus} = await notifee.getNotificationSettings();
-    if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
-      return 'granted';
-    }
-    return (await storage.getItem(WAS_PROMPTED_KEY))
-      ? 'denied'
-      : 'undetermined';
-  }
-
   return {
     getPermission,
 
     async requestPermission() {
       await notifee.requestPermission();
-      await storage.setItem(WAS_PROMPTED_KEY, 'true');
       return getPermission();
     },
 
