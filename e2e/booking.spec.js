@@ -2,6 +2,7 @@ import {gzipSync} from 'node:zlib';
 import AxeBuilder from '@axe-core/playwright';
 import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
 import {DAY_MS} from '@firmpost/common/units';
+import {TEST_START_TIME} from '../dev/client/testTime.cjs';
 import {
   bookMeeting,
   enableBookingPage,
@@ -19,6 +20,10 @@ const test = baseTest.extend({
   },
 });
 test.use({timezoneId: 'Asia/Kolkata', locale: 'en-GB'});
+
+// The pages take every date from the server.
+test.beforeEach(({server}) => server.setClock(TEST_START_TIME));
+test.afterAll(({server}) => server.setClock(new Date()));
 
 const pressButton = (page, name) => page.getByRole('button', {name}).click();
 const expectHeading = (page, name) =>
@@ -47,8 +52,8 @@ async function createFullyBookedPage(server) {
   await server.requestApi(owner, 'POST', '/events', {
     title: 'Sabbatical',
     timeZone: 'UTC',
-    start: new Date(),
-    end: new Date(Date.now() + 90 * DAY_MS),
+    start: TEST_START_TIME,
+    end: new Date(Date.parse(TEST_START_TIME) + 90 * DAY_MS),
   });
   return enableBookingPage(server, owner);
 }

@@ -35,6 +35,7 @@ function createServerClient({apiUrl, consoleUrl, smtpPort}) {
       postConsole('/api/teammates', {accountId, ...options}),
     sendInboundMessage: message =>
       postConsole('/api/inbound-messages', message),
+    setClock: now => postConsole('/api/clock/set', {now}),
     advanceClock: durationMs => postConsole('/api/clock/advance', {durationMs}),
 
     /** The code in the newest system mail to `recipient`. */

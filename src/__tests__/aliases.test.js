@@ -7,12 +7,12 @@ import {
   receiveMessage,
   sendAndDeliver,
 } from './support/mail';
+import {openBusinessItem} from './support/navigation';
 import {renderAppAsOwner} from './support/renderApp';
 
 async function submitAlias(localPart) {
   const {owner} = await renderAppAsOwner({localPart: 'maya'});
-  await pressControl('Business', 'tab');
-  await pressControl('Aliases');
+  await openBusinessItem('Aliases');
   await pressControl('New alias');
   await fillFields({Address: localPart});
   await pressControl('Create alias');

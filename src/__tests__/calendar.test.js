@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {addMonths} from 'date-fns/addMonths';
 import {
   fireGestureHandler,
@@ -9,8 +9,9 @@ import {pressControl} from './support/actions';
 import {
   expectServerEvents,
   findEvent,
-  getHour,
-  getTime,
+  getHourInterval,
+  getTimeOnDay,
+  openEvent,
   queryEvent,
   renderCalendar,
   renderOwnCalendar,
@@ -24,7 +25,7 @@ async function jumpToDate(date) {
 }
 
 test('a swipe to the left shows the next day', async () => {
-  await renderOwnCalendar([getHour(1, 10)]);
+  await renderOwnCalendar([getHourInterval(1, 10)]);
 
   act(() =>
     fireGestureHandler(getByGestureTestId('period-swipe'), [
@@ -38,8 +39,8 @@ test('a swipe to the left shows the next day', async () => {
 });
 
 test('Today returns from a chosen date to the current-time line', async () => {
-  await renderOwnCalendar([getHour(200, 10)]);
-  await jumpToDate(getTime(200, 0));
+  await renderOwnCalendar([getHourInterval(200, 10)]);
+  await jumpToDate(getTimeOnDay(200, 0));
   await findEvent();
 
   await pressControl('Go to today');
@@ -58,7 +59,7 @@ test('the month view lists the events of its selected day', async () => {
 });
 
 test('a month that was prefetched but never opened is readable offline after a restart', async () => {
-  const start = addMonths(getTime(0, 10), 2);
+  const start = addMonths(getTimeOnDay(0, 10), 2);
   const {platform, unmount} = await renderOwnCalendar([{start, end: start}]);
   await waitFor(async () =>
     expect(
@@ -74,34 +75,62 @@ test('a month that was prefetched but never opened is readable offline after a r
   expect(await findEvent()).toBeOnTheScreen();
 });
 
-test('offline, the calendar is read-only and says so', async () => {
-  const {platform} = await renderOwnCalendar([{}]);
-  await findEvent();
+describe('offline', () => {
+  async function renderOfflineCalendar() {
+    const {platform} = await renderOwnCalendar([{}]);
+    await findEvent();
+    setAirplaneMode(platform, true);
+  }
 
-  setAirplaneMode(platform, true);
+  test('the calendar says that it is read-only, in place of New event', async () => {
+    await renderOfflineCalendar();
 
-  expect(await screen.findByText(/read-only/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('New event')).not.toBeOnTheScreen();
-  fireEvent.press(await findEvent());
-  expect(await screen.findByLabelText('Edit event')).toBeDisabled();
+    expect(await screen.findByText(/read-only/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('New event')).not.toBeOnTheScreen();
+  });
+
+  test('an event opens with Edit disabled', async () => {
+    await renderOfflineCalendar();
+
+    await openEvent();
+
+    expect(await screen.findByLabelText('Edit event')).toBeDisabled();
+  });
 });
 
-test('an imported file adds its events and lists what could not be read', async () => {
-  const {owner, platform} = await renderOwnCalendar();
-  const start = getTime(1, 10)
-    .toISOString()
-    .replace(/[-:]|\.000/g, '');
-  const content = `BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Fair\nDTSTART:${start}\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:Someday\nEND:VEVENT\nEND:VCALENDAR`;
-  platform.documentPicker.pickDocuments.mockResolvedValue([
-    createFakeFile({name: 'old.ics', content}),
-  ]);
-  await pressControl('Calendars');
-  await pressControl('Import and export');
+describe('importing a file with one unreadable event', () => {
+  const content = `BEGIN:VCALENDAR
+BEGIN:VEVENT
+SUMMARY:Fair
+DTSTART:20260610T080000Z
+END:VEVENT
+BEGIN:VEVENT
+SUMMARY:Someday
+END:VEVENT
+END:VCALENDAR`;
 
-  await pressControl('Import a calendar file');
+  async function importFile() {
+    const {owner, platform} = await renderOwnCalendar();
+    platform.documentPicker.pickDocuments.mockResolvedValue([
+      createFakeFile({name: 'old.ics', content}),
+    ]);
+    await pressControl('Calendars');
+    await pressControl('Import and export');
+    await pressControl('Import a calendar file');
+    return owner;
+  }
 
-  expect(await screen.findByText('Someday')).toBeOnTheScreen();
-  await expectServerEvents(owner, [{title: 'Fair'}]);
+  test('adds the other events', async () => {
+    const owner = await importFile();
+
+    await expectServerEvents(owner, [{title: 'Fair'}]);
+  });
+
+  test('names that event', async () => {
+    await importFile();
+
+    expect(await screen.findByText('Someday')).toBeOnTheScreen();
+  });
 });
 
 test('an export is shared as a calendar file', async () => {

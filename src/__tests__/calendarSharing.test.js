@@ -1,9 +1,10 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {pressControl} from './support/actions';
+import {screen, waitFor} from '@testing-library/react-native';
+import {fireLabeledEvent, pressControl} from './support/actions';
 import {
   createEvent,
   expectServerEvents,
   findEvent,
+  openEvent,
   queryEvent,
   renderCalendar,
   shareCalendar,
@@ -28,7 +29,7 @@ test('acceptance check 12: a teammate with view rights sees the events but canno
   unmount();
 
   await renderCalendar({user: teammate});
-  fireEvent.press(await findEvent());
+  await openEvent();
 
   expect(await screen.findByText(/but not change them/)).toBeOnTheScreen();
   expect(
@@ -75,11 +76,7 @@ test('switching a layer off hides its events', async () => {
   await findEvent();
   await pressControl('Calendars');
 
-  fireEvent(
-    await screen.findByLabelText('Show Maya Lind’s calendar'),
-    'valueChange',
-    false,
-  );
+  await fireLabeledEvent('Show Maya Lind’s calendar', 'valueChange', false);
 
   await waitFor(() => expect(queryEvent()).not.toBeOnTheScreen());
 });

@@ -1,7 +1,14 @@
 import {screen} from '@testing-library/react-native';
+import {enableBookingPage, listProposalUrls} from '../../dev/samples/booking';
 import {pressControl} from './support/actions';
-import {createEvent, getHour} from './support/calendar';
-import {SENDER_ADDRESS, openConversation, renderInbox} from './support/mail';
+import {createEvent, getHourInterval, getTimeOnDay} from './support/calendar';
+import {
+  SENDER_ADDRESS,
+  openConversation,
+  renderInbox,
+  sendAndDeliver,
+} from './support/mail';
+import {server} from './support/server';
 
 async function openContact() {
   await openConversation();
@@ -16,7 +23,10 @@ test('pressing a sender shows the conversations, meetings and files with them', 
     },
     {},
   ]);
-  await createEvent(owner, {...getHour(2, 10), attendees: [SENDER_ADDRESS]});
+  await createEvent(owner, {
+    ...getHourInterval(2, 10),
+    attendees: [SENDER_ADDRESS],
+  });
 
   await openContact();
 
@@ -33,4 +43,19 @@ test('Write opens a message to that person', async () => {
 
   await screen.findByText('New message');
   expect(screen.getByText('Jonas Weber')).toBeOnTheScreen();
+});
+
+test('Propose times sends that person the picked time', async () => {
+  const {owner} = await renderInbox();
+  await enableBookingPage(server, owner);
+  await openContact();
+
+  await pressControl('Propose times');
+  await pressControl('12:00', 'checkbox');
+  await pressControl('Add 1 time');
+
+  const urls = listProposalUrls(await sendAndDeliver(SENDER_ADDRESS));
+  expect(urls.map(url => url.searchParams.get('start'))).toEqual([
+    getTimeOnDay(1, 12).toISOString(),
+  ]);
 });

@@ -1,26 +1,24 @@
+import {HOUR_MS} from '@firmpost/common/units';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {addSeconds} from 'date-fns/addSeconds';
 import {formatIsoDate} from '../utils/events';
-import {fillFields, pressControl} from './support/actions';
+import {fillFields, fireLabeledEvent, pressControl} from './support/actions';
 import {
   createEvent,
   expectServerEvents,
   findEvent,
-  getTime,
+  getTimeOnDay,
+  openEvent,
   renderOwnCalendar,
 } from './support/calendar';
 import {pickDateTime} from './support/dateTime';
 import {createExternalAddress} from './support/mail';
-import {isolateServer, server} from './support/server';
-
-// A reminder needs a server whose clock no other file has advanced.
-isolateServer();
+import {server} from './support/server';
 
 const TWO_WEEKS = {recurrence: {frequency: 'weekly', count: 2}};
 
 async function startEventAt14() {
   const result = await renderOwnCalendar();
-  fireEvent.press(await screen.findByLabelText('New event, Today, 14:00'));
+  await fireLabeledEvent('New event, Today, 14:00', 'press');
   await fillFields({Title: 'Site walk'});
   return result;
 }
@@ -37,7 +35,10 @@ test('a tap on free time creates an event at that hour', async () => {
 
   expect(await findEvent('Site walk')).toBeOnTheScreen();
   await expectServerEvents(owner, [
-    {start: getTime(0, 14).toISOString(), end: getTime(0, 15).toISOString()},
+    {
+      start: getTimeOnDay(0, 14).toISOString(),
+      end: getTimeOnDay(0, 15).toISOString(),
+    },
   ]);
 });
 
@@ -45,7 +46,7 @@ test('an end before the start shows its error and keeps the form', async () => {
   await startEventAt14();
   await pressControl('End time');
 
-  await pickDateTime(getTime(0, 13), 'time');
+  await pickDateTime(getTimeOnDay(0, 13), 'time');
 
   expect(
     await screen.findByText('The end can’t be before the start.'),
@@ -60,7 +61,10 @@ test('an all-day event is saved as dates', async () => {
   await saveEvent();
 
   await expectServerEvents(owner, [
-    {start: formatIsoDate(getTime(0, 0)), end: formatIsoDate(getTime(1, 0))},
+    {
+      start: formatIsoDate(getTimeOnDay(0, 0)),
+      end: formatIsoDate(getTimeOnDay(1, 0)),
+    },
   ]);
 });
 
@@ -70,13 +74,13 @@ test('a weekly event repeats until the chosen date', async () => {
   await pressControl('Every week');
   await pressControl('Stop repeating');
   await pressControl('On a date');
-  await pickDateTime(getTime(7, 0), 'date');
+  await pickDateTime(getTimeOnDay(7, 0), 'date');
 
   await saveEvent();
 
   await expectServerEvents(
     owner,
-    [0, 7].map(dayCount => ({start: getTime(dayCount, 14).toISOString()})),
+    [0, 7].map(dayCount => ({start: getTimeOnDay(dayCount, 14).toISOString()})),
   );
 });
 
@@ -94,7 +98,7 @@ test('a guest who is typed but not confirmed still gets the invitation', async (
 
 test('a change to one occurrence leaves the rest of its series', async () => {
   const {owner} = await renderOwnCalendar([TWO_WEEKS]);
-  fireEvent.press(await findEvent());
+  await openEvent();
   await pressControl('Edit event');
   await fillFields({Title: 'Kickoff'});
 
@@ -110,7 +114,7 @@ test('a change to one occurrence leaves the rest of its series', async () => {
 
 test('deleting all events removes the series', async () => {
   const {owner} = await renderOwnCalendar([TWO_WEEKS]);
-  fireEvent.press(await findEvent());
+  await openEvent();
 
   await pressControl('Delete event');
   await pressControl('All events');
@@ -122,15 +126,12 @@ test('deleting all events removes the series', async () => {
 test('pressing a reminder’s push opens its event', async () => {
   const {owner, platform} = await renderOwnCalendar();
   await platform.push.requestPermission();
-  const start = addSeconds(new Date(), 20);
   await createEvent(owner, {
-    start,
-    end: start,
     reminderMinutes: 0,
     notes: 'Bring samples',
   });
   await findEvent();
-  await server.advanceClock(20_000);
+  await server.advanceClock(HOUR_MS);
   await waitFor(() => expect(platform.push.displayedMessages).toHaveLength(1));
 
   platform.push.pressMessage(platform.push.displayedMessages[0]);

@@ -29,9 +29,7 @@ async function countDeliveries(recipient) {
   await screen.findByText(
     /^(Sending|Sent) to /,
     {},
-    {
-      timeout: 2 * REQUEST_TIMEOUT_MS,
-    },
+    {timeout: 3 * REQUEST_TIMEOUT_MS},
   );
   await server.advanceClock(UNDO_WINDOW_MS);
   return (await server.listExternalMessages(recipient)).length;

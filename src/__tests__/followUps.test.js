@@ -1,6 +1,7 @@
 import {DAY_MS} from '@firmpost/common/units';
 import {screen, waitFor} from '@testing-library/react-native';
 import {pressControl} from './support/actions';
+import {getTimeOnDay} from './support/calendar';
 import {pickDateTime} from './support/dateTime';
 import {
   composeMessage,
@@ -9,9 +10,7 @@ import {
   sendAndDeliver,
 } from './support/mail';
 import {renderAppAsOwner} from './support/renderApp';
-import {isolateServer, server} from './support/server';
-
-isolateServer();
+import {server} from './support/server';
 
 async function sendWithReminder(chooseTime = () => pressControl('In 1 day')) {
   const {owner, platform} = await renderAppAsOwner();
@@ -63,7 +62,9 @@ test('acceptance check 6: with no reply, the reminder shows after the day has pa
   expect(
     await screen.findByLabelText(`New: No reply from ${recipient}`),
   ).toBeOnTheScreen();
-  expect(push.displayedMessages).toMatchObject([{kind: 'followup'}]);
+  await waitFor(() =>
+    expect(push.displayedMessages).toMatchObject([{kind: 'followup'}]),
+  );
 });
 
 test('opening the reminder marks the follow-up as done', async () => {
@@ -91,7 +92,7 @@ test('Remind me later fires the reminder again', async () => {
   const {push} = await openDueReminder();
   await pressControl('Remind me later');
   await pressControl('Pick a date');
-  await pickDateTime(new Date(Date.now() + 30 * DAY_MS), 'date');
+  await pickDateTime(getTimeOnDay(30, 0), 'date');
   await screen.findByText(/^Reminder: /);
 
   await server.advanceClock(30 * DAY_MS);
@@ -99,15 +100,15 @@ test('Remind me later fires the reminder again', async () => {
   await waitFor(() => expect(push.displayedMessages).toHaveLength(2));
 });
 
-test('a custom date becomes the follow-up’s due time', async () => {
-  const dueAt = new Date(Date.now() + 90 * DAY_MS);
-
+test('a follow-up with a custom date is due at 09:00 on that day', async () => {
   const {owner} = await sendWithReminder(async () => {
     await pressControl('Pick a date');
-    await pickDateTime(dueAt, 'date');
+    await pickDateTime(getTimeOnDay(90, 0), 'date');
   });
 
-  expect(await getFollowUp(owner)).toMatchObject({dueAt: dueAt.toISOString()});
+  expect(await getFollowUp(owner)).toMatchObject({
+    dueAt: getTimeOnDay(90, 9).toISOString(),
+  });
 });
 
 test('Waiting for reply lists a sent message that has a reminder', async () => {

@@ -3,8 +3,8 @@ import {pressControl} from './support/actions';
 import {
   createEvent,
   expectServerEvents,
-  getHour,
-  getTime,
+  getHourInterval,
+  getTimeOnDay,
 } from './support/calendar';
 import {
   createExternalAddress,
@@ -23,7 +23,7 @@ async function receiveInvitation() {
       to: owner.address,
       uid: 'site-visit',
       title: 'Site visit',
-      start: getTime(1, 14),
+      start: getTimeOnDay(1, 14),
       ...fields,
     });
   await receiveVersion();
@@ -35,26 +35,41 @@ async function openMessage(user, subject = 'Invitation: Site visit') {
   await openConversation(subject);
 }
 
-test('the card shows the time in the device’s zone, and any conflict', async () => {
+test('the card shows the time in the device’s zone', async () => {
   const {owner} = await receiveInvitation();
-  await createEvent(owner, getHour(1, 14));
+
+  await openMessage(owner);
+
+  expect(await screen.findByText(/day, .*14:00 – 15:00/s)).toBeOnTheScreen();
+});
+
+test('the card names a conflicting event', async () => {
+  const {owner} = await receiveInvitation();
+  await createEvent(owner, getHourInterval(1, 14));
 
   await openMessage(owner);
 
   expect(
     await screen.findByText('Clashes with Quote review'),
   ).toBeOnTheScreen();
-  expect(screen.getByText(/day, .*14:00 – 15:00/s)).toBeOnTheScreen();
 });
 
-test('Yes answers the organizer and adds the event', async () => {
+test('Yes adds the event to the calendar', async () => {
+  const {owner} = await receiveInvitation();
+  await openMessage(owner);
+
+  await pressControl('Yes');
+
+  await expectServerEvents(owner, [{title: 'Site visit', rsvp: 'accepted'}]);
+});
+
+test('Yes sends the organizer an RSVP', async () => {
   const {owner, organizer} = await receiveInvitation();
   await openMessage(owner);
 
   await pressControl('Yes');
 
   await screen.findByText('Your answer was sent');
-  await expectServerEvents(owner, [{title: 'Site visit', rsvp: 'accepted'}]);
   expect(await server.listExternalMessages(organizer.address)).toMatchObject([
     {subject: 'Accepted: Site visit'},
   ]);

@@ -1,8 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
 import {
   expectServerSubjects,
   findRow,
+  fireRowEvent,
   listConversations,
   openFolder,
   queryRow,
@@ -41,7 +42,7 @@ test.each([
   async (direction, expectedFolder) => {
     const {owner} = await renderInbox();
 
-    fireEvent(await findRow('Kitchen quote'), 'swipeableOpen', direction);
+    await fireRowEvent('Kitchen quote', 'swipeableOpen', direction);
 
     await expectServerSubjects(owner, expectedFolder, ['Kitchen quote']);
   },
@@ -79,8 +80,8 @@ test('marking a conversation as read lowers the unread count', async () => {
 
 test('a bulk action applies to every selected conversation', async () => {
   const {owner} = await renderInbox([...TWO_MESSAGES, {subject: 'Order'}]);
-  fireEvent(await findRow('Invoice'), 'longPress');
-  fireEvent.press(await findRow('Order'));
+  await fireRowEvent('Invoice', 'longPress');
+  await fireRowEvent('Order', 'press');
 
   await pressControl('Archive');
 

@@ -1,5 +1,4 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {pressControl} from './support/actions';
 import {
   expectServerSubjects,
   findRow,
@@ -51,9 +50,11 @@ test('a list that failed to load can be tried again', async () => {
   proxy.setFault('rejectRequest', /GET \/(messages|socket.io)/);
   await renderInbox([{}], proxy);
   await screen.findByText('Couldn’t load your mail');
-  proxy.clearFault();
+  const retryButton = await screen.findByRole('button', {name: 'Try again'});
+  // A connecting socket would reload the list too.
+  proxy.setFault('rejectRequest', /socket.io/);
 
-  await pressControl('Try again');
+  fireEvent.press(retryButton);
 
   expect(await findRow('Kitchen quote')).toBeOnTheScreen();
 });

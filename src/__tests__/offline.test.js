@@ -214,7 +214,7 @@ test('a corrupt cache is dropped, and the outbox is kept', async () => {
   await expectServerSubjects(owner, 'sent', ['Proposal']);
 });
 
-test('Try again recovers from a cached row that cannot be drawn', async () => {
+test('Try again recovers from a cached row that cannot be rendered', async () => {
   const {platform} = await fillCache();
   for (const key of await listCacheKeys(platform)) {
     const json = await platform.storage.getItem(key);
@@ -225,7 +225,12 @@ test('Try again recovers from a cached row that cannot be drawn', async () => {
   }
   // React logs the error that the boundary catches.
   console.error.mockImplementation(() => {});
-  await renderApp({platform});
+  // A response would replace the cached row, possibly before its first render.
+  const proxy = await startProxy();
+  proxy.setFault('holdRequest', /GET \/messages/);
+  await renderApp({platform, apiUrl: proxy.apiUrl});
+  await screen.findByText(/^Your mail is safe/);
+  proxy.clearFault();
 
   await pressControl('Try again');
 

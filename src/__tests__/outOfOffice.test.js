@@ -2,21 +2,21 @@ import {screen} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
 import {expectServerEvents} from './support/calendar';
 import {createExternalAddress} from './support/mail';
+import {openBusinessItem} from './support/navigation';
 import {renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
 
-async function savePeriod() {
+async function saveOutOfOffice() {
   const {owner} = await renderAppAsOwner();
-  await pressControl('Business', 'tab');
-  await pressControl('Away');
+  await openBusinessItem('Away');
   await fillFields({'Automatic reply': 'At the trade fair.'});
   await pressControl('Save');
   await screen.findByText('Your time away is saved');
   return owner;
 }
 
-test('while away, a sender gets the typed reply', async () => {
-  const {address} = await savePeriod();
+test('while out of office, a sender gets the typed reply', async () => {
+  const {address} = await saveOutOfOffice();
   const from = createExternalAddress();
 
   await server.sendInboundMessage({
@@ -31,8 +31,8 @@ test('while away, a sender gets the typed reply', async () => {
   ]);
 });
 
-test('deleting the time away clears the calendar', async () => {
-  const owner = await savePeriod();
+test('deleting the out-of-office period clears the calendar', async () => {
+  const owner = await saveOutOfOffice();
   await expectServerEvents(owner, [{title: 'Away', isAllDay: true}]);
   await pressControl('Away');
 

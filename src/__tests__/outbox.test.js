@@ -1,5 +1,4 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createFakeFile} from '../../dev/fakes/app/jest/fakeFiles';
 import {fillFields, pressControl} from './support/actions';
 import {
   composeMessage,
@@ -7,7 +6,9 @@ import {
   expectServerSubjects,
   renderInbox,
 } from './support/mail';
+import {openSettingsItem} from './support/navigation';
 import {setAirplaneMode} from './support/offline';
+import {PDF_FILE, attachFile} from './support/pickers';
 import {startProxy} from './support/proxy';
 import {renderApp} from './support/renderApp';
 import {server} from './support/server';
@@ -29,12 +30,9 @@ async function queueMessage(textsByLabel, attach) {
   return recipient;
 }
 
-async function attachFile(platform) {
-  platform.documentPicker.pickDocuments.mockResolvedValueOnce([
-    createFakeFile({name: 'plan.txt'}),
-  ]);
-  await pressControl('Attach a file');
-  await screen.findByText('plan.txt');
+async function attachPdf(platform) {
+  await attachFile(platform);
+  await screen.findByText(PDF_FILE.name);
 }
 
 const waitForEmptyOutbox = () =>
@@ -54,20 +52,20 @@ test('acceptance check 11: a message sent in airplane mode waits in the outbox, 
 
 test('a queued message and its attachment survive a restart', async () => {
   const {platform, unmount} = await renderOffline();
-  const recipient = await queueMessage({}, () => attachFile(platform));
+  const recipient = await queueMessage({}, () => attachPdf(platform));
   unmount();
 
   setAirplaneMode(platform, false);
   await renderApp({platform});
 
   expect(await deliverPendingMessages(recipient)).toMatchObject([
-    {attachments: [{filename: 'plan.txt'}]},
+    {attachments: [{filename: PDF_FILE.name}]},
   ]);
 });
 
 test('the copy of an attachment is removed once its message is accepted', async () => {
   const {owner, platform} = await renderOffline();
-  await queueMessage({}, () => attachFile(platform));
+  await queueMessage({}, () => attachPdf(platform));
   expect(platform.fileStore.countCopies(owner.userId)).toBe(1);
 
   setAirplaneMode(platform, false);
@@ -119,7 +117,7 @@ test('a discarded message is never sent', async () => {
 
 test('a rejected message stays with its reason, and the next one goes out', async () => {
   const {owner, platform} = await renderOffline();
-  await queueMessage({Subject: 'Rejected'}, () => attachFile(platform));
+  await queueMessage({Subject: 'Rejected'}, () => attachPdf(platform));
   await queueMessage({Subject: 'Accepted'});
   await platform.fileStore.removeCopies(owner.userId, () => true);
 
@@ -151,8 +149,7 @@ test('Retry just as the connection returns gives one delivery, one Sent item and
 test('signing out warns of unsent mail, and then wipes it', async () => {
   const {platform} = await renderOffline();
   await queueMessage();
-  await pressControl('Open settings');
-  await pressControl('Sign out');
+  await openSettingsItem('Sign out');
   await screen.findByText('Sign out and lose unsent mail?');
 
   await pressControl('Sign out');

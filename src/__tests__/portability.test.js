@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeFile, readFakeFile} from '../../dev/fakes/app/jest/fakeFiles';
 import {fillFields, pressControl} from './support/actions';
+import {openSettingsItem} from './support/navigation';
 import {renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
 
@@ -12,8 +13,7 @@ async function importFile(file) {
   rendered.platform.documentPicker.pickDocuments.mockResolvedValue([
     createFakeFile(file),
   ]);
-  await pressControl('Open settings');
-  await pressControl('Import mail');
+  await openSettingsItem('Import mail');
   await pressControl('From an mbox file');
   return rendered;
 }
@@ -41,8 +41,7 @@ test('a ZIP archive is explained without being uploaded', async () => {
 
 test('a misspelled IMAP server is reported', async () => {
   await renderAppAsOwner();
-  await pressControl('Open settings');
-  await pressControl('Import mail');
+  await openSettingsItem('Import mail');
   await pressControl('From another account');
 
   await fillFields({
@@ -59,8 +58,7 @@ test('a misspelled IMAP server is reported', async () => {
 
 test('Delete account offers an export, which reaches the share sheet', async () => {
   const {platform} = await renderAppAsOwner();
-  await pressControl('Open settings');
-  await pressControl('Delete account');
+  await openSettingsItem('Delete account');
 
   await pressControl('Export your data first');
   await pressControl('Download my data');

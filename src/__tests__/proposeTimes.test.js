@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   bookMeeting,
   enableBookingPage,
@@ -19,8 +19,7 @@ test('a proposed time that the recipient books shows in the conversation', async
   const page = await enableBookingPage(server, owner);
   const recipient = await composeMessage();
   await pressControl('Propose times');
-  await pressControl(/^\w{3}, \w{3} \d+$|^\w{3} \d+, \d{4}$/);
-  fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  await pressControl('12:00', 'checkbox');
   await pressControl('Add 1 time');
   await screen.findByLabelText(/^Remove .*\d:\d\d$/);
   const [url] = listProposalUrls(await sendAndDeliver(recipient));

@@ -5,6 +5,7 @@ import {
   composeMessage,
   openConversation,
   openFolder,
+  queryRow,
   sendAndDeliver,
 } from './support/mail';
 import {renderApp} from './support/renderApp';
@@ -27,9 +28,8 @@ test('acceptance check 4: loading the pixel shows a tick in Sent and raises a pu
 
   await loadPixel();
 
-  expect(await screen.findByLabelText(/, Proposal, /)).toBeOnTheScreen();
   await waitFor(() =>
-    expect(screen.getByLabelText(/, Proposal, /)).toHaveTextContent(/Opened$/),
+    expect(queryRow('Proposal')).toHaveTextContent(/Opened$/),
   );
   await waitFor(() =>
     expect(push.displayedMessages).toMatchObject([{kind: 'receipt'}]),

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@firmpost/common/units';
 import {screen} from '@testing-library/react-native';
 import {pressControl} from './support/actions';
+import {getTimeOnDay} from './support/calendar';
 import {pickDateTime} from './support/dateTime';
 import {
   composeMessage,
@@ -9,9 +10,7 @@ import {
   openFolder,
 } from './support/mail';
 import {renderAppAsOwner} from './support/renderApp';
-import {isolateServer, server} from './support/server';
-
-isolateServer();
+import {server} from './support/server';
 
 async function scheduleAt(date) {
   await pressControl('Send later');
@@ -52,7 +51,7 @@ test('a time in the past is rejected, and Compose stays open', async () => {
   await renderAppAsOwner();
   await composeMessage();
 
-  await scheduleAt(new Date(Date.now() - MINUTE_MS));
+  await scheduleAt(getTimeOnDay(0, 8));
 
   expect(
     await screen.findByText('That time has passed. Pick a later one.'),
@@ -63,12 +62,12 @@ test('a time in the past is rejected, and Compose stays open', async () => {
 test('a scheduled message is delivered at the picked time, and not before', async () => {
   await renderAppAsOwner();
   const recipient = await composeMessage();
-  await scheduleAt(new Date(Date.now() + 10 * MINUTE_MS));
+  await scheduleAt(getTimeOnDay(0, 10));
   await screen.findByText(/^Scheduled: /);
 
-  await server.advanceClock(9 * MINUTE_MS);
+  await server.advanceClock(57 * MINUTE_MS);
   const earlyMessages = await server.listExternalMessages(recipient);
-  await server.advanceClock(MINUTE_MS);
+  await server.advanceClock(3 * MINUTE_MS);
 
   expect(earlyMessages).toEqual([]);
   expect(await server.listExternalMessages(recipient)).toHaveLength(1);

@@ -3,6 +3,9 @@ import {screen} from '@testing-library/react-native';
 import {createFakeFile} from '../../dev/fakes/app/jest/fakeFiles';
 import {fillFields, pressControl} from './support/actions';
 import {composeMessage, sendAndDeliver} from './support/mail';
+import {openBusinessItem} from './support/navigation';
+import {waitForCachedQueries} from './support/offline';
+import {pickImageWithoutAccess} from './support/pickers';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
 
@@ -14,8 +17,7 @@ const PHOTO = createFakeFile({
 
 async function openDesigner() {
   const result = await renderAppAsOwner({displayName: 'Maya Lind'});
-  await pressControl('Business', 'tab');
-  await pressControl('Signatures');
+  await openBusinessItem('Signatures');
   await screen.findByText('Sign off in style');
   await pressControl('New signature');
   return result;
@@ -38,8 +40,8 @@ async function composeWithTwoSignatures() {
     name: 'Maya',
     title: 'Accounts',
   });
-  await renderApp({user: owner});
-  await screen.findByText('You’re all caught up');
+  const {platform} = await renderApp({user: owner});
+  await waitForCachedQueries(platform, ['signatures']);
   return composeMessage();
 }
 
@@ -74,11 +76,7 @@ test('a signature is saved with its layout, links and photo', async () => {
 
 test('with photos denied, the signature is saved without a photo', async () => {
   const {owner, platform} = await openDesigner();
-  platform.imagePicker.pickImages.mockRejectedValueOnce({
-    code: 'permission_denied',
-  });
-  await pressControl('Choose');
-  await screen.findByText(/Allow access to your photos/);
+  await pickImageWithoutAccess(platform, 'Choose');
 
   expect(await saveAndListSignatures(owner)).toMatchObject([
     {name: 'Maya Lind', photoUrl: null},

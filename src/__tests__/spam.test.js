@@ -9,12 +9,12 @@ import {
   receiveMessage,
   renderInbox,
 } from './support/mail';
+import {openSettingsItem} from './support/navigation';
 import {server} from './support/server';
 
 async function openSpamSettings() {
   const result = await renderInbox([]);
-  await pressControl('Open settings');
-  await pressControl(/^Spam/);
+  await openSettingsItem(/^Spam/);
   return result;
 }
 

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
 import {composeMessage, deliverPendingMessages} from './support/mail';
+import {openBusinessItem} from './support/navigation';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
 
@@ -20,8 +21,7 @@ async function renderWithTemplate() {
 }
 
 async function openTemplates(tabName) {
-  await pressControl('Business', 'tab');
-  await pressControl('Templates');
+  await openBusinessItem('Templates');
   await pressControl(tabName, 'tab');
 }
 

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
+import {openSettingsItem} from './support/navigation';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
 
 async function enableTotpInApp() {
   const {owner, platform} = await renderAppAsOwner();
-  await pressControl('Open settings');
-  await pressControl('Two-step sign-in');
+  await openSettingsItem('Two-step sign-in');
   await pressControl('Set it up');
   await fillFields({'Your password': owner.password});
   await pressControl('Continue');
@@ -76,7 +76,6 @@ test('signing in with a recovery code leaves one fewer', async () => {
   await fillFields({'Recovery code': recoveryCodes[0]});
   await pressControl('Sign in');
 
-  await pressControl('Open settings');
-  await pressControl('Two-step sign-in');
+  await openSettingsItem('Two-step sign-in');
   expect(await screen.findByText('You have 9 unused codes')).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
+import {openBusinessItem} from './support/navigation';
 import {setAirplaneMode} from './support/offline';
+import {pickImageWithoutAccess} from './support/pickers';
 import {renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
 
 async function openBuilder() {
   const result = await renderAppAsOwner();
-  await pressControl('Business', 'tab');
-  await pressControl('Website');
+  await openBusinessItem('Website');
   await screen.findByTestId('site-preview', {includeHiddenElements: true});
   return result;
 }
@@ -61,11 +62,7 @@ test('Unpublish takes the site down', async () => {
 
 test('with photos denied, the site is published without a logo', async () => {
   const {owner, platform} = await openBuilder();
-  platform.imagePicker.pickImages.mockRejectedValueOnce({
-    code: 'permission_denied',
-  });
-  await pressControl('Choose');
-  await screen.findByText(/Allow access to your photos/);
+  await pickImageWithoutAccess(platform, 'Choose');
 
   await publishSite();
 

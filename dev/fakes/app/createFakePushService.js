@@ -45,7 +45,12 @@ export function createFakePushService({
     },
     async receiveMessage(message) {
       emitMessage(message);
-      if (registeredToken && permission === 'granted') {
+      // The app is always in the foreground, where new mail shows only in the list.
+      if (
+        message.kind !== 'mail' &&
+        registeredToken &&
+        permission === 'granted'
+      ) {
         displayMessage(message);
       }
     },

@@ -7,5 +7,8 @@ export function createFakeClock() {
     addOffset(durationMs) {
       offsetMs += durationMs;
     },
+    setCurrentTime(date) {
+      offsetMs = date - Date.now();
+    },
   };
 }

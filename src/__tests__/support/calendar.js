@@ -2,25 +2,26 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {addDays} from 'date-fns/addDays';
 import {setHours} from 'date-fns/setHours';
 import {startOfToday} from 'date-fns/startOfToday';
-import {pressControl} from './actions';
+import {TEST_TIME_ZONE} from '../../../dev/client/testTime.cjs';
+import {fireLabeledEvent, pressControl} from './actions';
 import {renderApp} from './renderApp';
 import {server} from './server';
 
-export const getTime = (dayCount, hour) =>
+/** The start of `hour` on the day that is `dayCount` days from today. */
+export const getTimeOnDay = (dayCount, hour) =>
   setHours(addDays(startOfToday(), dayCount), hour);
 
-export const getHour = (dayCount, hour) => ({
-  start: getTime(dayCount, hour),
-  end: getTime(dayCount, hour + 1),
+export const getHourInterval = (dayCount, hour) => ({
+  start: getTimeOnDay(dayCount, hour),
+  end: getTimeOnDay(dayCount, hour + 1),
 });
 
 /** By default, today from 10:00 to 11:00. */
 export function createEvent(user, fields) {
-  const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
   return server.requestApi(user, 'POST', '/events', {
     title: 'Quote review',
-    timeZone,
-    ...getHour(0, 10),
+    timeZone: TEST_TIME_ZONE,
+    ...getHourInterval(0, 10),
     ...fields,
   });
 }
@@ -35,7 +36,7 @@ export async function shareCalendar(owner, {mailboxId}, access) {
 
 /** Waits until the occurrences that the server gives `user` for the next 30 days match `expectedEvents`. */
 export function expectServerEvents(user, expectedEvents) {
-  const path = `/events?from=${getTime(0, 0).toISOString()}&to=${getTime(30, 0).toISOString()}`;
+  const path = `/events?from=${getTimeOnDay(0, 0).toISOString()}&to=${getTimeOnDay(30, 0).toISOString()}`;
   return waitFor(async () =>
     expect((await server.requestApi(user, 'GET', path)).items).toMatchObject(
       expectedEvents,
@@ -60,8 +61,12 @@ export async function renderOwnCalendar(events = []) {
   return {owner, ...(await renderCalendar({user: owner}))};
 }
 
-export const findEvent = (title = 'Quote review') =>
-  screen.findByLabelText(new RegExp(`^${title}, `));
+const getEventPattern = (title = 'Quote review') => new RegExp(`^${title}, `);
 
-export const queryEvent = (title = 'Quote review') =>
-  screen.queryByLabelText(new RegExp(`^${title}, `));
+export const findEvent = title =>
+  screen.findByLabelText(getEventPattern(title));
+
+export const queryEvent = title =>
+  screen.queryByLabelText(getEventPattern(title));
+
+export const openEvent = () => fireLabeledEvent(getEventPattern(), 'press');

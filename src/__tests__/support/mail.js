@@ -1,6 +1,6 @@
 import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {fillFields, pressControl} from './actions';
+import {screen, waitFor} from '@testing-library/react-native';
+import {fillFields, fireLabeledEvent, pressControl} from './actions';
 import {renderApp} from './renderApp';
 import {createUniqueName, server} from './server';
 
@@ -60,12 +60,16 @@ export function waitForRowRemoval(subject) {
   return waitFor(() => expect(queryRow(subject)).not.toBeOnTheScreen());
 }
 
-export async function openConversation(subject = 'Kitchen quote') {
-  fireEvent.press(await findRow(subject));
+export function fireRowEvent(subject, eventName, ...eventData) {
+  return fireLabeledEvent(getRowPattern(subject), eventName, ...eventData);
 }
 
-export async function runRowAction(subject, actionName) {
-  fireEvent(await findRow(subject), 'accessibilityAction', {
+export function openConversation(subject = 'Kitchen quote') {
+  return fireRowEvent(subject, 'press');
+}
+
+export function runRowAction(subject, actionName) {
+  return fireRowEvent(subject, 'accessibilityAction', {
     nativeEvent: {actionName},
   });
 }

@@ -9,9 +9,15 @@ export async function listCacheKeys(platform) {
   return keys.filter(key => key.startsWith('cache/'));
 }
 
-/** Waits until the device has stored the list of Trash, which is prefetched last. */
+/** Waits until the device has stored a query for each of `keyParts`. */
+export function waitForCachedQueries(platform, keyParts) {
+  return waitFor(async () => {
+    const keys = (await listCacheKeys(platform)).join();
+    expect(keyParts.filter(part => !keys.includes(`"${part}"`))).toEqual([]);
+  });
+}
+
+/** The list of Trash is the last mail that is prefetched. */
 export function waitForPrefetch(platform) {
-  return waitFor(async () =>
-    expect((await listCacheKeys(platform)).join()).toContain('"trash"'),
-  );
+  return waitForCachedQueries(platform, ['trash', 'signatures', 'templates']);
 }

@@ -24,6 +24,9 @@ export async function uploadFile({url, headers, file, onProgress, signal}) {
 
 export async function downloadFile({url, headers, name, signal}) {
   const response = await fetch(url, {headers, signal});
+  if (!response.ok) {
+    return {status: response.status, body: await response.text()};
+  }
   const {uri} = createFakeFile({name, content: await response.arrayBuffer()});
   return {status: response.status, uri};
 }

@@ -40,6 +40,9 @@ export const fileTransfer = {
 
   async downloadFile({url, headers, signal}) {
     const response = await fetch(url, {headers, signal});
+    if (!response.ok) {
+      return {status: response.status, body: await response.text()};
+    }
     const uri = URL.createObjectURL(await response.blob());
     return {status: response.status, uri};
   },

@@ -48,7 +48,10 @@ export const previewPlatform = {
     getLocale,
     setAppearance: () => {},
   },
-  documentPicker: {pickDocuments: () => pickFiles({accept: '', limit: 0})},
+  documentPicker: {
+    pickDocuments: ({allowsMultiple = true} = {}) =>
+      pickFiles({accept: '', limit: allowsMultiple ? 0 : 1}),
+  },
   documentViewer: {openFile: saveFile},
   fileStore: createFakeFileStore(),
   fileTransfer,

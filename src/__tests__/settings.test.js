@@ -1,12 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
+import {openSettingsItem} from './support/navigation';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
 import {createUniqueName, server} from './support/server';
 
 async function renderSetting(rowLabel) {
   const rendered = await renderAppAsOwner();
-  await pressControl('Open settings');
-  await pressControl(rowLabel);
+  await openSettingsItem(rowLabel);
   return rendered;
 }
 
@@ -65,8 +65,7 @@ test('another device can be signed out', async () => {
     ...owner,
     deviceName: 'Pixel 9',
   });
-  await pressControl('Open settings');
-  await pressControl('Signed-in devices');
+  await openSettingsItem('Signed-in devices');
 
   await pressControl('Sign out Pixel 9');
   await screen.findByText('Sign out Pixel 9?');

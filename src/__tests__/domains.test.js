@@ -1,5 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
+import {openBusinessItem} from './support/navigation';
 import {renderAppAsOwner} from './support/renderApp';
 import {createUniqueName, server} from './support/server';
 
@@ -14,11 +15,6 @@ async function renderRecordsStep() {
   });
   await screen.findByText('4 records to add');
   return {domain: owner.domain, platform};
-}
-
-async function openDomains() {
-  await pressControl('Business', 'tab');
-  await pressControl('Domain');
 }
 
 test('a pasted URL is connected as its domain', async () => {
@@ -135,7 +131,7 @@ test('the Business tab shows a status change without a refresh', async () => {
 test('an account on a free domain connects its own and moves its addresses there', async () => {
   const name = `${createUniqueName('lind')}.example`;
   const {owner} = await renderAppAsOwner();
-  await openDomains();
+  await openBusinessItem('Domain');
   await pressControl('Connect your own domain');
   await fillFields({'Your domain': name});
   await pressControl('Connect domain');
@@ -155,7 +151,7 @@ test('an account on a free domain connects its own and moves its addresses there
 test('an unproven second domain can be removed', async () => {
   const {owner} = await renderAppAsOwner();
   await server.requestApi(owner, 'POST', '/domains', {name: 'mistake.example'});
-  await openDomains();
+  await openBusinessItem('Domain');
   await pressControl('mistake.example');
 
   await pressControl('Remove this domain');

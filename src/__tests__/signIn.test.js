@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {fillFields, pressControl} from './support/actions';
+import {openSettingsItem} from './support/navigation';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
 import {createUniqueName, server} from './support/server';
 
 async function signOut() {
-  await pressControl('Open settings');
-  await pressControl('Sign out');
+  await openSettingsItem('Sign out');
   await screen.findByText('Sign out?');
   await pressControl('Sign out');
   await screen.findByText('New here?');

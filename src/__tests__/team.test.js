@@ -1,18 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {fillFields, pressControl} from './support/actions';
+import {openBusinessItem} from './support/navigation';
 import {renderApp, renderAppAsOwner} from './support/renderApp';
 import {server} from './support/server';
-
-async function openTeam() {
-  await pressControl('Business', 'tab');
-  await pressControl('Team');
-}
 
 async function renderTeammate() {
   const owner = await server.createOwner();
   const teammate = await server.createTeammate(owner);
   await renderApp({user: owner});
-  await openTeam();
+  await openBusinessItem('Team');
   await pressControl('Tom Okafor');
   return {owner, teammate};
 }
@@ -32,7 +28,7 @@ test('a member sees no Team or Domain row', async () => {
 
 test('adding a teammate shows a temporary password that signs in', async () => {
   const {owner} = await renderAppAsOwner();
-  await openTeam();
+  await openBusinessItem('Team');
 
   await pressControl('Add teammate');
   await fillFields({Name: 'Priya Nair'});
@@ -49,7 +45,7 @@ test('adding a teammate shows a temporary password that signs in', async () => {
 
 test('a taken address is reported beside its field and the name is kept', async () => {
   await renderAppAsOwner();
-  await openTeam();
+  await openBusinessItem('Team');
 
   await pressControl('Add teammate');
   await fillFields({Name: 'Maya Berg'});
