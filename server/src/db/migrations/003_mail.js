@@ -1,9 +1,16 @@
 import {sql} from 'kysely';
 
 const STORAGE_TABLES = sql`
+  -- Has the id of its mailbox. A removed mailbox's store gets another owner, or none, until it is drained.
+  create table mail_stores (
+    id uuid primary key,
+    owner_mailbox_id uuid references mailboxes on delete cascade
+  );
+  create index on mail_stores (owner_mailbox_id);
+
   create table blobs (
     id uuid primary key,
-    mailbox_id uuid not null references mailboxes on delete cascade
+    mailbox_id uuid not null references mail_stores on delete cascade
   );
   create index on blobs (mailbox_id);
 
@@ -18,7 +25,7 @@ const STORAGE_TABLES = sql`
 
   -- The sum of messages.size_bytes and attachments.size.
   create table mailbox_usage (
-    mailbox_id uuid primary key references mailboxes on delete cascade,
+    mailbox_id uuid primary key references mail_stores on delete cascade,
     storage_bytes bigint not null
   );
 `;
@@ -27,7 +34,7 @@ const MESSAGE_TABLES = sql`
   -- Only what lists and state changes need. The rest is in message_contents.
   create table messages (
     id uuid primary key,
-    mailbox_id uuid not null references mailboxes on delete cascade,
+    mailbox_id uuid not null references mail_stores on delete cascade,
     thread_id uuid not null,
     folder text not null
       check (folder in ('inbox', 'sent', 'drafts', 'scheduled', 'archive', 'spam', 'trash')),
@@ -91,7 +98,7 @@ const MESSAGE_TABLES = sql`
 
   create table attachments (
     id uuid primary key default gen_random_uuid(),
-    mailbox_id uuid not null references mailboxes on delete cascade,
+    mailbox_id uuid not null references mail_stores on delete cascade,
     blob_id uuid not null unique references blobs on delete cascade,
     name text not null,
     mime text not null,
@@ -117,7 +124,7 @@ const THREAD_TABLES = sql`
   -- Every Message-ID that a thread holds or refers to, so that arrival order does not matter.
   create table thread_references (
     internet_message_id text not null,
-    mailbox_id uuid not null references mailboxes on delete cascade,
+    mailbox_id uuid not null references mail_stores on delete cascade,
     thread_id uuid not null,
     primary key (mailbox_id, internet_message_id)
   );
@@ -125,7 +132,7 @@ const THREAD_TABLES = sql`
 
   -- One row for each folder that a thread has messages in. Derived from messages.
   create table conversations (
-    mailbox_id uuid not null references mailboxes on delete cascade,
+    mailbox_id uuid not null references mail_stores on delete cascade,
     thread_id uuid not null,
     folder text not null,
     newest_message_id uuid not null,
@@ -147,7 +154,7 @@ const THREAD_TABLES = sql`
 
   -- Derived from conversations.
   create table folder_counters (
-    mailbox_id uuid not null references mailboxes on delete cascade,
+    mailbox_id uuid not null references mail_stores on delete cascade,
     folder text not null,
     total_count integer not null,
     unread_count integer not null,

@@ -25,7 +25,7 @@ const TRACKING_TABLES = sql`
 
   create table notifications (
     id uuid primary key default gen_random_uuid(),
-    mailbox_id uuid not null references mailboxes on delete cascade,
+    mailbox_id uuid not null references mail_stores on delete cascade,
     kind text not null,
     ref_id uuid not null,
     message_id uuid references messages on delete cascade,

@@ -1,3 +1,3 @@
 export {recordRecipients, recordSenders} from './contacts.js';
-export {deleteContacts} from './queries.js';
+export {copyContacts, deleteContacts} from './queries.js';
 export {registerRoutes} from './routes.js';

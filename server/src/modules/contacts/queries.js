@@ -40,3 +40,13 @@ export async function deleteContacts(db, mailboxId, addresses) {
     .where(isAnyOf('address', addresses))
     .execute();
 }
+
+/** A contact that both mailboxes have keeps the target's name and counts. */
+export async function copyContacts(db, sourceMailboxId, targetMailboxId) {
+  await sql`
+    insert into contacts (mailbox_id, address, name, search_text, sent_count, last_seen_at)
+    select ${targetMailboxId}, address, name, search_text, sent_count, last_seen_at
+    from contacts where mailbox_id = ${sourceMailboxId}
+    on conflict do nothing
+  `.execute(db);
+}

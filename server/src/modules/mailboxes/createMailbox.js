@@ -3,6 +3,7 @@ import {ConflictError} from '../../errors.js';
 import {subscribeUserToMailbox} from '../../liveEvents.js';
 import {emitAccountChange, lockAccount} from '../accounts/index.js';
 import {findAccountDomain} from '../domains/index.js';
+import {createMailStore} from '../storage/index.js';
 import {claimAddress} from './addresses.js';
 import {getMailbox, insertMailbox} from './queries.js';
 
@@ -34,6 +35,7 @@ export function createMailbox(
         `User ${userId} already has a mailbox`,
       );
     }
+    await createMailStore(db, mailbox.id);
     await claimAddress(
       transaction,
       {domainId: domain.id, localPart, mailboxId: mailbox.id, kind: 'primary'},

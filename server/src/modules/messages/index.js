@@ -18,5 +18,5 @@ export {
   SUMMARY_FIELDS,
 } from './summary.js';
 
-export {transferMail} from './transferMail.js';
+export {releaseMail} from './transferMail.js';
 export {writeMessage} from './writeMessage.js';

@@ -1,3 +1,3 @@
-import {transferSearchRows} from './transferMail.js';
+import {drainMailStore} from './transferMail.js';
 
-export const jobs = {transferSearchRows};
+export const jobs = {drainMailStore};

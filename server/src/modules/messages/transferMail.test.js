@@ -12,9 +12,16 @@ import {
   seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
-import {SEARCH_BATCH_SIZE, transferMail} from './transferMail.js';
+import {TRANSFER_BATCH_SIZE} from './transferMail.js';
 
 const server = await startTestServer();
+
+async function removeTeammate(admin, source, target) {
+  const {status} = await admin.client.delete(
+    `/mailboxes/${source.mailboxId}?transferToMailboxId=${target.mailboxId}`,
+  );
+  assert.equal(status, 204);
+}
 
 async function createTransfer() {
   const target = await server.createOwner();
@@ -22,9 +29,18 @@ async function createTransfer() {
   return {
     source,
     target,
-    runTransfer: () =>
-      transferMail(server.context, source.mailboxId, target.mailboxId),
+    async runTransfer() {
+      await removeTeammate(target, source, target);
+      await server.waitForJobs();
+    },
   };
+}
+
+function seedTwoBatches(user) {
+  return seedMessages(server, user, [
+    {subject: 'Walnut'},
+    ...Array(TRANSFER_BATCH_SIZE).fill({subject: 'Oak'}),
+  ]);
 }
 
 test('transferred mail can be found and downloaded after its mailbox is deleted', async () => {
@@ -35,10 +51,6 @@ test('transferred mail can be found and downloaded after its mailbox is deleted'
   });
 
   await runTransfer();
-  await server.context.db
-    .deleteFrom('users')
-    .where('id', '=', source.userId)
-    .execute();
 
   assert.deepEqual(await listSubjects(target, {q: 'walnut'}), ['Walnut']);
   assert.equal(
@@ -47,18 +59,18 @@ test('transferred mail can be found and downloaded after its mailbox is deleted'
   );
 });
 
-test('transferMail keeps both mailboxes consistent when they hold the same message', async () => {
+test('a transfer joins the copies of a message that both mailboxes hold', async () => {
   const {source, target, runTransfer} = await createTransfer();
   await receiveMessage(server, source, {cc: target.address});
 
   await runTransfer();
 
   assert.deepEqual(await getFolderCounts(target), {inbox: [1, 1]});
-  await assertMailboxConsistent(server, source);
+
   await assertMailboxConsistent(server, target);
 });
 
-test('transferMail turns unsent mail into a draft', async () => {
+test('a transfer  turns unsent mail into a draft', async () => {
   const {source, target, runTransfer} = await createTransfer();
   const {to} = await queueMessage(source, {bodyHtml: ''});
 
@@ -69,7 +81,7 @@ test('transferMail turns unsent mail into a draft', async () => {
   assert.deepEqual(await server.externalMail.listMessages(to[0]), []);
 });
 
-test('transferMail keeps the record of a partly delivered message', async () => {
+test('a transfer  keeps the record of a partly delivered message', async () => {
   const {source, target, runTransfer} = await createTransfer();
   server.sink.rejectAddress('slow@external.example', 451);
   const {id} = await sendMessage(server, source, {
@@ -86,15 +98,27 @@ test('transferMail keeps the record of a partly delivered message', async () => 
   );
 });
 
-test('transferred mail beyond the first batch can be found once the job has run', async () => {
+test('a transfer moves the mail beyond its first batch', async () => {
   const {source, target, runTransfer} = await createTransfer();
-  await seedMessages(server, source, [
-    {subject: 'Walnut'},
-    ...Array(SEARCH_BATCH_SIZE).fill({subject: 'Oak'}),
-  ]);
+  await seedTwoBatches(source);
 
   await runTransfer();
-  await server.waitForJobs();
 
   assert.deepEqual(await listSubjects(target, {q: 'walnut'}), ['Walnut']);
+  await assertMailboxConsistent(server, target);
+});
+
+test('mail follows a target that is removed during the transfer', async () => {
+  const {source, target: admin} = await createTransfer();
+  const firstTarget = await server.createTeammate(admin, {localPart: 'ann'});
+  await seedTwoBatches(source);
+
+  await removeTeammate(admin, source, firstTarget);
+  await removeTeammate(admin, firstTarget, admin);
+  await server.waitForJobs();
+
+  const messageCount = TRANSFER_BATCH_SIZE + 1;
+  assert.deepEqual(await getFolderCounts(admin), {
+    inbox: [messageCount, messageCount],
+  });
 });

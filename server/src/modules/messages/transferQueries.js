@@ -1,78 +1,78 @@
 import {sql} from 'kysely';
+import {isAnyOf} from '../../db/expressions.js';
 
-const REASSIGNED_TABLE_NAMES = [
-  'blobs',
-  'attachments',
-  'messages',
-  'threadReferences',
-  'contacts',
-];
-
-export async function reassignMailRows(db, sourceMailboxId, targetMailboxId) {
-  const isSource = sql`mailbox_id = ${sourceMailboxId}`;
-  const selectTargetValues = (tableName, column) =>
-    db
-      .selectFrom(tableName)
-      .select(column)
-      .where('mailboxId', '=', targetMailboxId);
-
-  // First resolve the unique keys that both mailboxes hold.
-  await db
-    .updateTable('messages')
-    .set({rawSha256: null})
-    .where(isSource)
-    .where('rawSha256', 'in', selectTargetValues('messages', 'rawSha256'))
-    .execute();
-  for (const [tableName, column] of [
-    ['threadReferences', 'internetMessageId'],
-    ['contacts', 'address'],
-  ]) {
-    await db
-      .deleteFrom(tableName)
-      .where(isSource)
-      .where(column, 'in', selectTargetValues(tableName, column))
-      .execute();
-  }
-
-  for (const tableName of REASSIGNED_TABLE_NAMES) {
-    await db
-      .updateTable(tableName)
-      .set({mailboxId: targetMailboxId})
-      .where(isSource)
-      .execute();
-  }
-}
-
-/** Gives the newest `limit` search rows of a transferred mailbox their messages' mailbox, and resolves to their count. */
-export async function reassignSearchRows(db, sourceMailboxId, limit) {
-  const {numAffectedRows} = await sql`
-    update message_search
-    set mailbox_id = (select mailbox_id from messages where id = message_id)
-    where message_id = any(array(
-      select message_id from message_search
-      where mailbox_id = ${sourceMailboxId}
-      order by received_at desc
-      limit ${limit}
-    ))
+/** Resolves to `{threadId, threadKeys}` for each thread that the newest `messageCount` messages are in. */
+export async function listNewestThreads(db, storeId, messageCount) {
+  const {rows} = await sql`
+    select thread_id, array(
+      select internet_message_id from thread_references where thread_id = threads.thread_id
+    ) as thread_keys
+    from (
+      select distinct (select thread_id from messages where id = message_id) as thread_id
+      from (
+        select message_id from message_search
+        where mailbox_id = ${storeId}
+        order by received_at desc
+        limit ${messageCount}
+      ) as newest
+    ) as threads
   `.execute(db);
-  return Number(numAffectedRows);
+  return rows;
 }
 
-/** Deletes a mailbox's summaries and counters, and resolves to what they covered. */
-export async function deleteDerivedRows(db, mailboxId) {
-  const deleteFrom = tableName =>
-    db.deleteFrom(tableName).where('mailboxId', '=', mailboxId);
-  const conversations = await deleteFrom('conversations')
-    .returning('threadId')
-    .execute();
-  const usage = await deleteFrom('mailboxUsage')
-    .returning('storageBytes')
-    .executeTakeFirst();
-  await deleteFrom('folderCounters').execute();
-  return {
-    threadIds: conversations.map(row => row.threadId),
-    storageBytes: usage?.storageBytes ?? 0,
-  };
+/** Resolves to the ids of the moved messages. A message whose bytes the target has already loses its hash. */
+export async function reassignThreads(
+  db,
+  storeId,
+  targetMailboxId,
+  {oldThreadIds, newThreadIds},
+) {
+  const isInOldThread = sql`mailbox_id = ${storeId} and thread_id = any(${oldThreadIds})`;
+  const newThreadId = sql`(${newThreadIds}::uuid[])[array_position(${oldThreadIds}::uuid[], thread_id)]`;
+  const {rows} = await sql`
+    with old_references as (
+      delete from thread_references where ${isInOldThread} returning *
+    ), new_references as (
+      insert into thread_references (mailbox_id, internet_message_id, thread_id)
+      select ${targetMailboxId}, internet_message_id, ${newThreadId} from old_references
+      on conflict do nothing
+    )
+    update messages set
+      mailbox_id = ${targetMailboxId},
+      thread_id = ${newThreadId},
+      raw_sha256 = nullif(raw_sha256, (
+        select raw_sha256 from messages as duplicate
+        where duplicate.mailbox_id = ${targetMailboxId} and duplicate.raw_sha256 = messages.raw_sha256
+      ))
+    where ${isInOldThread}
+    returning id
+  `.execute(db);
+  return rows.map(row => row.id);
+}
+
+async function reassignRows(db, tableName, condition, mailboxId) {
+  await db.updateTable(tableName).set({mailboxId}).where(condition).execute();
+}
+
+async function reassignAttachments(db, condition, mailboxId) {
+  const blobIds = sql`array(select blob_id from attachments where ${condition})`;
+  await reassignRows(db, 'blobs', isAnyOf('id', blobIds), mailboxId);
+  await reassignRows(db, 'attachments', condition, mailboxId);
+}
+
+export async function reassignMessageParts(db, messageIds, mailboxId) {
+  const isOfMessage = isAnyOf('messageId', messageIds);
+  const rawBlobIds = sql`array(select raw_blob_id from messages where ${isAnyOf('id', messageIds)})`;
+  const attachmentIds = sql`array(select attachment_id from message_attachments where ${isOfMessage})`;
+  await reassignRows(db, 'messageSearch', isOfMessage, mailboxId);
+  await reassignRows(db, 'notifications', isOfMessage, mailboxId);
+  await reassignRows(db, 'blobs', isAnyOf('id', rawBlobIds), mailboxId);
+  await reassignAttachments(db, isAnyOf('id', attachmentIds), mailboxId);
+}
+
+/** They are in no message, and count toward the storage usage until they are cleaned up. */
+export function reassignRemainingAttachments(db, storeId, mailboxId) {
+  return reassignAttachments(db, sql`mailbox_id = ${storeId}`, mailboxId);
 }
 
 export async function failUnfinishedDeliveries(db, mailboxId, failureMessage) {
@@ -86,24 +86,4 @@ export async function failUnfinishedDeliveries(db, mailboxId, failureMessage) {
     update messages set state = 'failed', sent_at = claimed_at, send_at = null
     where id in (select message_id from failed)
   `.execute(db);
-}
-
-/** Gives each source thread that shares a Message-ID with a target thread its id, and returns those ids. */
-export async function adoptSharedThreads(db, sourceMailboxId, targetMailboxId) {
-  const buildUpdate = tableName => sql`
-    update ${sql.table(tableName)} set thread_id = new_id from pairs
-    where mailbox_id = ${sourceMailboxId} and thread_id = old_id
-  `;
-  const {rows} = await sql`
-    with pairs as (
-      select distinct on (source.thread_id) source.thread_id as old_id, target.thread_id as new_id
-      from thread_references as source
-      join thread_references as target using (internet_message_id)
-      where source.mailbox_id = ${sourceMailboxId} and target.mailbox_id = ${targetMailboxId}
-    ),
-    message_rows as (${buildUpdate('messages')}),
-    reference_rows as (${buildUpdate('thread_references')})
-    select new_id from pairs
-  `.execute(db);
-  return rows.map(row => row.newId);
 }

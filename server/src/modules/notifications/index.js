@@ -5,5 +5,4 @@ export {
   markNotificationsRead,
   sendPush,
 } from './notifications.js';
-export {transferMailNotifications} from './queries.js';
 export {registerRoutes} from './routes.js';

@@ -58,16 +58,3 @@ export async function deleteNotificationRows(db, columnValues) {
     .where(({and}) => and(columnValues))
     .execute();
 }
-
-export async function transferMailNotifications(
-  db,
-  sourceMailboxId,
-  targetMailboxId,
-) {
-  await db
-    .updateTable('notifications')
-    .set({mailboxId: targetMailboxId})
-    .where('mailboxId', '=', sourceMailboxId)
-    .where('messageId', 'is not', null)
-    .execute();
-}

@@ -6,10 +6,17 @@ export {
   storeBlobs,
   writeBlobChunks,
 } from './blobStore.js';
-export {runWithMailboxLock} from './mailboxLock.js';
+export {runWithMailboxLock, runWithMailboxLocks} from './mailboxLock.js';
+export {
+  createMailStore,
+  deleteMailStore,
+  findMailStore,
+  reassignMailStores,
+} from './mailStores.js';
 export {
   addStorageUsage,
   assertStorageAvailable,
   buildUsageUpdate,
   isMailboxFull,
+  transferStorageUsage,
 } from './storageUsage.js';

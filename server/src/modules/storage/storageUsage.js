@@ -18,6 +18,15 @@ export async function addStorageUsage(db, mailboxId, byteCount) {
   await buildUsageUpdate(db, mailboxId, byteCount).execute();
 }
 
+export async function transferStorageUsage(db, storeId, targetMailboxId) {
+  const usage = await db
+    .deleteFrom('mailboxUsage')
+    .where('mailboxId', '=', storeId)
+    .returning('storageBytes')
+    .executeTakeFirst();
+  await addStorageUsage(db, targetMailboxId, usage?.storageBytes ?? 0);
+}
+
 /** An SQL condition. `mailboxId` is a value or a column reference. */
 export function isMailboxFull(mailboxId) {
   return sql`exists (

@@ -6,16 +6,17 @@ import {deleteUser, emitAccountChange, lockAccount} from '../accounts/index.js';
 import {revokeUserSessions} from '../auth/index.js';
 import {runWithGuestNotices, transferBookings} from '../bookings/index.js';
 import {transferEvents} from '../calendar/index.js';
+import {copyContacts} from '../contacts/index.js';
 import {transferAddresses} from '../mailboxes/index.js';
-import {transferMail} from '../messages/index.js';
-import {transferMailNotifications} from '../notifications/index.js';
+import {releaseMail} from '../messages/index.js';
+
 import {deleteOutOfOffice} from '../outOfOffice/index.js';
-import {runWithMailboxLock} from '../storage/index.js';
+import {runWithMailboxLocks} from '../storage/index.js';
 import {transferTemplates} from '../templates/index.js';
 import {getTeammate} from './queries.js';
 import {assertNotCaller, assertOtherAdminExists} from './roles.js';
 
-/** Whatever is not moved here is deleted with the source mailbox. */
+/** Apart from mail, whatever is not moved here is deleted with the source mailbox. */
 async function transferMailbox(transaction, source, target) {
   if (target.id === source.id || target.isPendingDeletion) {
     throw new ConflictError(
@@ -24,51 +25,67 @@ async function transferMailbox(transaction, source, target) {
     );
   }
   await transferAddresses(transaction.db, source.id, target.id);
-  await transferMail(transaction, source.id, target.id);
-  await transferMailNotifications(transaction.db, source.id, target.id);
+  await copyContacts(transaction.db, source.id, target.id);
   await transferTemplates(transaction, source.id, target.id);
   await deleteOutOfOffice(transaction, source.id);
   await transferEvents(transaction, source.id, target.id);
   await transferBookings(transaction, source.id, target.id);
-  for (const topic of ['aliases', 'notifications']) {
-    emitToMailbox(transaction, target.id, {topic});
-  }
+  emitToMailbox(transaction, target.id, {topic: 'aliases'});
 }
 
-function runRemoval(
-  context,
+/** Resolves to `{teammate, target}`, where `target` is null when the mail is to be deleted. */
+async function checkRemoval(
+  db,
   caller,
   mailboxId,
   {transferToMailboxId, confirmAddress},
 ) {
   const {accountId} = caller;
+  const teammate = await getTeammate(db, accountId, mailboxId);
+  await assertOtherAdminExists(db, accountId, teammate.userId);
+  assertNotCaller(caller, teammate);
+  if (transferToMailboxId) {
+    return {
+      teammate,
+      target: await getTeammate(db, accountId, transferToMailboxId),
+    };
+  }
+  if (confirmAddress !== teammate.address) {
+    throw new InvalidInputError(
+      'confirmation_mismatch',
+      `confirmAddress is not the address of mailbox ${mailboxId}`,
+      {field: 'confirmAddress'},
+    );
+  }
+  return {teammate, target: null};
+}
+
+async function deleteTeammate(transaction, teammate, target) {
+  if (target) {
+    await transferMailbox(transaction, teammate, target);
+  }
+  await releaseMail(transaction, teammate.id, target?.id ?? null);
+  await revokeUserSessions(transaction, teammate.userId);
+  await runWithGuestNotices(transaction, [teammate.id], () =>
+    deleteUser(transaction.db, teammate.userId),
+  );
+}
+
+function runRemoval(context, caller, mailboxId, options) {
+  const {accountId} = caller;
 
   return runInTransaction(context, async transaction => {
-    const {db} = transaction;
-    await lockAccount(db, accountId);
-    const teammate = await getTeammate(db, accountId, mailboxId);
-    await assertOtherAdminExists(db, accountId, teammate.userId);
-    assertNotCaller(caller, teammate);
-
-    if (transferToMailboxId) {
-      await transferMailbox(
-        transaction,
-        teammate,
-        await getTeammate(db, accountId, transferToMailboxId),
-      );
-    } else if (confirmAddress !== teammate.address) {
-      throw new InvalidInputError(
-        'confirmation_mismatch',
-        `confirmAddress is not the address of mailbox ${mailboxId}`,
-        {field: 'confirmAddress'},
-      );
-    }
-    await revokeUserSessions(transaction, teammate.userId);
-    // Without the lock, the cascade can deadlock with a change to mail in progress.
-    await runWithMailboxLock(transaction, mailboxId, () =>
-      runWithGuestNotices(transaction, [mailboxId], () =>
-        deleteUser(db, teammate.userId),
-      ),
+    await lockAccount(transaction.db, accountId);
+    const {teammate, target} = await checkRemoval(
+      transaction.db,
+      caller,
+      mailboxId,
+      options,
+    );
+    await runWithMailboxLocks(
+      transaction,
+      target ? [teammate.id, target.id] : [teammate.id],
+      () => deleteTeammate(transaction, teammate, target),
     );
     emitAccountChange(transaction, accountId);
     emitToAccount(transaction, accountId, {topic: 'calendar'});

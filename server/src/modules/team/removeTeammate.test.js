@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {readNewestMessage, receiveMessage} from '../../../test/support/mail.js';
+import {
+  countRows,
+  readNewestMessage,
+  receiveMessage,
+} from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -76,6 +80,16 @@ test('after a deletion, mail to the old address is rejected', async () => {
     server.externalMail.sendMessage({to: teammate.address, text: 'Hello'}),
     /550/,
   );
+});
+
+test('a deletion removes the stored mail', async () => {
+  const {owner, teammate} = await createTeam();
+  await receiveMessage(server, teammate);
+
+  await deleteMailbox(owner, teammate, {confirmAddress: teammate.address});
+  await server.waitForJobs();
+
+  assert.equal(await countRows(server, teammate, 'messages'), 0);
 });
 
 test('the last admin cannot be removed', async () => {
