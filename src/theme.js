@@ -81,12 +81,12 @@ const lightPalette = {
 };
 
 const darkPalette = {
-  blue: {background: '#24407A', text: '#B9D1FF'},
+  blue: {background: '#24407A', text: '#9DBEFF'},
   orange: {background: '#57341C', text: '#FFC8A0'},
-  green: {background: '#1A4733', text: '#9BE5BD'},
-  purple: {background: '#3F3070', text: '#D5C2FF'},
+  green: {background: '#1A4733', text: '#7FDFAA'},
+  purple: {background: '#3F3070', text: '#C9B0FF'},
   pink: {background: '#5A2640', text: '#FFB8D3'},
-  teal: {background: '#17454E', text: '#97E0EA'},
+  teal: {background: '#17454E', text: '#6FD8E6'},
 };
 
 const sharedTokens = {

@@ -1,7 +1,7 @@
 /**
  * Captures the scenes in scenes/, light and dark, into screenshots/<size>/.
  *
- *   npm run screenshots -- [--size 320x568]... [--scale 1] [area | area/scene | scene]...
+ *   npm run screenshots -- [--size 320x568]... [--scale 1] [--locale en-US] [area[/scene]]...
  *
  * A scene runs once, at the first size, and each capture resizes the page for the others.
  * A scenes file exports `scenes`, async functions by name. Each leaves the app in the state to
@@ -40,7 +40,7 @@ async function loadScenes(filters) {
   const scenes = allScenes.filter(
     ({area, name}) =>
       filters.length === 0 ||
-      filters.some(filter => [area, name, `${area}/${name}`].includes(filter)),
+      filters.some(filter => [area, `${area}/${name}`].includes(filter)),
   );
   if (scenes.length === 0) {
     throw new Error(`No scene matches ${filters.join(', ')}`);
@@ -61,6 +61,7 @@ const {values: flags, positionals: filters} = parseArgs({
   options: {
     size: {type: 'string', multiple: true, default: ['390x844', '320x568']},
     scale: {type: 'string', default: '2'},
+    locale: {type: 'string', default: 'en-GB'},
   },
 });
 const viewports = flags.size.map(parseViewport);
@@ -86,7 +87,7 @@ async function runWorker(queue) {
   const context = await browser.newContext({
     viewport: viewports[0],
     deviceScaleFactor: Number(flags.scale),
-    locale: 'en-GB',
+    locale: flags.locale,
     reducedMotion: 'reduce',
     permissions: ['clipboard-write'],
   });

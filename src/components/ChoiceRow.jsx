@@ -1,4 +1,3 @@
-import {Keyboard} from 'react-native';
 import OptionSheet from './ui/OptionSheet';
 import Row from './ui/Row';
 import {useDisclosure} from '../hooks/useDisclosure';
@@ -7,14 +6,9 @@ import {useDisclosure} from '../hooks/useDisclosure';
 export default function ChoiceRow({title, value, options}) {
   const sheet = useDisclosure();
 
-  function openSheet() {
-    Keyboard.dismiss();
-    sheet.open();
-  }
-
   return (
     <>
-      <Row title={title} value={value} onPress={openSheet} />
+      <Row title={title} value={value} onPress={sheet.open} />
       <OptionSheet
         {...sheet.modalProps}
         title={title}

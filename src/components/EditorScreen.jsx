@@ -1,6 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {showErrorToast} from '../utils/toast';
 import DeleteButton from './DeleteButton';
 import Button from './ui/Button';
 import FormError from './ui/FormError';
@@ -30,6 +31,21 @@ export default function EditorScreen({
       scrollRef.current?.scrollTo({y: 0});
     }
   }, [form.formError]);
+
+  // The field that blocks a save can be scrolled out of view.
+  const reportFieldError = useEffectEvent(() => {
+    const reason = Object.keys(form.values)
+      .map(form.getFieldError)
+      .find(Boolean);
+    if (reason) {
+      showErrorToast({message: t('app.notSaved', {reason})});
+    }
+  });
+  useEffect(() => {
+    if (form.submitCount > 0 && !form.isSubmitting) {
+      reportFieldError();
+    }
+  }, [form.submitCount, form.isSubmitting]);
 
   async function deleteRecord() {
     await deletion.onDelete();

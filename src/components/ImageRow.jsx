@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import {useImageUpload} from '../hooks/useImageUpload';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {getRadius, getSize} from '../theme';
-import IconButton from './ui/IconButton';
+import RemoveButton from './ui/RemoveButton';
 import Row from './ui/Row';
 import Spinner from './ui/Spinner';
 import TextButton from './ui/TextButton';
@@ -24,11 +24,7 @@ export default function ImageRow({title, imageUrl, upload, onChange}) {
         onPress={pickImage}
       />
       {imageUrl && (
-        <RemoveButton
-          icon="close"
-          label={t('common.removeItem', {name: title})}
-          onPress={() => onChange(NO_IMAGE)}
-        />
+        <RemoveButton name={title} onPress={() => onChange(NO_IMAGE)} />
       )}
     </>
   );
@@ -48,8 +44,4 @@ const Thumbnail = styled.Image`
   width: ${getSize('avatar')};
   height: ${getSize('avatar')};
   border-radius: ${getRadius('control')};
-`;
-
-const RemoveButton = styled(IconButton)`
-  margin: 0 -10px;
 `;

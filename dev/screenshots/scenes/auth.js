@@ -11,6 +11,15 @@ export const scenes = {
     await app.waitForText('don’t match');
   },
 
+  async signInMail({page, server, capturePage}) {
+    const {email} = await server.createOwner();
+    await server.requestApi(null, 'POST', '/auth/magic', {email});
+    const [{html}] = await server.listExternalMessages(email);
+    await page.setContent(html);
+    await capturePage('mail');
+    await page.goto(await page.getByRole('link').first().getAttribute('href'));
+  },
+
   async signUpCode({app, captureStep}) {
     await app.openApp();
     await app.pressControl('Create your business email');

@@ -1,3 +1,5 @@
+import {openBusinessTab} from '../sceneActions.js';
+
 export const scenes = {
   async domainRecordsEnd({app, signInDemoUser, captureStep}) {
     await app.openApp(await signInDemoUser());
@@ -9,6 +11,22 @@ export const scenes = {
     await app.pressControl('harborpine.example');
     await captureStep('domainRecords');
     await app.getControl('Copy CNAME value').scrollIntoViewIfNeeded();
+  },
+
+  async connectDomain(context) {
+    const {app, server, captureStep} = context;
+    await openBusinessTab(
+      context,
+      await server.createOwner({publishedKinds: []}),
+    );
+    await app.pressControl('Domain');
+    await app.pressControl('Get a free domain');
+    await captureStep('freeDomain');
+    await app.pressControl('Back');
+    await app.pressControl('Connect your own domain');
+    await app.fillField('Your domain', 'not a domain');
+    await app.pressControl('Connect domain');
+    await context.page.getByRole('alert').first().waitFor();
   },
 
   async member({app, signInDemoUser}) {

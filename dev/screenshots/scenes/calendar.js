@@ -7,14 +7,18 @@ import {
   waitForModal,
 } from '../sceneActions.js';
 
+/** Scrolls the timeline so that the control `name` is at its top. */
+function scrollToControl(app, name) {
+  return app.getControl(name).evaluate(element => {
+    element.style.scrollMarginTop = '32px';
+    element.scrollIntoView({container: 'nearest'});
+  });
+}
+
 async function openCalendar({app, signInDemoUser}) {
   await app.openApp(await signInDemoUser());
   await app.pressControl('Calendar', 'tab');
-  await app.getControl(/^New event, Today, 0?8:00/).evaluate(element => {
-    element.style.scrollMarginTop = '16px';
-    element.scrollIntoView({container: 'nearest'});
-  });
-  await app.getControl(/^Quote review/).waitFor();
+  await scrollToControl(app, /^Workshop check-in/);
 }
 
 async function chooseOption({app, page}, rowName, optionName) {
@@ -31,7 +35,7 @@ export const scenes = {
     await app.pressControl('Month', 'tab');
     await captureStep('month');
     await app.pressControl('Week', 'tab');
-    await app.getControl(/^Workshop check-in/).scrollIntoViewIfNeeded();
+    await scrollToControl(app, /^Workshop check-in/);
     await captureStep('week');
     await app.pressControl('Calendars');
     await waitForModal(context, 'Share with a teammate');
@@ -72,6 +76,8 @@ export const scenes = {
     await app.waitForText('Give this event a title');
     await captureStep('invalid');
     await app.pressControl('Back');
+    await waitForModal(context, 'Discard');
+    await captureStep('discard');
     await app.pressControl('Discard');
     await app.pressControl(/^Workshop check-in/);
     await app.pressControl('Delete event');

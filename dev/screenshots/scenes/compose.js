@@ -30,6 +30,24 @@ export const scenes = {
     await app.getControl('Tom Okafor').waitFor();
   },
 
+  async saveTemplate(context) {
+    const {app, captureStep} = context;
+    await openInbox(context);
+    await app.pressControl('Compose');
+    for (const [stepName, controlName] of [
+      ['from', /^From /],
+      ['signatures', 'Choose a signature'],
+    ]) {
+      await app.pressControl(controlName);
+      await waitForModal(context);
+      await captureStep(stepName);
+      await app.pressControl('Dismiss');
+    }
+    await app.pressControl('More');
+    await app.pressControl('Save as a template');
+    await waitForModal(context, 'Save template');
+  },
+
   async invalid(context) {
     const {app} = context;
     await openEmptyMailbox(context);

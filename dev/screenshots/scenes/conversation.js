@@ -45,6 +45,15 @@ export const scenes = {
   spam: createFolderScene('Spam'),
   scheduled: createFolderScene('Scheduled'),
 
+  async missing(context) {
+    await context.page.route(/\/threads\//, route =>
+      route.fulfill({status: 404}),
+    );
+    await openInbox(context);
+    await getRow(context, 'Kitchen refit').click();
+    await context.app.waitForText('moved or deleted');
+  },
+
   async loading(context) {
     await context.page.route(/\/threads\//, () => {});
     await openInbox(context);

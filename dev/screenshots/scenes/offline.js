@@ -20,6 +20,10 @@ export const scenes = {
     await app.pressControl('Send');
     await app.waitForText('Sends when you’re back online');
     await captureStep('outbox');
+    await app.pressControl(/^Not sent yet/);
+    await waitForModal(context);
+    await captureStep('outboxOptions');
+    await app.pressControl('Dismiss');
     await app.pressControl('Open settings');
     await app.pressControl('Sign out');
     await waitForModal(context, 'Cancel');

@@ -127,6 +127,10 @@ main {
   font-weight: 600;
 }
 .business {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
   color: var(--on-header-secondary);
   font-size: 14px;
 }

@@ -1,4 +1,3 @@
-import {Keyboard} from 'react-native';
 import styled from 'styled-components/native';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -11,24 +10,25 @@ import Touchable from '../ui/Touchable';
 export default function PickerButton({
   mode,
   label,
+  title = label,
   value,
   minimumDate,
   tone = 'primary',
   textVariant = 'row',
   onChange,
+  style,
 }) {
   const {formatDay, formatTime} = useDateFormat();
   const picker = useDisclosure();
   const text = mode === 'date' ? formatDay(value) : formatTime(value);
 
-  function openPicker() {
-    Keyboard.dismiss();
-    picker.open();
-  }
-
   return (
     <>
-      <TouchTarget label={label} aria-valuetext={text} onPress={openPicker}>
+      <TouchTarget
+        label={label}
+        aria-valuetext={text}
+        style={style}
+        onPress={picker.open}>
         <Pill $background={TONES[tone].background}>
           <Text variant={textVariant} weight="medium" color={TONES[tone].color}>
             {text}
@@ -38,7 +38,7 @@ export default function PickerButton({
       <DateTimeDialog
         {...picker.modalProps}
         mode={mode}
-        title={label}
+        title={title}
         value={value}
         minimumDate={minimumDate}
         onConfirm={onChange}
@@ -53,7 +53,9 @@ const TouchTarget = styled(Touchable)`
 `;
 
 const Pill = styled.View`
-  padding: 7px 10px;
+  min-width: 54px;
+  align-items: center;
+  padding: 7px 9px;
   border-radius: 10px;
   background-color: ${({theme, $background}) => theme.colors[$background]};
 `;

@@ -17,16 +17,21 @@ function wrapText(text, role, width) {
   return lines.map(line => ({text: line, role, fontSize}));
 }
 
+/** Drops a separator that would start or end a line. */
+function wrapLinks(links, width) {
+  const text = links.filter(Boolean).map(getLinkLabel).join(' · ');
+  return wrapText(text, 'link', width).map(line => ({
+    ...line,
+    text: line.text.replace(/^· | ·$/g, ''),
+  }));
+}
+
 function layOutText({name, title, phone, links}, width) {
   const lines = [
     ...wrapText(name, 'name', width),
     ...wrapText(title, 'detail', width),
     ...wrapText(phone, 'detail', width),
-    ...wrapText(
-      links.filter(Boolean).map(getLinkLabel).join(' · '),
-      'link',
-      width,
-    ),
+    ...wrapLinks(links, width),
   ];
   return {lines, textHeight: lines.length * LINE_HEIGHT};
 }

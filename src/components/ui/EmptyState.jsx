@@ -31,13 +31,13 @@ export default function EmptyState({
           <Icon name={icon} size={metrics.icon} color={TONES[tone].color} />
         </Tile>
       </Circle>
-      <Stack gap="sm">
+      <Stack gap="sm" align="center">
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
-        <Text variant="row" color="textSecondary" align="center">
+        <Message variant="row" color="textSecondary" align="center">
           {message}
-        </Text>
+        </Message>
       </Stack>
       {action && <Button isCompact {...action} />}
     </Container>
@@ -65,4 +65,8 @@ const Tile = styled.View`
   border-radius: ${({$size}) => Math.round($size * 0.3)}px;
   background-color: ${getColor('surface')};
   transform: rotate(-6deg);
+`;
+
+const Message = styled(Text)`
+  max-width: 264px;
 `;

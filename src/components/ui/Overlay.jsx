@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Platform} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -45,6 +46,13 @@ export default function Overlay({
     }
     return null;
   }
+  // On iOS, `onModalHide` fires while UIKit is still dismissing the view controller.
+  const handleHidden = () => onHidden?.();
+  const hiddenEventProps =
+    Platform.OS === 'ios'
+      ? {onDismiss: handleHidden}
+      : {onModalHide: handleHidden};
+
   return (
     <Modal
       style={FULL_SCREEN_STYLE}
@@ -63,7 +71,7 @@ export default function Overlay({
       statusBarTranslucent
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
-      onModalHide={() => onHidden?.()}>
+      {...hiddenEventProps}>
       <Content
         behavior="padding"
         onAccessibilityEscape={onClose}

@@ -36,9 +36,9 @@ export default function Sheet({
       onHidden={onHidden}>
       <Panel $topInset={insets.top}>
         <TitleBar horizontal $leftInset={TITLE_INSETS[inset]}>
-          <Text fill role="heading" variant="heading" numberOfLines={2}>
+          <Title fill role="heading" variant="heading" numberOfLines={2}>
             {title}
-          </Text>
+          </Title>
           <IconButton
             icon="close"
             label={t('common.dismiss')}
@@ -67,4 +67,8 @@ const Panel = styled.View`
 const TitleBar = styled(Stack)`
   padding: ${getSpacing('md')} ${getSpacing('sm')} ${getSpacing('xs')}
     ${({$leftInset}) => $leftInset}px;
+`;
+
+const Title = styled(Text)`
+  padding: ${getSpacing('sm')} 0;
 `;

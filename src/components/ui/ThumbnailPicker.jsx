@@ -41,7 +41,7 @@ const Option = styled(Touchable)`
 `;
 
 const Frame = styled.View`
-  height: 64px;
+  aspect-ratio: 1.33;
   overflow: hidden;
   border-radius: ${getRadius('control')};
   border-width: 2px;

@@ -35,38 +35,42 @@ export default function AliasRow({alias, onDelete}) {
     },
   ];
   return (
-    <Container horizontal gap="xs">
-      <Stack fill>
-        <Text variant="detail" color="textSecondary" numberOfLines={1}>
+    <Container>
+      <Stack horizontal gap="xs">
+        <Text fill variant="detail" color="textSecondary" numberOfLines={1}>
           <Text weight="semibold" color={enabled ? 'text' : 'textSecondary'}>
             {localPart}
           </Text>
           {address.slice(localPart.length)}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {enabled
-            ? t('aliases.deliversTo', {address: deliversTo})
-            : t('aliases.disabled')}
-        </Text>
+        <Switch
+          label={address}
+          value={enabled}
+          disabled={!isOnline}
+          onValueChange={value =>
+            updateAlias.mutateAsync({id, enabled: value}).catch(showErrorToast)
+          }
+        />
+        <IconButton
+          icon="dots-vertical"
+          label={t('aliases.options', {address})}
+          onPress={sheet.open}
+        />
       </Stack>
-      <Switch
-        label={address}
-        value={enabled}
-        disabled={!isOnline}
-        onValueChange={value =>
-          updateAlias.mutateAsync({id, enabled: value}).catch(showErrorToast)
-        }
-      />
-      <IconButton
-        icon="dots-vertical"
-        label={t('aliases.options', {address})}
-        onPress={sheet.open}
-      />
+      <Status variant="caption" color="textSecondary" numberOfLines={2}>
+        {enabled
+          ? t('aliases.deliversTo', {address: deliversTo})
+          : t('aliases.disabled')}
+      </Status>
       <OptionSheet {...sheet.modalProps} title={address} options={options} />
     </Container>
   );
 }
 
 const Container = styled(Stack)`
-  padding: 12px 0 12px 14px;
+  padding: 6px 0 12px 14px;
+`;
+
+const Status = styled(Text)`
+  padding-right: 14px;
 `;

@@ -1,10 +1,9 @@
 import {parseISO} from 'date-fns/parseISO';
 import {startOfToday} from 'date-fns/startOfToday';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import DateTimeDialog from '../../components/DateTimeDialog';
 import Icon from '../../components/ui/Icon';
-import IconButton from '../../components/ui/IconButton';
+import RemoveButton from '../../components/ui/RemoveButton';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -23,9 +22,7 @@ export default function DaysOff({form}) {
     const name = formatFullDay(parseISO(day));
     const removeButton = (
       <RemoveButton
-        icon="close"
-        size={20}
-        label={t('common.removeItem', {name})}
+        name={name}
         onPress={() => setDays(daysOff.filter(other => other !== day))}
       />
     );
@@ -54,7 +51,3 @@ export default function DaysOff({form}) {
     </>
   );
 }
-
-const RemoveButton = styled(IconButton)`
-  margin: -12px;
-`;

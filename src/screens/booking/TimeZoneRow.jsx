@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {getZoneCity} from '@firmpost/common/timeZones';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import QueryContent from '../../components/ui/QueryContent';
 import RadioRow from '../../components/ui/RadioRow';
 import Row from '../../components/ui/Row';
+import {ROW_INSET} from '../../components/ui/RowGroup';
 import Sheet from '../../components/ui/Sheet';
 import TextField from '../../components/ui/TextField';
 import {usePlatform} from '../../context/PlatformContext';
@@ -72,7 +74,7 @@ function ZoneSearch({selectedCity, onSelect}) {
           results
             .slice(0, MAX_RESULT_COUNT)
             .map(({id, city, name}) => (
-              <RadioRow
+              <ZoneRow
                 key={id}
                 title={city}
                 subtitle={name}
@@ -85,3 +87,7 @@ function ZoneSearch({selectedCity, onSelect}) {
     </>
   );
 }
+
+const ZoneRow = styled(RadioRow)`
+  margin: 0 -${ROW_INSET}px;
+`;

@@ -29,6 +29,7 @@ export default function WeekdayRow({weekday, windows, onChange}) {
         textVariant="detail"
         tone={errorKey && 'danger'}
         label={t(`booking.hours.${bound}`, {day, number: index + 1})}
+        title={t(`booking.hours.pickerTitles.${bound}`, {day})}
         value={toPickerDate(window[bound])}
         onChange={date =>
           onChange(

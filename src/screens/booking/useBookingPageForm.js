@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSaveBookingPage} from '../../hooks/useBooking';
 import {useForm} from '../../hooks/useForm';
 import {useRequestPushPermission} from '../../hooks/usePush';
-import {showErrorToast, showToast} from '../../utils/toast';
+import {showToast} from '../../utils/toast';
 
 /** The screen stays open after a save, since sharing the link comes next. */
 export function useBookingPageForm(page) {
@@ -22,7 +22,7 @@ export function useBookingPageForm(page) {
       }
     },
   });
-  const {dirty, submitCount, resetForm} = form;
+  const {dirty, resetForm} = form;
 
   // The form can open on a cached copy, so it follows the server while it has no edits.
   useEffect(() => {
@@ -30,16 +30,6 @@ export function useBookingPageForm(page) {
       resetForm({values: page});
     }
   }, [dirty, page, resetForm]);
-
-  // The field that blocks a save can be scrolled out of view.
-  const fieldError = Object.keys(bookingPageSchema.fields)
-    .map(form.getFieldError)
-    .find(Boolean);
-  useEffect(() => {
-    if (submitCount > 0 && fieldError) {
-      showErrorToast({message: fieldError});
-    }
-  }, [submitCount, fieldError]);
 
   return form;
 }

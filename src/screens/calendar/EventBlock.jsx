@@ -71,7 +71,9 @@ export default function EventBlock({event, frame, isNarrow}) {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             numberOfLines={detailLineCount}
             style={{color: colors.text}}>
-            {[formatHours(event), detail].filter(Boolean).join(' · ')}
+            {[formatHours(event), detail]
+              .filter(Boolean)
+              .join(detailLineCount > 1 ? '\n' : ' · ')}
           </Text>
         )}
       </Block>

@@ -8,7 +8,7 @@ export default function PersonLine({leading, name, detail, children}) {
     <Line horizontal gap="md">
       {leading}
       <Stack fill>
-        <Text variant="row" weight="semibold" numberOfLines={2}>
+        <Text variant="row" weight="semibold" numberOfLines={1}>
           {name}
         </Text>
         {Boolean(detail) && (

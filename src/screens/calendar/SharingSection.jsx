@@ -5,8 +5,8 @@ import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import FormError from '../../components/ui/FormError';
 import Icon from '../../components/ui/Icon';
-import IconButton from '../../components/ui/IconButton';
 import OfflineBanner from '../../components/ui/OfflineBanner';
+import RemoveButton from '../../components/ui/RemoveButton';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import Spinner from '../../components/ui/Spinner';
 import Text from '../../components/ui/Text';
@@ -96,7 +96,6 @@ function ShareLine({share: {displayName: name, address, access}, onChange}) {
         onChange={onChange}
       />
       <RemoveButton
-        icon="close"
         label={t('calendar.sharing.removeLabel', {name})}
         onPress={() => onChange(null)}
       />
@@ -124,8 +123,4 @@ const Hint = styled(Text)`
 
 const AccessControl = styled(SegmentedControl)`
   width: 116px;
-`;
-
-const RemoveButton = styled(IconButton)`
-  margin: 0 -${getSpacing('md')};
 `;

@@ -1,4 +1,3 @@
-import {Keyboard} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import ProposeTimesSheet from '../../components/calendar/ProposeTimesSheet';
 import IconButton from '../../components/ui/IconButton';
@@ -16,7 +15,6 @@ export default function ProposeTimesButton({form}) {
     if (aliasAddresses.includes(fromAddress)) {
       showErrorToast({message: t('errors.proposal_from_alias')});
     } else {
-      Keyboard.dismiss();
       sheet.open();
     }
   }

@@ -8,6 +8,8 @@ import Text from '../../components/ui/Text';
 import {useDisclosure} from '../../hooks/useDisclosure';
 
 const AVATAR_SIZE = 24;
+// Leaves room for the text input, which would otherwise wrap to an empty line.
+const CHIP_STYLE = {maxWidth: '82%'};
 const PILL_STYLE = {paddingLeft: 4, paddingRight: 12};
 
 export default function RecipientChip({address, name, onEdit, onRemove}) {
@@ -30,6 +32,7 @@ export default function RecipientChip({address, name, onEdit, onRemove}) {
         label={isValid ? address : t('compose.invalidRecipient', {address})}
         background={isValid ? 'background' : 'dangerBackground'}
         border={isValid ? 'chipBorder' : 'danger'}
+        style={CHIP_STYLE}
         pillStyle={PILL_STYLE}
         onPress={sheet.open}>
         {isValid ? (

@@ -101,7 +101,7 @@ export default function RecipientField({
             onChangeText={handleChangeText}
             onKeyPress={handleKeyPress}
             onSubmitEditing={text === '' ? onSubmit : commitText}
-            $minWidth={text === '' ? 32 : 160}
+            $minWidth={text === '' ? 24 : 160}
           />
         </Chips>
         {trailing}

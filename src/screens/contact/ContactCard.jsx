@@ -9,6 +9,7 @@ import Card from '../../components/ui/Card';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {getSpacing} from '../../theme';
 import {createDraft} from '../../utils/drafts';
 
 export default function ContactCard({address, name}) {
@@ -23,22 +24,27 @@ export default function ContactCard({address, name}) {
     });
   }
 
+  const copyButton = (
+    <CopyButton label={t('contact.copyAddress')} text={address} />
+  );
+
   return (
-    <Card gap="lg">
+    <Card gap="md">
       <Stack horizontal gap="md">
-        <Avatar address={address} name={name} size={56} />
-        <Stack fill>
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {name ?? address}
-          </Text>
-          {name && (
-            <Text variant="detail" color="textSecondary" selectable>
-              {address}
-            </Text>
-          )}
-        </Stack>
-        <CopyButton label={t('contact.copyAddress')} text={address} />
+        <Avatar address={address} name={name} size={48} />
+        <Text fill role="heading" variant="heading" numberOfLines={3}>
+          {name ?? address}
+        </Text>
+        {!name && copyButton}
       </Stack>
+      {Boolean(name) && (
+        <AddressLine horizontal>
+          <Text fill variant="detail" color="textSecondary" selectable>
+            {address}
+          </Text>
+          {copyButton}
+        </AddressLine>
+      )}
       <Stack horizontal wrap gap="sm">
         <Action
           isCompact
@@ -67,4 +73,9 @@ export default function ContactCard({address, name}) {
 
 const Action = styled(Button)`
   flex-grow: 1;
+  padding: 0 10px;
+`;
+
+const AddressLine = styled(Stack)`
+  margin: -${getSpacing('sm')} -10px -${getSpacing('xs')} 0;
 `;

@@ -23,7 +23,10 @@ export default function AddressDetails({message}) {
         .filter(([, values]) => values.length > 0)
         .map(([name, values]) => (
           <Stack key={name} horizontal gap="sm" align="flex-start">
-            <FieldName variant="caption" color="textSecondary">
+            <FieldName
+              $minWidth={message.replyTo.length > 0 ? 56 : 36}
+              variant="caption"
+              color="textSecondary">
               {t(`mail.fields.${name}`)}
             </FieldName>
             <Stack fill>
@@ -45,5 +48,5 @@ const Frame = styled(Stack)`
 `;
 
 const FieldName = styled(Text)`
-  min-width: 56px;
+  min-width: ${({$minWidth}) => $minWidth}px;
 `;

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import ContactSuggestions from '../../components/mail/ContactSuggestions';
 import EmailField from '../../components/ui/EmailField';
-import IconButton from '../../components/ui/IconButton';
+import RemoveButton from '../../components/ui/RemoveButton';
 import RowGroup from '../../components/ui/RowGroup';
 import Stack from '../../components/ui/Stack';
 import {getColor} from '../../theme';
@@ -62,8 +62,7 @@ export default function AttendeeField({form}) {
               attendee={attendee}
               trailing={
                 <RemoveButton
-                  icon="close"
-                  label={t('common.removeItem', {name: attendee.address})}
+                  name={attendee.address}
                   onPress={() => removeAttendee(attendee)}
                 />
               }
@@ -77,8 +76,4 @@ export default function AttendeeField({form}) {
 
 const Suggestions = styled(ContactSuggestions)`
   background-color: ${getColor('surface')};
-`;
-
-const RemoveButton = styled(IconButton)`
-  margin: -2px -10px;
 `;

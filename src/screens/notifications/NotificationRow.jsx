@@ -48,7 +48,7 @@ export default function NotificationRow({notification}) {
           <IconTile {...VARIANT_TILES[variant]} />
           <Stack fill>
             <Stack horizontal gap="sm" align="flex-start">
-              <Text fill variant="row" numberOfLines={3}>
+              <Text fill variant="row" numberOfLines={4}>
                 {prefix}
                 <Text variant="row" weight="semibold">
                   {contactName}

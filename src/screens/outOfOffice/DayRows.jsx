@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import PickerButton from '../../components/calendar/PickerButton';
 import FieldError from '../../components/ui/FieldError';
 import Notice from '../../components/ui/Notice';
@@ -24,7 +25,7 @@ export default function DayRows({form, onChangeDay}) {
   function renderRow(name, minimumDate) {
     const label = t(`outOfOffice.${name}`);
     const picker = (
-      <PickerButton
+      <RowPicker
         mode="date"
         label={label}
         value={parseISO(form.values[name])}
@@ -56,3 +57,7 @@ export default function DayRows({form, onChangeDay}) {
     </Stack>
   );
 }
+
+const RowPicker = styled(PickerButton)`
+  margin: -7px 0;
+`;

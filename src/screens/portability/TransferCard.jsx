@@ -19,7 +19,7 @@ export default function TransferCard({
       <Stack horizontal gap="md">
         <IconTile icon={icon} tone={tone} />
         <Stack fill>
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
             {title}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {DELETION_GRACE_DAY_COUNT} from '@firmpost/common/limits/accounts';
 import {passwordConfirmationSchema} from '@firmpost/common/schemas/accounts';
 import {useTranslation} from 'react-i18next';
@@ -22,6 +23,15 @@ export default function DeleteAccountScreen({navigation}) {
     onSubmit: values => requestDeletion.mutateAsync(values),
   });
   const textKey = `settings.deletion.${user.role}`;
+  const passwordRef = useRef(null);
+  const passwordError = form.getFieldError('password');
+
+  // On a small phone, the field and its error are below the fold.
+  useEffect(() => {
+    if (passwordError) {
+      passwordRef.current.focus();
+    }
+  }, [passwordError, form.submitCount]);
 
   return (
     <FormScreen
@@ -62,6 +72,7 @@ export default function DeleteAccountScreen({navigation}) {
       </RowGroup>
       <PasswordField
         {...form.getTextFieldProps('password')}
+        ref={passwordRef}
         label={t('auth.yourPassword')}
         returnKeyType="done"
       />

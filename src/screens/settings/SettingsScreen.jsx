@@ -49,6 +49,7 @@ export default function SettingsScreen({navigation}) {
           icon="lifebuoy"
           title={t('settings.recoveryEmail.title')}
           subtitle={user.recoveryEmail ?? t('settings.recoveryEmail.none')}
+          lineCount={1}
           onPress={() => navigation.navigate('RecoveryEmail')}
         />
         <Row

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import Avatar from '../../components/ui/Avatar';
 import EmptyState from '../../components/ui/EmptyState';
 import Header from '../../components/ui/Header';
 import HeaderButton from '../../components/ui/HeaderButton';
-import IconButton from '../../components/ui/IconButton';
 import QueryContent from '../../components/ui/QueryContent';
+import RemoveButton from '../../components/ui/RemoveButton';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
 import Screen from '../../components/ui/Screen';
@@ -69,12 +68,18 @@ export default function SenderListScreen({route}) {
               action={addAction}
             />
           ) : (
-            <RowGroup title={t(`spam.${list}.description`)}>
+            <RowGroup hasIcons={false} title={t(`spam.${list}.description`)}>
               {rules.map(rule => (
-                <SenderRow
+                <Row
                   key={rule.id}
-                  address={rule.address}
-                  onRemove={() => removeSender(rule).catch(showErrorToast)}
+                  title={rule.address}
+                  lineCount={3}
+                  trailing={
+                    <RemoveButton
+                      name={rule.address}
+                      onPress={() => removeSender(rule).catch(showErrorToast)}
+                    />
+                  }
                 />
               ))}
             </RowGroup>
@@ -88,22 +93,5 @@ export default function SenderListScreen({route}) {
         />
       </Sheet>
     </Screen>
-  );
-}
-
-function SenderRow({address, onRemove}) {
-  const {t} = useTranslation();
-  return (
-    <Row
-      leading={<Avatar address={address} />}
-      title={address}
-      trailing={
-        <IconButton
-          icon="close"
-          label={t('common.removeItem', {name: address})}
-          onPress={onRemove}
-        />
-      }
-    />
   );
 }

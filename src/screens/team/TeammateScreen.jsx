@@ -49,8 +49,10 @@ function TeammateDetails({mailbox}) {
   const {id: mailboxId, displayName: name, address} = mailbox;
   return (
     <>
-      <Card align="center" gap="sm">
-        <Avatar address={address} name={name} size={72} />
+      <Card gap="sm">
+        <Stack align="center">
+          <Avatar address={address} name={name} size={72} />
+        </Stack>
         <Stack>
           <Text variant="heading" align="center">
             {name}

@@ -10,6 +10,9 @@ import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import {createDraft} from '../../utils/drafts';
 
+// The editor and the sent message show paragraphs and lists without margins.
+const EDITOR_STYLE = '<style>p, ul, ol { margin: 0; }</style>';
+
 export default function PreloadedTemplateScreen({navigation, route}) {
   const {t} = useTranslation();
   const {name, subject, bodyHtml} = route.params.template;
@@ -40,7 +43,7 @@ export default function PreloadedTemplateScreen({navigation, route}) {
       <Card gap="md">
         <Text weight="semibold">{subject}</Text>
         <Divider />
-        <HtmlBody message={{bodyHtml}} />
+        <HtmlBody message={{bodyHtml: EDITOR_STYLE + bodyHtml}} />
       </Card>
       <Notice
         tone="info"

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -7,6 +8,16 @@ import Touchable from '../../components/ui/Touchable';
 import {getSpacing} from '../../theme';
 import {removeUrlScheme} from '../../utils/urls';
 import SitePreview from './SitePreview';
+
+// Zooming out fits the page's heading and buttons into the card.
+const ZOOM = 0.625;
+const ZOOMED_OUT_STYLE = {
+  position: 'absolute',
+  width: `${100 / ZOOM}%`,
+  height: `${100 / ZOOM}%`,
+  transform: [{scale: ZOOM}],
+  transformOrigin: 'top left',
+};
 
 export default function PreviewCard({website}) {
   const {t} = useTranslation();
@@ -24,7 +35,9 @@ export default function PreviewCard({website}) {
           {removeUrlScheme(website.url)}
         </AddressBar>
         <Viewport aria-hidden>
-          <SitePreview html={website.previewHtml} scrollEnabled={false} />
+          <View style={ZOOMED_OUT_STYLE}>
+            <SitePreview html={website.previewHtml} scrollEnabled={false} />
+          </View>
         </Viewport>
       </Card>
     </Touchable>
@@ -36,6 +49,7 @@ const AddressBar = styled(Text)`
 `;
 
 const Viewport = styled.View`
-  height: 280px;
+  height: 240px;
+  overflow: hidden;
   pointer-events: none;
 `;
