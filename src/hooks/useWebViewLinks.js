@@ -1,24 +1,20 @@
-import {Linking} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {createMailtoDraft} from '../utils/mailto';
-import {showErrorToast} from '../utils/toast';
+import {useOpenUrl} from './useOpenUrl';
 
 // The WebView hands any origin outside this list to the system without asking.
 const ALL_ORIGINS = ['*'];
 
 /** Returns the props that keep a WebView on its own HTML: links open in Compose or the system. */
 export function useWebViewLinks() {
-  const {t} = useTranslation();
+  const openUrl = useOpenUrl();
   const navigation = useNavigation();
 
   function handleNavigation({url}) {
     if (/^mailto:/i.test(url)) {
       navigation.navigate('Compose', {draft: createMailtoDraft(url)});
     } else if (/^(https?|tel):/i.test(url)) {
-      Linking.openURL(url).catch(() =>
-        showErrorToast({message: t('mail.message.cannotOpenLink')}),
-      );
+      openUrl(url);
     }
     return url.startsWith('about:blank');
   }

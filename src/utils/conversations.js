@@ -1,3 +1,5 @@
+import {getFirstName} from './names';
+
 /** Returns `rows` newest first, with only the newest row of each conversation. */
 export function sortConversations(rows) {
   const rowsByThreadId = new Map();
@@ -40,7 +42,9 @@ export function getDisplayName({displayNames}, address) {
 
 /** The first name, or the local part of an address that has no name. */
 export function getShortName(message, address) {
-  return getDisplayName(message, address).split(/[\s@]/)[0];
+  return (
+    getFirstName(getDisplayName(message, address)) || address.split('@')[0]
+  );
 }
 
 export function getRecipients({to, cc, bcc}) {

@@ -4,17 +4,6 @@ import {extractText} from './html';
 export const FIRST_NAME_PLACEHOLDER = '{first name}';
 
 const PLACEHOLDER_PATTERN = /\{([a-z][a-z ]{0,30})\}/gi;
-const TITLE_PATTERN = /^(dr|mr|mrs|ms|prof)\.? /i;
-
-/** Reads "Maya Lind", "Dr. Maya Lind" and "Lind, Maya". An address is not a name. */
-export function getFirstName(displayName = '') {
-  const givenNames = /^[^\s,]+,(.+)/.exec(displayName)?.[1] ?? displayName;
-  const [firstName] = givenNames
-    .trim()
-    .replace(TITLE_PATTERN, '')
-    .split(/[\s,]/);
-  return firstName.includes('@') ? '' : firstName;
-}
 
 /** `values` is a Map from placeholder names to text. Placeholders with no value stay as they are. */
 export function fillPlaceholders({subject, bodyHtml}, values) {

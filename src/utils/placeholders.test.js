@@ -1,15 +1,4 @@
-import {fillPlaceholders, findPlaceholders, getFirstName} from './placeholders';
-
-test.each([
-  ['Maya Lind', 'Maya'],
-  ['Lind, Maya', 'Maya'],
-  ['Dr. Maya Lind', 'Maya'],
-  ['Maya Lind, PhD', 'Maya'],
-  ['maya@lind.example', ''],
-  [undefined, ''],
-])('getFirstName(%j) is %j', (displayName, expected) => {
-  expect(getFirstName(displayName)).toBe(expected);
-});
+import {fillPlaceholders, findPlaceholders} from './placeholders';
 
 test('fillPlaceholders escapes a value in the body and not in the subject', () => {
   const content = {subject: '{my business}', bodyHtml: '<p>{My business}</p>'};

@@ -11,7 +11,7 @@ import Stack from '../../components/ui/Stack';
 import Switch from '../../components/ui/Switch';
 import Text from '../../components/ui/Text';
 import Touchable from '../../components/ui/Touchable';
-import {useOpenUrl} from '../../components/useOpenUrl';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {usePlatform} from '../../context/PlatformContext';
 import {useBookings, useFreeSlots} from '../../hooks/useBooking';
 import {useDateFormat} from '../../hooks/useDateFormat';

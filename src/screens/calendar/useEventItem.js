@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from 'styled-components/native';
 import {useEventFormat} from '../../hooks/useEventFormat';
 import {getEventColors} from '../../utils/events';
-import {getFirstName} from '../../utils/placeholders';
+import {getFirstName} from '../../utils/names';
 
 /** What a block, a bar and an agenda row share: texts, colors, and the props that open the event. */
 export function useEventItem(listedEvent) {

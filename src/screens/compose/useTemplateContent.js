@@ -2,10 +2,10 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {useProfile} from '../../hooks/useAccount';
 import {getDisplayName} from '../../utils/conversations';
 import {extractText} from '../../utils/html';
+import {getFirstName} from '../../utils/names';
 import {
   FIRST_NAME_PLACEHOLDER,
   fillPlaceholders,
-  getFirstName,
   restoreNamePlaceholder,
 } from '../../utils/placeholders';
 

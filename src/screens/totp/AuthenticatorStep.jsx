@@ -9,7 +9,7 @@ import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
-import {useOpenUrl} from '../../components/useOpenUrl';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useForm} from '../../hooks/useForm';
 
 export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
-import {useOpenUrl} from '../../components/useOpenUrl';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {usePlatform} from '../../context/PlatformContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useUnpublishWebsite} from '../../hooks/useWebsite';
