@@ -1,8 +1,9 @@
 import {Readable} from 'node:stream';
-import {setImmediate} from 'node:timers/promises';
+
 import {KIBIBYTE} from '@firmpost/common/units';
 import {authenticate} from 'mailauth';
 import {getDomain} from 'tldts';
+import {iterateInSteps} from '../bufferSteps.js';
 import {splitAddress} from '../mime/addresses.js';
 
 const ENFORCING_POLICIES = ['quarantine', 'reject'];
@@ -10,16 +11,8 @@ const ENFORCING_POLICIES = ['quarantine', 'reject'];
 /** Each costs a DNS query, and real mail has two or three. */
 const MAX_SIGNATURE_COUNT = 10;
 
-/** DKIM hashes this much in about a millisecond. */
-const CHUNK_BYTES = 32 * KIBIBYTE;
-
-/** Yields to the event loop between chunks. mailauth hashes a Buffer without doing so. */
-async function* splitIntoChunks(raw) {
-  for (let offset = 0; offset < raw.length; offset += CHUNK_BYTES) {
-    await setImmediate();
-    yield raw.subarray(offset, offset + CHUNK_BYTES);
-  }
-}
+/** DKIM hashes this much in about a millisecond. Given a Buffer, mailauth would hash it all at once. */
+const HASH_STEP_BYTES = 32 * KIBIBYTE;
 
 /** Relaxed alignment (RFC 7489 section 3.1), which mailauth reports only for a domain that has a DMARC record. */
 function passesAlignedCheck({spf, dkim}, fromAddress) {
@@ -47,7 +40,9 @@ async function authenticateSender(
 ) {
   try {
     const results = await authenticate(
-      Readable.from(splitIntoChunks(raw), {objectMode: false}),
+      Readable.from(iterateInSteps([raw], HASH_STEP_BYTES), {
+        objectMode: false,
+      }),
       {
         ip,
         helo,

@@ -1,5 +1,6 @@
 import {MEBIBYTE, SECOND_MS} from '@firmpost/common/units';
-import {Piscina} from 'piscina';
+import {move, Piscina} from 'piscina';
+import {concatInSteps} from '../bufferSteps.js';
 import {parseMessage} from './parseMessage.js';
 
 /** Parsing takes about 20 ms for each mebibyte, so a larger message would stall other requests. */
@@ -24,7 +25,7 @@ export function createMessageParser(logger) {
   pool.on('error', error => logger.warn({err: error}, 'Parser thread failed'));
 
   async function parseInThread(raw) {
-    const message = await pool.run(raw);
+    const message = await pool.run(move(await concatInSteps([raw])));
     const attachments = message.attachments.map(attachment => ({
       ...attachment,
       content: wrapInBuffer(attachment.content),

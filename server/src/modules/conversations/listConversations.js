@@ -4,27 +4,17 @@ import {
   createTimePage,
   decodeTimeCursor,
 } from '../../pagination.js';
-import {serializeFollowUp} from '../messages/index.js';
+
 import {searchMessages} from '../search/index.js';
 import {
   listConversationsByMessage,
   listFolderConversations,
   listFolderCounters,
   PAGE_SIZE,
-} from './queries.js';
+} from './listQueries.js';
 
-function serializeConversation(row) {
-  const {fields, receivedAt, sentAt, sendAt, followUpId} = row;
-  return Object.assign(fields, {
-    receivedAt,
-    sentAt,
-    sendAt,
-    followUp: serializeFollowUp(followUpId, row),
-  });
-}
-
-/** In search results, a conversation is summarized by its newest matching message. */
-export async function listConversations(
+/** Resolves to a page as JSON text. In search results, a conversation is summarized by its newest matching message. */
+export async function listConversationsAsJson(
   context,
   mailboxId,
   {q: query, folder, filter, cursor},
@@ -35,20 +25,20 @@ export async function listConversations(
     limit: PAGE_SIZE + 1,
   };
   const rows = query
-    ? await listConversationsByMessage(
-        context.db,
+    ? await listConversationsByMessage(context.db, {
         mailboxId,
-        await searchMessages(context, mailboxId, {...range, query, folder}),
-      )
+        messageIds: await searchMessages(context, mailboxId, {
+          ...range,
+          query,
+          folder,
+        }),
+      })
     : await listFolderConversations(context.db, mailboxId, {
         ...range,
         folder: folder ?? 'inbox',
       });
-  return createTimePage(
-    rows.map(serializeConversation),
-    PAGE_SIZE,
-    'receivedAt',
-  );
+  const {items, nextCursor} = createTimePage(rows, PAGE_SIZE, 'receivedAt');
+  return `{"items":[${items.map(row => row.json).join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 export async function listFolders({db}, mailboxId) {

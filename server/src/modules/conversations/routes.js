@@ -8,7 +8,7 @@ import {
 import {MAILBOX_ROUTE} from '../../http/access.js';
 import {validateInput} from '../../http/validateInput.js';
 import {deleteThreads, emptyTrash} from './deleteThreads.js';
-import {listConversations, listFolders} from './listConversations.js';
+import {listConversationsAsJson, listFolders} from './listConversations.js';
 import {moveThreads, undoMove} from './moveThreads.js';
 import {updateThreadFlags} from './updateThreadFlags.js';
 
@@ -17,13 +17,14 @@ export function registerRoutes(app, context) {
     listFolders(context, caller.mailboxId),
   );
 
-  app.get('/messages', MAILBOX_ROUTE, ({caller, query}) =>
-    listConversations(
+  app.get('/messages', MAILBOX_ROUTE, async ({caller, query}, reply) => {
+    const json = await listConversationsAsJson(
       context,
       caller.mailboxId,
       validateInput(conversationListSchema, query),
-    ),
-  );
+    );
+    return reply.type('application/json').send(json);
+  });
 
   app.patch('/threads', MAILBOX_ROUTE, async ({caller, body}, reply) => {
     await updateThreadFlags(

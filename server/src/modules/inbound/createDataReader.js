@@ -1,5 +1,6 @@
 import {MAX_INBOUND_MESSAGE_BYTES} from '@firmpost/common/limits/mail';
 import {MEBIBYTE} from '@firmpost/common/units';
+import {concatInSteps} from '../../bufferSteps.js';
 import {SmtpError} from './SmtpError.js';
 
 /** Parsing and storing a message takes about three times its size again. */
@@ -55,7 +56,7 @@ export function createDataReader(
       if (rejection) {
         throw rejection;
       }
-      await processMessage(Buffer.concat(chunks.splice(0)));
+      await processMessage(await concatInSteps(chunks.splice(0)));
     } finally {
       releaseBuffer();
     }

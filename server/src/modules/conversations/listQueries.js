@@ -1,0 +1,95 @@
+import {sql} from 'kysely';
+import {prepareQuery} from '../../db/prepareQuery.js';
+import {ITEM_JSON} from './itemJson.js';
+
+export const PAGE_SIZE = 50;
+const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
+
+/** `query` has `messages` and `conversations`. Each row is `{id, receivedAt, json}`. */
+function selectNewestFirst(query) {
+  return query
+    .select(['messages.id', 'messages.receivedAt', ITEM_JSON.as('json')])
+    .orderBy('messages.receivedAt', 'desc')
+    .orderBy('messages.id', 'desc');
+}
+
+/** Each filter is the predicate of a partial index. */
+const FILTER_CONDITIONS = {
+  none: sql`true`,
+  unread: sql`conversations.unread_count > 0`,
+  starred: sql`conversations.is_starred`,
+  attachments: sql`conversations.attachment_count > 0`,
+  opened: sql`conversations.is_opened`,
+  waiting: sql`conversations.follow_up_id is not null`,
+};
+
+function preparePageQuery(filterCondition) {
+  return prepareQuery((db, {mailboxId, folder}, before) => {
+    const newest = db
+      .selectFrom('conversations')
+      .selectAll()
+      .where('mailboxId', '=', mailboxId)
+      .where('folder', '=', folder)
+      .where(filterCondition)
+      .$if(Boolean(before.id), query =>
+        query.where(
+          sql`(received_at, newest_message_id) < (${before.receivedAt}, ${before.id})`,
+        ),
+      )
+      .orderBy('receivedAt', 'desc')
+      .orderBy('newestMessageId', 'desc')
+      // A limit that the planner cannot read makes it follow the index, whatever the folder's size.
+      .limit(sql`(select ${ROW_LIMIT})`);
+    const page = db
+      .selectFrom(newest.as('newest'))
+      .selectAll()
+      .limit(ROW_LIMIT);
+    return selectNewestFirst(
+      db
+        .selectFrom(page.as('conversations'))
+        .innerJoin('messages', 'messages.id', 'conversations.newestMessageId'),
+    );
+  });
+}
+
+const PAGE_QUERIES = Object.fromEntries(
+  Object.entries(FILTER_CONDITIONS).map(([filter, condition]) => [
+    filter,
+    preparePageQuery(condition),
+  ]),
+);
+
+/** Resolves to at most `PAGE_SIZE + 1` rows. */
+export function listFolderConversations(
+  db,
+  mailboxId,
+  {folder, filter, before = {}},
+) {
+  return PAGE_QUERIES[filter || 'none'](db, {mailboxId, folder}, before);
+}
+
+/** `offset 0` makes each join one index lookup, whatever the planner expects of the mailbox. */
+export const listConversationsByMessage = prepareQuery(
+  (db, {mailboxId, messageIds}) =>
+    selectNewestFirst(
+      db.selectFrom([
+        sql`unnest((select ${messageIds}::uuid[]))`.as('messageId'),
+        sql`lateral (select * from messages where id = message_id offset 0)`.as(
+          'messages',
+        ),
+        sql`lateral (
+        select * from conversations
+        where mailbox_id = ${mailboxId} and thread_id = messages.thread_id and folder = messages.folder
+        offset 0
+      )`.as('conversations'),
+      ]),
+    ),
+);
+
+export function listFolderCounters(db, mailboxId) {
+  return db
+    .selectFrom('folderCounters')
+    .select(['folder', 'totalCount', 'unreadCount'])
+    .where('mailboxId', '=', mailboxId)
+    .execute();
+}
