@@ -63,7 +63,7 @@ export default function SlotPicker({slots, initialStarts, onConfirm}) {
       <Grid horizontal wrap>
         {startsByDay.get(selectedDay).map(start => (
           <Cell key={start}>
-            <Button
+            <SlotButton
               isCompact
               role="checkbox"
               aria-checked={isSelected(start)}
@@ -100,4 +100,8 @@ const Grid = styled(Stack)`
 const Cell = styled.View`
   min-width: 33.3%;
   padding: ${getSpacing('xs')};
+`;
+
+const SlotButton = styled(Button)`
+  padding: 0 ${getSpacing('xs')};
 `;

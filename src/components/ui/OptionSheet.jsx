@@ -53,7 +53,8 @@ function Option({
         fill
         color={emphasisColor || 'text'}
         weight={isSelected ? 'semibold' : 'regular'}
-        numberOfLines={2}>
+        // An address has no space to wrap at.
+        numberOfLines={label.includes(' ') ? 2 : 1}>
         {label}
       </Text>
       {Boolean(value) && (

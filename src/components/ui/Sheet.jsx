@@ -70,5 +70,5 @@ const TitleBar = styled(Stack)`
 `;
 
 const Title = styled(Text)`
-  padding: ${getSpacing('sm')} 0;
+  margin: ${getSpacing('sm')} 0;
 `;

@@ -1,4 +1,5 @@
-import {useKeyboardState} from 'react-native-keyboard-controller';
+import {StyleSheet} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import styled, {useTheme} from 'styled-components/native';
@@ -19,25 +20,23 @@ const TOAST_CONFIG = {
 export default function ToastHost() {
   const theme = useTheme();
   const tabBarEdges = useTabBarEdges();
-  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
-    isVisible ? height : 0,
-  );
   const duration = useReducedMotion() ? 0 : theme.motionDurationMs;
-  // Above the keyboard, the tab bar's height clears a form's footer.
-  const bottomOffset =
-    Math.max(tabBarEdges.top, keyboardHeight + theme.sizes.tabBar) +
-    theme.spacing.md;
 
+  // The library follows the keyboard only on iOS. Above it, the tab bar's height clears a form's footer.
   return (
-    <Toast
-      type="message"
-      config={TOAST_CONFIG}
-      position="bottom"
-      // The library follows the keyboard only on iOS.
-      avoidKeyboard={false}
-      bottomOffset={bottomOffset}
-      animationConfig={{type: 'timing', duration}}
-    />
+    <KeyboardStickyView
+      offset={{opened: tabBarEdges.bottom}}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}>
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={tabBarEdges.top + theme.spacing.md}
+        animationConfig={{type: 'timing', duration}}
+      />
+    </KeyboardStickyView>
   );
 }
 

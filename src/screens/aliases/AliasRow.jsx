@@ -72,5 +72,6 @@ const Container = styled(Stack)`
 `;
 
 const Status = styled(Text)`
+  margin-top: -4px;
   padding-right: 14px;
 `;

@@ -17,6 +17,12 @@ const SHORT_STYLE = {
 };
 const TALL_STYLE = {borderRadius: 10, paddingHorizontal: 9, paddingTop: 4};
 
+function getDetailLines(details, height) {
+  return height >= MIN_HEIGHT_FOR_WRAPPED_DETAIL
+    ? details
+    : [details.join(' · ')];
+}
+
 /** An event drawn at `frame`. An invitation that is not accepted has only an outline. */
 export default function EventBlock({event, frame, isNarrow}) {
   const theme = useTheme();
@@ -27,11 +33,11 @@ export default function EventBlock({event, frame, isNarrow}) {
     frame.height / Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const showsDetail = !isNarrow && height >= MIN_HEIGHT_FOR_DETAIL;
   const titleVariant = isNarrow ? 'tab' : 'detail';
-  const detailLineCount = height >= MIN_HEIGHT_FOR_WRAPPED_DETAIL ? 2 : 1;
+  const detailLines = showsDetail
+    ? getDetailLines([formatHours(event), detail].filter(Boolean), height)
+    : [];
   const titleHeight =
-    height -
-    8 -
-    (showsDetail ? detailLineCount * theme.typography.tag.lineHeight : 0);
+    height - 8 - detailLines.length * theme.typography.tag.lineHeight;
   const titleLineCount = Math.max(
     Math.floor(titleHeight / theme.typography[titleVariant].lineHeight),
     1,
@@ -64,18 +70,17 @@ export default function EventBlock({event, frame, isNarrow}) {
             {title}
           </Text>
         )}
-        {showsDetail && (
+        {detailLines.map(line => (
           <Text
+            key={line}
             variant="tag"
             weight="regular"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            numberOfLines={detailLineCount}
+            numberOfLines={1}
             style={{color: colors.text}}>
-            {[formatHours(event), detail]
-              .filter(Boolean)
-              .join(detailLineCount > 1 ? '\n' : ' · ')}
+            {line}
           </Text>
-        )}
+        ))}
       </Block>
     </Frame>
   );

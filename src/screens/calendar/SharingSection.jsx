@@ -122,5 +122,5 @@ const Hint = styled(Text)`
 `;
 
 const AccessControl = styled(SegmentedControl)`
-  width: 116px;
+  width: 100px;
 `;

@@ -22,6 +22,7 @@ export default function FreeDomainScreen({navigation}) {
     <FormScreen
       form={form}
       title={t('domains.list.free')}
+      intro={t('domains.free.intro')}
       submitLabel={form.submitLabel}>
       <FreeDomainFields form={form} />
     </FormScreen>
