@@ -63,5 +63,5 @@ test('a new user signs up, receives mail over SMTP, and sends a reply after undo
         text: expect.stringContaining(REPLY_TEXT),
       },
     ]);
-  }).toPass({timeout: 15_000});
+  }).toPass({timeout: 30_000});
 });

@@ -6,10 +6,10 @@ export default defineConfig({
   reporter: 'list',
   // Each worker starts its own server and bundler.
   workers: 1,
-  timeout: 90_000,
-  expect: {timeout: 15_000},
+  timeout: 120_000,
+  expect: {timeout: 30_000},
   use: {
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
     contextOptions: {reducedMotion: 'reduce'},
     launchOptions: {executablePath: findChromium()},

@@ -1,8 +1,8 @@
-import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import {resetClocks} from './clock';
 import {assertNoConsoleProblems, recordConsoleProblems} from './consoleGuard';
+import {clearQueryTimers} from './queryTimers';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -20,14 +20,6 @@ Error.stackTraceLimit = 10;
 // React times each component, and the preset's mock would record every call.
 performance.now = performance.now.getMockImplementation();
 
-// The cache's garbage collection timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-});
-
 // A toast stays until it is replaced, so that its action can be pressed on a machine of any speed.
 const showToast = Toast.show;
 jest
@@ -41,3 +33,4 @@ beforeEach(() => {
 beforeEach(resetClocks);
 beforeEach(recordConsoleProblems);
 afterEach(assertNoConsoleProblems);
+afterAll(clearQueryTimers);
