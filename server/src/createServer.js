@@ -1,4 +1,5 @@
 import {createHtmlSanitizer} from './html/createHtmlSanitizer.js';
+import {createEventPublisher} from './http/createEventPublisher.js';
 import {createHttpServer} from './http/createHttpServer.js';
 import {createSocketServer} from './http/socketServer.js';
 import {createJobRunner} from './jobs/createJobRunner.js';
@@ -8,6 +9,7 @@ import {createMetricsServer} from './metrics/createMetricsServer.js';
 import {measureTransport} from './metrics/measureTransport.js';
 import {createMessageParser} from './mime/createMessageParser.js';
 import {createSmtpServer} from './modules/inbound/index.js';
+import {createIndexMerger} from './modules/search/index.js';
 import {createRateLimiter} from './rateLimiter.js';
 
 /**
@@ -18,9 +20,11 @@ import {createRateLimiter} from './rateLimiter.js';
 export async function createServer({pool, ...dependencies}) {
   const modules = await loadModules();
   const metrics = createMetrics(dependencies.db);
+  const socketServer = createSocketServer(pool, dependencies.logger);
   const context = {
     ...dependencies,
-    socketServer: createSocketServer(pool, dependencies.logger),
+    socketServer,
+    publishEvent: createEventPublisher(socketServer),
     eventChangeHandlers: modules.flatMap(
       ({handleEventChange}) => handleEventChange ?? [],
     ),
@@ -34,6 +38,7 @@ export async function createServer({pool, ...dependencies}) {
   const smtpServer = createSmtpServer(context);
   const metricsServer = createMetricsServer(context);
   const jobRunner = createJobRunner(context, pool, modules);
+  const indexMerger = createIndexMerger(context);
 
   return {
     context,
@@ -42,6 +47,7 @@ export async function createServer({pool, ...dependencies}) {
     async start() {
       const {httpHost, httpPort} = context.config;
       await jobRunner.start();
+      indexMerger.start();
       await httpServer.listen({host: httpHost, port: httpPort});
       return {
         httpPort: httpServer.server.address().port,
@@ -57,9 +63,10 @@ export async function createServer({pool, ...dependencies}) {
         smtpServer.stop(),
         metricsServer.stop(),
         jobRunner.stop(),
+        indexMerger.stop(),
       ]);
       await Promise.all([
-        context.socketServer.close(),
+        socketServer.close(),
         context.htmlSanitizer.stop(),
         context.messageParser.stop(),
       ]);

@@ -5,18 +5,18 @@ export function getRoomName(recordType, id) {
 }
 
 // Deferred, so that a client never refetches before the change is visible.
-function emitChange(context, roomName, change) {
+function emitToRoom(context, roomName, eventName, payload) {
   runAfterCommit(context, () =>
-    context.socketServer.to(roomName).emit('change', change),
+    context.publishEvent({roomName, eventName, payload}),
   );
 }
 
 export function emitToMailbox(context, mailboxId, change) {
-  emitChange(context, getRoomName('mailbox', mailboxId), change);
+  emitToRoom(context, getRoomName('mailbox', mailboxId), 'change', change);
 }
 
 export function emitToAccount(context, accountId, change) {
-  emitChange(context, getRoomName('account', accountId), change);
+  emitToRoom(context, getRoomName('account', accountId), 'change', change);
 }
 
 /** Returns a copy of `transaction` whose events are dropped, for bulk work that emits one at its end. */
@@ -42,9 +42,5 @@ export function disconnectSession(context, sessionId) {
 }
 
 export function emitPushToMailbox(context, mailboxId, push) {
-  runAfterCommit(context, () =>
-    context.socketServer
-      .to(getRoomName('mailbox', mailboxId))
-      .emit('push', push),
-  );
+  emitToRoom(context, getRoomName('mailbox', mailboxId), 'push', push);
 }

@@ -1,5 +1,6 @@
 import {EventEmitter, once} from 'node:events';
 import {parseCronItems, run} from 'graphile-worker';
+import {createIntervalTask} from './createIntervalTask.js';
 import {createWorkerLogger} from './createWorkerLogger.js';
 import {openWorkerLock, unlockAbandonedJobs} from './workerLock.js';
 
@@ -90,8 +91,6 @@ async function startWorkerPool(context, pool, modules) {
 export function createJobRunner(context, pool, modules) {
   const pendingStops = [];
   let workerPool;
-  let recoveryTimer;
-  let activeRecovery;
 
   async function recoverJobs() {
     try {
@@ -103,20 +102,18 @@ export function createJobRunner(context, pool, modules) {
     } catch (error) {
       context.logger.warn({err: error}, 'Job recovery failed');
     }
-    activeRecovery = undefined;
   }
+
+  const recovery = createIntervalTask(RECOVERY_INTERVAL_MS, recoverJobs);
 
   return {
     async start() {
       workerPool = await startWorkerPool(context, pool, modules);
-      recoveryTimer = setInterval(() => {
-        activeRecovery ??= recoverJobs();
-      }, RECOVERY_INTERVAL_MS);
+      recovery.start();
     },
 
     async stop() {
-      clearInterval(recoveryTimer);
-      await activeRecovery;
+      await recovery.stop();
       await Promise.all([...pendingStops, workerPool.stop()]);
     },
   };

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import {FOLDERS, ISOLATED_FOLDERS} from '@firmpost/common/folders';
+import {SUMMARY_FIELDS} from '../../src/modules/messages/summary.js';
 import {getFolderCounts, listAllPages} from './mail.js';
+
+const TOTAL_FIELDS = ['messageCount', 'unreadCount', 'attachmentCount'];
+
+function pickFields(record, fields) {
+  return Object.fromEntries(fields.map(field => [field, record[field]]));
+}
 
 function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
@@ -19,12 +26,12 @@ function deriveConversations(messages, folder) {
         inFolder.findIndex(other => other.threadId === message.threadId) ===
         index,
     )
-    .map(({id, threadId}) => {
+    .map(newest => {
       const visible = messages.filter(
-        message => message.threadId === threadId && isVisible(message),
+        message => message.threadId === newest.threadId && isVisible(message),
       );
       return {
-        id,
+        ...JSON.parse(JSON.stringify(pickFields(newest, SUMMARY_FIELDS))),
         messageCount: visible.length,
         unreadCount: visible.filter(message => !message.isRead).length,
         isStarred: visible.some(message => message.isStarred),
@@ -52,14 +59,8 @@ export async function assertMailboxConsistent({context: {db}}, user) {
     const expected = deriveConversations(messages, folder);
     const listed = (await listAllPages(user, {folder})).flat();
     assert.deepEqual(
-      listed.map(
-        ({id, messageCount, unreadCount, isStarred, attachmentCount}) => ({
-          id,
-          messageCount,
-          unreadCount,
-          isStarred,
-          attachmentCount,
-        }),
+      listed.map(item =>
+        pickFields(item, [...SUMMARY_FIELDS, ...TOTAL_FIELDS]),
       ),
       expected,
     );

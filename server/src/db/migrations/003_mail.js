@@ -142,6 +142,8 @@ const THREAD_TABLES = sql`
     is_starred boolean not null,
     attachment_count integer not null,
     attachment_name text,
+    -- The row as GET /messages returns it, which makes a page one index scan.
+    item_json text not null,
     primary key (mailbox_id, thread_id, folder)
   );
   create index on conversations (folder, mailbox_id, received_at, newest_message_id);
@@ -172,9 +174,7 @@ const SEARCH_TABLES = sql`
     search_vector tsvector not null
   );
   create index on message_search (mailbox_id, received_at, message_id);
-  -- Every search reads the whole pending list, so it is kept at 256 kB instead of 4 MB.
-  create index on message_search using gin (mailbox_id, search_vector)
-    with (gin_pending_list_limit = 256);
+  create index message_search_vector_index on message_search using gin (mailbox_id, search_vector);
 
   create table contacts (
     mailbox_id uuid not null references mailboxes on delete cascade,

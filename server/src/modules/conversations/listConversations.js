@@ -38,7 +38,7 @@ export async function listConversationsAsJson(
         folder: folder ?? 'inbox',
       });
   const {items, nextCursor} = createTimePage(rows, PAGE_SIZE, 'receivedAt');
-  return `{"items":[${items.map(row => row.json).join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return `{"items":[${items.map(row => row.itemJson).join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 export async function listFolders({db}, mailboxId) {

@@ -1,17 +1,9 @@
 import {sql} from 'kysely';
 import {prepareQuery} from '../../db/prepareQuery.js';
-import {ITEM_JSON} from './itemJson.js';
+import {LIST_ITEM_JSON} from '../messages/index.js';
 
 export const PAGE_SIZE = 50;
 const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
-
-/** `query` has `messages` and `conversations`. Each row is `{id, receivedAt, json}`. */
-function selectNewestFirst(query) {
-  return query
-    .select(['messages.id', 'messages.receivedAt', ITEM_JSON.as('json')])
-    .orderBy('messages.receivedAt', 'desc')
-    .orderBy('messages.id', 'desc');
-}
 
 /** Each filter is the predicate of a partial index. */
 const FILTER_CONDITIONS = {
@@ -23,13 +15,14 @@ const FILTER_CONDITIONS = {
   waiting: sql`conversations.follow_up_id is not null`,
 };
 
+/** The subqueries hide their values from the planner, which then follows the index whatever the folder's size. */
 function preparePageQuery(filterCondition) {
-  return prepareQuery((db, {mailboxId, folder}, before) => {
-    const newest = db
+  return prepareQuery((db, {mailboxId, folder}, before) =>
+    db
       .selectFrom('conversations')
-      .selectAll()
-      .where('mailboxId', '=', mailboxId)
-      .where('folder', '=', folder)
+      .select(['newestMessageId as id', 'receivedAt', 'itemJson'])
+      .where('mailboxId', '=', sql`(select ${mailboxId}::uuid)`)
+      .where('folder', '=', sql`(select ${folder}::text)`)
       .where(filterCondition)
       .$if(Boolean(before.id), query =>
         query.where(
@@ -38,18 +31,9 @@ function preparePageQuery(filterCondition) {
       )
       .orderBy('receivedAt', 'desc')
       .orderBy('newestMessageId', 'desc')
-      // A limit that the planner cannot read makes it follow the index, whatever the folder's size.
-      .limit(sql`(select ${ROW_LIMIT})`);
-    const page = db
-      .selectFrom(newest.as('newest'))
-      .selectAll()
-      .limit(ROW_LIMIT);
-    return selectNewestFirst(
-      db
-        .selectFrom(page.as('conversations'))
-        .innerJoin('messages', 'messages.id', 'conversations.newestMessageId'),
-    );
-  });
+
+      .limit(sql`(select ${ROW_LIMIT})`),
+  );
 }
 
 const PAGE_QUERIES = Object.fromEntries(
@@ -59,7 +43,7 @@ const PAGE_QUERIES = Object.fromEntries(
   ]),
 );
 
-/** Resolves to at most `PAGE_SIZE + 1` rows. */
+/** Resolves to at most `PAGE_SIZE + 1` of `{id, receivedAt, itemJson}`. */
 export function listFolderConversations(
   db,
   mailboxId,
@@ -71,8 +55,8 @@ export function listFolderConversations(
 /** `offset 0` makes each join one index lookup, whatever the planner expects of the mailbox. */
 export const listConversationsByMessage = prepareQuery(
   (db, {mailboxId, messageIds}) =>
-    selectNewestFirst(
-      db.selectFrom([
+    db
+      .selectFrom([
         sql`unnest((select ${messageIds}::uuid[]))`.as('messageId'),
         sql`lateral (select * from messages where id = message_id offset 0)`.as(
           'messages',
@@ -82,8 +66,14 @@ export const listConversationsByMessage = prepareQuery(
         where mailbox_id = ${mailboxId} and thread_id = messages.thread_id and folder = messages.folder
         offset 0
       )`.as('conversations'),
-      ]),
-    ),
+      ])
+      .select([
+        'messages.id',
+        'messages.receivedAt',
+        LIST_ITEM_JSON.as('itemJson'),
+      ])
+      .orderBy('messages.receivedAt', 'desc')
+      .orderBy('messages.id', 'desc'),
 );
 
 export function listFolderCounters(db, mailboxId) {

@@ -1,5 +1,6 @@
 export {deleteMessages} from './deleteMessages.js';
 export {jobs} from './jobs.js';
+export {LIST_ITEM_JSON} from './listItemJson.js';
 export {
   findMessage,
   getMessageWithContent,
@@ -12,11 +13,7 @@ export {listRecipients} from './recipientQueries.js';
 export {refreshThreads} from './refreshThreads.js';
 export {registerRoutes} from './routes.js';
 export {isDuplicateMessageError, storeMessages} from './storeMessages.js';
-export {
-  serializeFollowUp,
-  serializeSummary,
-  SUMMARY_FIELDS,
-} from './summary.js';
+export {serializeFollowUp, serializeSummary} from './summary.js';
 
 export {releaseMail} from './transferMail.js';
 export {writeMessage} from './writeMessage.js';

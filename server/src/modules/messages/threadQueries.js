@@ -1,19 +1,20 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
-import {isAnyOf} from '../../db/expressions.js';
+
 import {prepareQuery} from '../../db/prepareQuery.js';
 import {buildUsageUpdate} from '../storage/index.js';
+import {LIST_ITEM_JSON} from './listItemJson.js';
 
 /**
  * The mailbox's rows whose `column` is one of the distinct `values`, by one index lookup for each. With
- * `= any()`, the planner scans the whole of a mailbox that its statistics show as empty. The subquery
- * hides the array's length, for which it would plan each execution anew.
+ * `= any()`, the planner scans the whole of a mailbox that its statistics show as empty. The subqueries
+ * hide the parameters' values, for which it would plan each execution anew.
  */
 function selectRowsByKey(tableName, mailboxId, column, values) {
   return sql`
     select found.* from unnest((select ${values})) as value, lateral (
       select * from ${sql.table(tableName)}
-      where mailbox_id = ${mailboxId} and ${sql.ref(column)} = value
+      where mailbox_id = (select ${mailboxId}::uuid) and ${sql.ref(column)} = value
       offset 0
     ) as found
   `;
@@ -26,16 +27,15 @@ export const listThreadReferences = prepareQuery(
   `,
 );
 
-export async function replaceThreadIds(db, mailboxId, oldThreadIds, threadId) {
-  for (const tableName of ['messages', 'threadReferences']) {
-    await db
-      .updateTable(tableName)
-      .set({threadId})
-      .where('mailboxId', '=', mailboxId)
-      .where(isAnyOf('threadId', oldThreadIds))
-      .execute();
-  }
-}
+export const replaceThreadId = prepareQuery(
+  (db, {mailboxId, oldThreadId, threadId}) => {
+    const buildUpdate = tableName => sql`
+    update ${sql.table(tableName)} set thread_id = ${threadId}
+    where mailbox_id = (select ${mailboxId}::uuid) and thread_id = ${oldThreadId}
+  `;
+    return sql`with reference_rows as (${buildUpdate('threadReferences')}) ${buildUpdate('messages')}`;
+  },
+);
 
 export async function deleteEmptyThreadReferences(db, mailboxId, threadIds) {
   await sql`
@@ -99,7 +99,12 @@ export const rebuildConversations = prepareQuery(
       )
     ),
     upserted as (
-      insert into conversations select * from new_rows
+      insert into conversations (
+        mailbox_id, thread_id, folder, newest_message_id, received_at, message_count, unread_count,
+        is_starred, attachment_count, attachment_name, is_opened, follow_up_id, item_json
+      )
+      select *, (select ${LIST_ITEM_JSON} from messages where id = newest_message_id)
+      from new_rows as conversations
       on conflict (mailbox_id, thread_id, folder) do update set
         newest_message_id = excluded.newest_message_id,
         received_at = excluded.received_at,
@@ -109,7 +114,8 @@ export const rebuildConversations = prepareQuery(
         attachment_count = excluded.attachment_count,
         attachment_name = excluded.attachment_name,
         is_opened = excluded.is_opened,
-        follow_up_id = excluded.follow_up_id
+        follow_up_id = excluded.follow_up_id,
+        item_json = excluded.item_json
     ),
     differences as (
       select folder, unread_count, 1 as delta from new_rows

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {refreshThreads} from './refreshThreads.js';
-import {listThreadReferences, replaceThreadIds} from './threadQueries.js';
+import {listThreadReferences, replaceThreadId} from './threadQueries.js';
 
 /** The Message-IDs that tie a message to its thread. */
 export function listThreadKeys({internetMessageId}, {referenceIds}) {
@@ -8,7 +8,9 @@ export function listThreadKeys({internetMessageId}, {referenceIds}) {
 }
 
 async function mergeThreads(transaction, mailboxId, oldThreadIds, threadId) {
-  await replaceThreadIds(transaction.db, mailboxId, oldThreadIds, threadId);
+  for (const oldThreadId of oldThreadIds) {
+    await replaceThreadId(transaction.db, {mailboxId, oldThreadId, threadId});
+  }
   await refreshThreads(transaction, mailboxId, oldThreadIds);
 }
 

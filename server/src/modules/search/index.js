@@ -1,2 +1,3 @@
+export {createIndexMerger} from './createIndexMerger.js';
 export {listMessageLexemes} from './lexemes.js';
 export {searchMessages} from './searchMessages.js';

@@ -104,3 +104,9 @@ export function searchAllMessages(db, criteria) {
   `;
   return selectNewestOfEachThread(db, candidates, criteria);
 }
+
+export async function mergePendingIndexEntries(db) {
+  await sql`select gin_clean_pending_list('message_search_vector_index')`.execute(
+    db,
+  );
+}

@@ -6,7 +6,7 @@ import {
   sendMessage,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
-import {SUMMARY_FIELDS} from '../messages/index.js';
+import {SUMMARY_FIELDS} from './summary.js';
 
 const server = await startTestServer();
 

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {SUMMARY_FIELDS} from '../messages/index.js';
+import {SUMMARY_FIELDS} from './summary.js';
 
 const TOTAL_FIELDS = [
   'messageCount',
@@ -27,7 +27,7 @@ function selectFields(tableName, fields) {
   );
 }
 
-/** Faster than `json_build_object`. The aliases are raw, which keeps Kysely from changing their case. */
+/** The aliases are raw, which keeps Kysely from changing their case. */
 function buildJsonObject(expressionsByKey) {
   const columns = Object.entries(expressionsByKey).map(
     ([key, expression]) => sql`${expression} as ${sql.raw(`"${key}"`)}`,
@@ -46,9 +46,10 @@ const FOLLOW_UP_JSON = sql`(
 
 /**
  * A list item as JSON text: the summary of a row of `messages`, with the totals and the open follow-up of a
- * row of `conversations`. Node sends it as it is, since parsing and serializing a page is a third of its work.
+ * row of `conversations`. It is stored in `conversations.item_json`, so a change to it needs a migration
+ * that rewrites that column.
  */
-export const ITEM_JSON = sql`${buildJsonObject({
+export const LIST_ITEM_JSON = sql`${buildJsonObject({
   ...selectFields('messages', SUMMARY_FIELDS),
   ...selectFields('conversations', TOTAL_FIELDS),
   followUp: FOLLOW_UP_JSON,
