@@ -13,8 +13,11 @@ export function submitMessage(port, message) {
   });
 }
 
-/** Starts an SMTP server whose `messages` are `{recipient, raw, acceptedAt}`, oldest first. */
-export async function startRecordingServer() {
+/**
+ * Starts an SMTP server whose `messages` are `{recipient, raw, acceptedAt}`, oldest first. It awaits
+ * `handleMessage` with each before it answers 250.
+ */
+export async function startRecordingServer(handleMessage = () => {}) {
   const messages = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -28,6 +31,7 @@ export async function startRecordingServer() {
         raw: await text(stream),
         acceptedAt: Date.now(),
       });
+      await handleMessage(messages.at(-1));
     }),
   });
   // A killed client resets its connection.

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 const FAULT_INTERVAL_MS = 2500;
 const OUTAGE_DURATION_MS = 2000;
 
+/** Each is `{name, injectFault}`. */
 function listFaults({servers, gates, databaseClient}) {
   async function restartServer(server) {
     if (!server.isRunning()) {
@@ -27,31 +28,37 @@ function listFaults({servers, gates, databaseClient}) {
     );
 
   return [
-    terminateConnections,
-    ...servers.map(server => () => restartServer(server)),
-    ...gates.map(gate => () => interruptService(gate)),
+    {name: 'database', injectFault: terminateConnections},
+    ...servers.map(server => ({
+      name: 'server',
+      injectFault: () => restartServer(server),
+    })),
+    ...Object.entries(gates).map(([name, gate]) => ({
+      name,
+      injectFault: () => interruptService(gate),
+    })),
   ];
 }
 
-/** Runs rounds of every fault in a seeded random order until `signal` aborts. Resolves to each one's start time. */
+/** Runs rounds of every fault in a seeded random order until `signal` aborts. Resolves to each one's `{name, startTime}`. */
 export async function injectFaults(targets, signal) {
   const faults = listFaults(targets);
-  const faultTimes = [];
+  const injectedFaults = [];
   for (let seed = 1; !signal.aborted; seed++) {
     const [round] = fc.sample(
       fc.shuffledSubarray(faults, {minLength: faults.length}),
       {seed, numRuns: 1},
     );
-    for (const injectFault of round) {
+    for (const {name, injectFault} of round) {
       await setTimeout(FAULT_INTERVAL_MS);
       if (signal.aborted) {
         break;
       }
-      faultTimes.push(Date.now());
+      injectedFaults.push({name, startTime: Date.now()});
       await injectFault();
     }
   }
-  return faultTimes;
+  return injectedFaults;
 }
 
 /** Resolves to the longest time that any job stayed locked before `signal` aborted, in seconds. */

@@ -63,10 +63,14 @@ export async function deliverInbound(servers, owners, index) {
   return message.subject;
 }
 
+export function getOutboundRecipient(index) {
+  return `client-${index}@customer.example`;
+}
+
 /** Sends to a recipient of its own, and resolves to `{recipient, isUndone}`. */
 export async function sendOutbound(servers, owners, index, shouldUndo) {
   const {session} = owners[index % owners.length];
-  const recipient = `client-${index}@customer.example`;
+  const recipient = getOutboundRecipient(index);
 
   function postWithRetry(...parameters) {
     return retryOnServers(servers, index, async ({apiUrl}) => {
