@@ -1,5 +1,9 @@
 import {BOOKING_HORIZON_DAY_COUNT} from '@firmpost/common/limits/booking';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@firmpost/common/units';
+import {DAY_MS} from '@firmpost/common/units';
+import {addHours} from 'date-fns/addHours';
+import {addMinutes} from 'date-fns/addMinutes';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {subMinutes} from 'date-fns/subMinutes';
 import {
   formatIsoDate,
   getStartOfDay,
@@ -10,7 +14,7 @@ import {addMilliseconds} from '../../time.js';
 
 /** The part of `[from, to)` in which a slot may start. Either bound can be undefined. */
 export function getBookableRange({minNoticeHours}, now, {from, to} = {}) {
-  const earliest = addMilliseconds(now, minNoticeHours * HOUR_MS);
+  const earliest = addHours(now, minNoticeHours);
   const latest = addMilliseconds(now, BOOKING_HORIZON_DAY_COUNT * DAY_MS);
   return {
     from: from > earliest ? from : earliest,
@@ -33,20 +37,19 @@ function listWallDays({from, to}, timeZone) {
 
 function addClockTime(wallDay, clockTime) {
   const [hours, minutes] = clockTime.split(':').map(Number);
-  return addMilliseconds(wallDay, hours * HOUR_MS + minutes * MINUTE_MS);
+  return addMinutes(addHours(wallDay, hours), minutes);
 }
 
 function splitWindow({durationMin, timezone}, wallDay, window) {
-  const durationMs = durationMin * MINUTE_MS;
   const wallFrom = addClockTime(wallDay, window.from);
   const wallTo = addClockTime(wallDay, window.to);
   const windowStart = toInstant(wallFrom, timezone);
   const slotCount = Math.floor(
-    (toInstant(wallTo, timezone) - windowStart) / durationMs,
+    differenceInMinutes(toInstant(wallTo, timezone), windowStart) / durationMin,
   );
   const slots = Array.from({length: slotCount}, (_, index) => ({
-    start: addMilliseconds(windowStart, index * durationMs),
-    end: addMilliseconds(windowStart, (index + 1) * durationMs),
+    start: addMinutes(windowStart, index * durationMin),
+    end: addMinutes(windowStart, (index + 1) * durationMin),
   }));
   // When a bound is a skipped or repeated time, some of these instants show a clock time outside the window.
   return slots.filter(({start, end}) =>
@@ -73,10 +76,10 @@ function removeBlockedSlots(slots, blockedIntervals) {
 /** The free `{start, end}` slots of `page` that start in `range`, in order. A slot may touch a buffer. */
 export function computeSlots({page, busyTimes, now, range}) {
   const {from, to} = getBookableRange(page, now, range);
-  const bufferMs = page.bufferMin * MINUTE_MS;
+
   const blockedIntervals = busyTimes.map(({start, end}) => ({
-    start: addMilliseconds(start, -bufferMs),
-    end: addMilliseconds(end, bufferMs),
+    start: subMinutes(start, page.bufferMin),
+    end: addMinutes(end, page.bufferMin),
   }));
 
   return listWallDays({from, to}, page.timezone)
