@@ -37,5 +37,7 @@ module.exports = {
   globalTeardown: '<rootDir>/src/__tests__/support/globalTeardown.js',
   // Each worker has its own server and PostgreSQL connections.
   maxWorkers: Math.min(4, availableParallelism()),
+  // A worker with a larger heap takes longer to exit than the half second that Jest allows.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
 };

@@ -5,6 +5,9 @@ import {preferencesSlice, restorePreferences} from './preferencesSlice';
 import {restoreSession, sessionSlice} from './sessionSlice';
 import {uploadsSlice} from './uploadsSlice';
 
+// The development checks time themselves by the wall clock, so any pause of the process would warn.
+const CHECK_OPTIONS = {warnAfter: Infinity};
+
 /** `dependencies` (`{platform, sessionStorage, queryPersistence}`) is the third argument of every thunk. */
 export function createStore(dependencies) {
   return configureStore({
@@ -16,7 +19,11 @@ export function createStore(dependencies) {
       uploadsSlice,
     ),
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({thunk: {extraArgument: dependencies}}),
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        immutableCheck: CHECK_OPTIONS,
+        serializableCheck: CHECK_OPTIONS,
+      }),
   });
 }
 
