@@ -4,6 +4,7 @@
  *   npm run screenshots -- [--size 320x568]... [--scale 1] [--locale en-US] [area[/scene]]...
  *
  * A scene runs once, at the first size, and each capture resizes the page for the others.
+ * Scroll offsets and the position of a toast carry over, so pass one --size to judge those.
  * A scenes file exports `scenes`, async functions by name. Each leaves the app in the state to
  * capture, and receives `{app, page, server, signInDemoUser, captureStep}`.
  */
