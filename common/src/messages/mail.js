@@ -21,6 +21,7 @@ export const validation = {
 
 export const errors = {
   undo_expired: 'Too late to undo. This message has already been sent.',
+  send_canceled: 'This message was canceled before it was sent.',
   not_a_draft: 'This message has already been sent.',
   from_address_not_allowed: 'You can’t send from that address.',
   send_time_too_far: 'Choose a time within the next year.',

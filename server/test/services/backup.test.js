@@ -5,6 +5,7 @@ import {DAY_MS} from '@firmpost/common/units';
 import {createTemporaryDatabase} from '../../../dev/harness/databases.js';
 import {queueMessage, receiveMessage} from '../support/mail.js';
 import {startServerOnDatabase, startTestServer} from '../support/testServer.js';
+import {getTimeFromNow} from '../support/time.js';
 
 const server = await startTestServer();
 
@@ -28,7 +29,9 @@ async function restoreBackup() {
     input: dump,
   });
 
-  const newServer = await startServerOnDatabase(database.url);
+  const newServer = await startServerOnDatabase(database.url, {
+    dependencies: {clock: server.context.clock},
+  });
   after(async () => {
     await newServer.stop();
     await database.drop();
@@ -41,7 +44,7 @@ const receivedMessage = await receiveMessage(server, owner, {
   attachments: [{filename: 'plan.txt', content: 'Floor plan'}],
 });
 const scheduledMessage = await queueMessage(owner, {
-  sendAt: new Date(Date.now() + DAY_MS),
+  sendAt: getTimeFromNow(server, DAY_MS),
 });
 const restoredServer = await restoreBackup();
 

@@ -57,3 +57,14 @@ test('GET /contacts forgets an address that turned out not to exist', async () =
 
   assert.deepEqual(await listSuggestedNames(owner, ''), []);
 });
+
+test('GET /contacts leaves out an address whose bounce preceded the relay’s acceptance', async () => {
+  const owner = await server.createOwner();
+
+  await sendMessage(server, owner, {
+    to: [`nobody@${owner.domain.name}`],
+    bodyHtml: '',
+  });
+
+  assert.deepEqual(await listSuggestedNames(owner, 'nobody'), []);
+});

@@ -16,6 +16,7 @@ import {
   seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
+import {getTimeFromNow} from '../../../test/support/time.js';
 
 const server = await startTestServer();
 
@@ -172,7 +173,7 @@ test('POST /threads/move leaves a scheduled message scheduled', async () => {
   const owner = await server.createOwner();
   const message = await queueMessage(owner, {
     bodyHtml: '',
-    sendAt: new Date(Date.now() + DAY_MS),
+    sendAt: getTimeFromNow(server, DAY_MS),
   });
 
   assert.deepEqual(await moveThread(owner, message, 'trash'), {moved: []});

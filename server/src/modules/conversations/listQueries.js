@@ -70,7 +70,9 @@ export const listConversationsByMessage = prepareQuery(
       .select([
         'messages.id',
         'messages.receivedAt',
-        LIST_ITEM_JSON.as('itemJson'),
+        sql`case newest_message_id when messages.id then item_json else ${LIST_ITEM_JSON} end`.as(
+          'itemJson',
+        ),
       ])
       .orderBy('messages.receivedAt', 'desc')
       .orderBy('messages.id', 'desc'),

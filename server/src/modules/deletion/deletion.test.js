@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {DAY_MS} from '@firmpost/common/units';
 import {queueMessage} from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
-import {addMilliseconds} from '../../time.js';
+import {getTimeFromNow} from '../../../test/support/time.js';
 
 const server = await startTestServer();
 
@@ -51,7 +51,7 @@ test('a session gives no access to mail while deletion is pending', async () => 
 test('scheduled mail is not sent while deletion is pending', async () => {
   const owner = await server.createOwner();
   const {to} = await queueMessage(owner, {
-    sendAt: addMilliseconds(server.context.clock.getCurrentTime(), DAY_MS),
+    sendAt: getTimeFromNow(server, DAY_MS),
   });
   await postDeletion(owner);
 

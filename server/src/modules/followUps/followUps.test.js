@@ -10,14 +10,10 @@ import {
   sendMessage,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
-import {addMilliseconds} from '../../time.js';
+import {getTimeFromNow} from '../../../test/support/time.js';
 
 const server = await startTestServer();
 const {externalMail, advanceClock} = server;
-
-function getFutureTime(durationMs) {
-  return addMilliseconds(server.context.clock.getCurrentTime(), durationMs);
-}
 
 async function sendWithFollowUp(fields) {
   const owner = await server.createOwner();
@@ -107,7 +103,7 @@ test("one's own copy of a reply does not cancel it", async () => {
 });
 
 test('the days count from the actual sending of a message that left late', async () => {
-  const sent = await sendWithFollowUp({sendAt: getFutureTime(DAY_MS)});
+  const sent = await sendWithFollowUp({sendAt: getTimeFromNow(server, DAY_MS)});
 
   assert.deepEqual(await getOutcomeAfter(3 * DAY_MS, sent), WAITING);
   assert.deepEqual(await getOutcomeAfter(DAY_MS, sent), DUE);
@@ -129,7 +125,7 @@ test('a new dueAt removes the reminder until that time', async () => {
   await advanceClock(DAY_MS);
 
   await sent.owner.client.patch(`/follow-ups/${sent.message.followUp.id}`, {
-    dueAt: getFutureTime(2 * HOUR_MS),
+    dueAt: getTimeFromNow(server, 2 * HOUR_MS),
   });
 
   assert.deepEqual(await getOutcomeAfter(HOUR_MS, sent), WAITING);
@@ -166,8 +162,8 @@ test('undo removes the follow-up and keeps the choice in the draft', async () =>
 
 test('a followUpAt before the send time is reported beside its field', async () => {
   const response = await postSend(await server.createOwner(), {
-    sendAt: getFutureTime(DAY_MS),
-    followUpAt: getFutureTime(HOUR_MS),
+    sendAt: getTimeFromNow(server, DAY_MS),
+    followUpAt: getTimeFromNow(server, HOUR_MS),
   });
 
   assert.deepEqual(Object.keys(response.body.fieldErrors), ['followUpAt']);
@@ -185,10 +181,12 @@ test('a reply from the address without its +tag cancels the follow-up', async ()
 });
 
 test('a dueAt that is set while the message is scheduled survives its delivery', async () => {
-  const sent = await sendWithFollowUp({sendAt: getFutureTime(HOUR_MS)});
+  const sent = await sendWithFollowUp({
+    sendAt: getTimeFromNow(server, HOUR_MS),
+  });
 
   await sent.owner.client.patch(`/follow-ups/${sent.message.id}`, {
-    dueAt: getFutureTime(7 * DAY_MS),
+    dueAt: getTimeFromNow(server, 7 * DAY_MS),
   });
   await advanceClock(HOUR_MS);
 

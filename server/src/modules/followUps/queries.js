@@ -1,26 +1,16 @@
 import {sql} from 'kysely';
 
-function selectSentMessages(db, followUpStatuses) {
-  return db
-    .selectFrom('messages')
-    .selectAll('messages')
-    .where('claimedAt', 'is not', null)
-    .where('followUpStatus', 'in', followUpStatuses);
-}
-
-export function findWaitingMessage(db, messageId) {
-  return selectSentMessages(db, ['waiting'])
-    .where('id', '=', messageId)
-    .executeTakeFirst();
-}
-
 /** Mail to `name+tag@` is normally answered from `name@`. */
 export function listMessagesAwaitingReply(
   db,
   {mailboxId, threadId, fromAddress},
 ) {
-  return selectSentMessages(db, ['waiting', 'due'])
+  return db
+    .selectFrom('messages')
+    .selectAll()
     .where(({and}) => and({mailboxId, threadId}))
+    .where('claimedAt', 'is not', null)
+    .where('followUpStatus', 'in', ['waiting', 'due'])
     .where(
       sql`exists (
       select from message_recipients

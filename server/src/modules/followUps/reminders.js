@@ -2,11 +2,10 @@ import {enqueueJob} from '../../jobs/enqueueJob.js';
 import {
   listRecipients,
   refreshThreads,
+  runWithMessageLock,
   updateMessages,
 } from '../messages/index.js';
 import {notifyAboutMessage} from '../notifications/index.js';
-import {runWithMailboxLock} from '../storage/index.js';
-import {findWaitingMessage} from './queries.js';
 
 /** The payload names no mailbox, because the message can be transferred before the job runs. */
 export async function enqueueReminder({db, clock}, {id, followUpDueAt}) {
@@ -34,15 +33,13 @@ async function markDue(transaction, message) {
 }
 
 export async function sendFollowUpReminder(context, {messageId}) {
-  const {mailboxId} = (await findWaitingMessage(context.db, messageId)) ?? {};
-  if (!mailboxId) {
-    return;
-  }
-  await runWithMailboxLock(context, mailboxId, async transaction => {
-    const message = await findWaitingMessage(transaction.db, messageId);
-    if (message?.followUpDueAt > context.clock.getCurrentTime()) {
+  await runWithMessageLock(context, messageId, async (transaction, message) => {
+    if (message.followUpStatus !== 'waiting' || !message.claimedAt) {
+      return;
+    }
+    if (message.followUpDueAt > context.clock.getCurrentTime()) {
       await enqueueReminder(transaction, message);
-    } else if (message) {
+    } else {
       await markDue(transaction, message);
     }
   });

@@ -12,6 +12,7 @@ export {
 export {listRecipients} from './recipientQueries.js';
 export {refreshThreads} from './refreshThreads.js';
 export {registerRoutes} from './routes.js';
+export {runWithMessageLock} from './runWithMessageLock.js';
 export {isDuplicateMessageError, storeMessages} from './storeMessages.js';
 export {serializeFollowUp, serializeSummary} from './summary.js';
 

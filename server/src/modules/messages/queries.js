@@ -46,14 +46,17 @@ export function findMessage(db, mailboxId, messageId) {
     .executeTakeFirst();
 }
 
+export async function findMessageMailboxId(db, messageId) {
+  const row = await db
+    .selectFrom('messages')
+    .select('mailboxId')
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+  return row?.mailboxId;
+}
+
 export async function isMessageIdInUse(db, messageId) {
-  return Boolean(
-    await db
-      .selectFrom('messages')
-      .select('id')
-      .where('id', '=', messageId)
-      .executeTakeFirst(),
-  );
+  return Boolean(await findMessageMailboxId(db, messageId));
 }
 
 function getById(query, messageId) {

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
+import {DAY_MS} from '@firmpost/common/units';
 import {assertMailboxConsistent} from '../../../test/support/consistency.js';
+import {waitForBlockedQuery} from '../../../test/support/locks.js';
 import {
   getFolderCounts,
+  listConversations,
   listSubjects,
   queueMessage,
   readMessage,
@@ -12,7 +15,8 @@ import {
   seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
-import {TRANSFER_BATCH_SIZE} from './transferMail.js';
+import {runWithMailboxLocks} from '../storage/index.js';
+import {releaseMail, TRANSFER_BATCH_SIZE} from './transferMail.js';
 
 const server = await startTestServer();
 
@@ -70,7 +74,7 @@ test('a transfer joins the copies of a message that both mailboxes hold', async 
   await assertMailboxConsistent(server, target);
 });
 
-test('a transfer  turns unsent mail into a draft', async () => {
+test('a transfer turns unsent mail into a draft', async () => {
   const {source, target, runTransfer} = await createTransfer();
   const {to} = await queueMessage(source, {bodyHtml: ''});
 
@@ -81,7 +85,7 @@ test('a transfer  turns unsent mail into a draft', async () => {
   assert.deepEqual(await server.externalMail.listMessages(to[0]), []);
 });
 
-test('a transfer  keeps the record of a partly delivered message', async () => {
+test('a transfer keeps the record of a partly delivered message', async () => {
   const {source, target, runTransfer} = await createTransfer();
   server.sink.rejectAddress('slow@external.example', 451);
   const {id} = await sendMessage(server, source, {
@@ -121,4 +125,45 @@ test('mail follows a target that is removed during the transfer', async () => {
   assert.deepEqual(await getFolderCounts(admin), {
     inbox: [messageCount, messageCount],
   });
+});
+
+/** Moves the source's mail while `startOperation` awaits the source's lock, then lets it finish. */
+async function transferDuring({source, target}, startOperation) {
+  let operation;
+  await runWithMailboxLocks(
+    server.context,
+    [source.mailboxId, target.mailboxId],
+    async transaction => {
+      operation = startOperation();
+      await waitForBlockedQuery(server);
+      await releaseMail(transaction, source.mailboxId, target.mailboxId);
+    },
+  );
+  await operation;
+}
+
+test('an open that coincides with a transfer is counted in the target’s list', async () => {
+  const transfer = await createTransfer();
+  const {external} = await sendMessage(server, transfer.source, {
+    trackReceipt: true,
+  });
+
+  await transferDuring(transfer, () => server.externalMail.loadPixel(external));
+
+  const [{openCount}] = await listConversations(transfer.target, {
+    folder: 'sent',
+  });
+  assert.equal(openCount, 1);
+});
+
+test('a reminder that coincides with a transfer is due in the target’s list', async () => {
+  const transfer = await createTransfer();
+  await sendMessage(server, transfer.source, {followUpDays: 1});
+
+  await transferDuring(transfer, () => server.advanceClock(DAY_MS));
+
+  const [{followUp}] = await listConversations(transfer.target, {
+    folder: 'sent',
+  });
+  assert.equal(followUp.status, 'due');
 });

@@ -7,6 +7,7 @@ import {
   listRecipients,
   refreshThreads,
 } from '../messages/index.js';
+import {updateSearchTime} from '../search/index.js';
 import {runWithMailboxLock} from '../storage/index.js';
 import {buildMime} from './buildMime.js';
 import {claimMessage} from './deliveryQueries.js';
@@ -31,6 +32,7 @@ function claimForDelivery(context, delivery) {
     if (!claim) {
       return undefined;
     }
+    await updateSearchTime(transaction.db, messageId, claim.receivedAt);
     if (claim.followUpStatus === 'waiting') {
       await enqueueReminder(transaction, claim);
     }
@@ -109,7 +111,7 @@ export async function deliverMessage(context, delivery, attempt) {
       addresses,
       attempt,
     );
-    await recordDeliveryResults(context, message, results);
+    await recordDeliveryResults(context, message.id, results);
     isDelayed ||= results.some(isAwaitingDelivery);
   }
   if (isDelayed) {

@@ -2,10 +2,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {UNDO_WINDOW_MS} from '@firmpost/common/limits/mail';
 import {DAY_MS, MINUTE_MS} from '@firmpost/common/units';
+import {expireDomain} from '../../../test/support/domains.js';
 import {
+  listConversations,
   queueMessage,
   readMessage,
   readNewestMessage,
+  receiveMessage,
+  seedMessages,
   sendMessage,
   uploadAttachment,
 } from '../../../test/support/mail.js';
@@ -107,11 +111,7 @@ test('a recipient that is delayed on every attempt fails in the end', async () =
 test('a message fails if its domain stopped being active while it waited', async () => {
   const sender = await server.createOwner();
   const message = await queueMessage(sender);
-  await server.context.db
-    .updateTable('domains')
-    .set({status: 'expired'})
-    .where('id', '=', sender.domain.id)
-    .execute();
+  await expireDomain(server, sender.domain);
 
   await server.advanceClock(UNDO_WINDOW_MS);
 
@@ -121,7 +121,7 @@ test('a message fails if its domain stopped being active while it waited', async
   ]);
 });
 
-test('a bounce fails the recipient that it names, and joins the conversation', async () => {
+test('a bounce fails the recipient that it names', async () => {
   const to = [createExternalAddress(), createExternalAddress()];
   const message = await sendMessage(server, owner, {to});
 
@@ -134,6 +134,13 @@ test('a bounce fails the recipient that it names, and joins the conversation', a
     'failed',
     ['accepted', 'failed'],
   ]);
+});
+
+test('a bounce joins the conversation of its message', async () => {
+  const message = await sendMessage(server, owner);
+
+  await externalMail.sendDeliveryReport(message.external);
+
   assert.equal((await readNewestMessage(owner)).threadId, message.threadId);
 });
 
@@ -184,4 +191,25 @@ test('a bounce sent to another mailbox changes nothing', async () => {
   });
 
   assert.deepEqual(await getDeliveryState(message), ['sent', ['accepted']]);
+});
+
+test('a message whose thread is merged while the relay has it is listed as sent', async t => {
+  const sender = await server.createOwner();
+  const {messageId: otherId} = await receiveMessage(server, sender);
+  t.mock.method(
+    server.context.mailTransport,
+    'sendMessage',
+    async ({recipients, raw}) => {
+      const [, sentId] = String(raw).match(/^Message-ID:\s+(\S+)/im);
+      await seedMessages(server, sender, [
+        {subject: 'Link', references: `${otherId} ${sentId}`},
+      ]);
+      return recipients.map(address => ({address, status: 'accepted'}));
+    },
+  );
+
+  await sendMessage(server, sender);
+
+  const [{state}] = await listConversations(sender, {folder: 'sent'});
+  assert.equal(state, 'sent');
 });

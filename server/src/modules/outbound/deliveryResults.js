@@ -2,13 +2,13 @@ import {deleteContacts, recordRecipients} from '../contacts/index.js';
 import {
   listRecipients,
   refreshThreads,
+  runWithMessageLock,
   updateMessages,
 } from '../messages/index.js';
 import {
   deleteNotifications,
   notifyAboutMessage,
 } from '../notifications/index.js';
-import {runWithMailboxLock} from '../storage/index.js';
 import {findSentMessage, updateRecipients} from './deliveryQueries.js';
 import {createFailureResult} from './failureMessages.js';
 
@@ -48,40 +48,44 @@ async function reportFailures(transaction, message, failures, recipients) {
 }
 
 /** Records `{address, status, failureMessage?}` results, and derives the message's state from them. */
-export async function recordDeliveryResults(context, message, results) {
+async function applyResults(transaction, message, results) {
+  const {db} = transaction;
   const {id, mailboxId, threadId, claimedAt} = message;
-
-  await runWithMailboxLock(context, mailboxId, async transaction => {
-    const {db} = transaction;
-    const changedAddresses = listAddresses(
-      await updateRecipients(db, id, results),
-    );
-    const newFailures = results.filter(
-      result => isFailed(result) && changedAddresses.includes(result.address),
-    );
-    const recipients = await listRecipients(db, [id]);
-    const hasFailure = recipients.some(isFailed);
-    if (hasFailure || !recipients.some(isAwaitingDelivery)) {
-      await updateMessages(db, mailboxId, [id], {
-        state: hasFailure ? 'failed' : 'sent',
-        sentAt: claimedAt,
-        sendAt: null,
-      });
-    }
-    if (newFailures.length > 0) {
-      await reportFailures(transaction, message, newFailures, recipients);
-    }
-
-    await recordRecipients(
-      transaction,
-      message,
-      listAddresses(results.filter(result => result.status === 'accepted')),
-    );
-    await refreshThreads(transaction, mailboxId, [threadId]);
-  });
+  const changedAddresses = listAddresses(
+    await updateRecipients(db, id, results),
+  );
+  const newResults = results.filter(result =>
+    changedAddresses.includes(result.address),
+  );
+  const newFailures = newResults.filter(isFailed);
+  const recipients = await listRecipients(db, [id]);
+  const hasFailure = recipients.some(isFailed);
+  if (hasFailure || !recipients.some(isAwaitingDelivery)) {
+    await updateMessages(db, mailboxId, [id], {
+      state: hasFailure ? 'failed' : 'sent',
+      sentAt: claimedAt,
+      sendAt: null,
+    });
+  }
+  if (newFailures.length > 0) {
+    await reportFailures(transaction, message, newFailures, recipients);
+  }
+  await recordRecipients(
+    transaction,
+    message,
+    listAddresses(newResults.filter(result => result.status === 'accepted')),
+  );
+  await refreshThreads(transaction, mailboxId, [threadId]);
 }
 
-/** Fails the recipients that a stored bounce names. A delay notice changes nothing. */
+/** Reads the message again, since its thread can have been merged while the relay had it. */
+export async function recordDeliveryResults(context, messageId, results) {
+  await runWithMessageLock(context, messageId, (transaction, message) =>
+    applyResults(transaction, message, results),
+  );
+}
+
+/** Fails the recipients that a stored bounce names. A delay notice changes nothing. The caller holds the mailbox lock. */
 export async function applyDeliveryReport(
   transaction,
   {mailboxId, threadId},
@@ -104,6 +108,6 @@ export async function applyDeliveryReport(
     internetMessageId: reportedMessageId,
   });
   if (message) {
-    await recordDeliveryResults(transaction, message, results);
+    await applyResults(transaction, message, results);
   }
 }

@@ -1,5 +1,5 @@
 import {deliverMessage} from './deliverMessage.js';
-import {deleteExpiredSendRequests} from './sendMessage.js';
+import {deleteExpiredSendRequests} from './sendRequests.js';
 
 export const jobs = {deliverMessage, deleteExpiredSendRequests};
 

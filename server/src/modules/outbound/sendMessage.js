@@ -12,14 +12,8 @@ import {runWithMailboxLock} from '../storage/index.js';
 import {composeBody} from './composeBody.js';
 import {insertRecipients} from './deliveryQueries.js';
 import {assertSendable, assertWithinDailyLimit} from './sendChecks.js';
-import {
-  deleteSendRequestsBefore,
-  findSendResponse,
-  insertSendRequest,
-} from './sendRequestQueries.js';
-
-/** How long a phone can stay offline and still retry a send without repeating it. */
-const SEND_REQUEST_LIFETIME_MS = 30 * DAY_MS;
+import {insertSendRequest} from './sendRequestQueries.js';
+import {findPreviousResponse} from './sendRequests.js';
 
 function toFollowUpColumns({followUpDays, followUpAt}, sendAt) {
   const followUpDueAt = followUpDays
@@ -88,7 +82,7 @@ async function queueMessage(transaction, {draft, body}, idempotencyKey) {
 
 /** Accepts a message for delivery after the undo window or at `sendAt`, and resolves to its summary. */
 export async function sendMessage(context, mailboxId, input, idempotencyKey) {
-  const previousResponse = await findSendResponse(
+  const previousResponse = await findPreviousResponse(
     context.db,
     mailboxId,
     idempotencyKey,
@@ -108,7 +102,7 @@ export async function sendMessage(context, mailboxId, input, idempotencyKey) {
       : composed;
 
   return runWithMailboxLock(context, mailboxId, async transaction => {
-    const concurrentResponse = await findSendResponse(
+    const concurrentResponse = await findPreviousResponse(
       transaction.db,
       mailboxId,
       idempotencyKey,
@@ -117,11 +111,4 @@ export async function sendMessage(context, mailboxId, input, idempotencyKey) {
       concurrentResponse ?? queueMessage(transaction, outgoing, idempotencyKey)
     );
   });
-}
-
-export async function deleteExpiredSendRequests({db, clock}) {
-  await deleteSendRequestsBefore(
-    db,
-    addMilliseconds(clock.getCurrentTime(), -SEND_REQUEST_LIFETIME_MS),
-  );
 }

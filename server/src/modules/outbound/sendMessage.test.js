@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {
   MAX_RECIPIENT_COUNT,
@@ -16,13 +17,9 @@ import {
   createExternalAddress,
   startTestServer,
 } from '../../../test/support/testServer.js';
-import {addMilliseconds} from '../../time.js';
+import {getTimeFromNow} from '../../../test/support/time.js';
 
 const server = await startTestServer();
-
-function getTimeFromNow(durationMs) {
-  return addMilliseconds(server.context.clock.getCurrentTime(), durationMs);
-}
 
 function createAddresses(count) {
   return Array.from({length: count}, createExternalAddress);
@@ -33,8 +30,8 @@ async function countDeliveriesAfter(durationMs, {to}) {
   return (await server.externalMail.listMessages(to[0])).length;
 }
 
-function undoSend({client}, {id}) {
-  return client.post(`/messages/${id}/undo`);
+function undoSend({client}, {id}, body) {
+  return client.post(`/messages/${id}/undo`, body);
 }
 
 async function createOwnerAtDailyLimit() {
@@ -46,15 +43,20 @@ async function createOwnerAtDailyLimit() {
   return {owner, message};
 }
 
-test('POST /messages/send holds the message in Sent for the undo window', async () => {
+test('POST /messages/send returns a pending message in Sent', async () => {
   const {status, body} = await postSend(await server.createOwner());
 
   assert.deepEqual(
     [status, body.state, body.folder],
     [201, 'pending_send', 'sent'],
   );
-  assert.equal(await countDeliveriesAfter(UNDO_WINDOW_MS / 2, body), 0);
-  assert.equal(await countDeliveriesAfter(UNDO_WINDOW_MS / 2, body), 1);
+});
+
+test('a message leaves when its undo window ends, not before', async () => {
+  const message = await queueMessage(await server.createOwner());
+
+  assert.equal(await countDeliveriesAfter(UNDO_WINDOW_MS / 2, message), 0);
+  assert.equal(await countDeliveriesAfter(UNDO_WINDOW_MS / 2, message), 1);
 });
 
 test('POST /messages/:id/undo returns the draft, and nothing is delivered', async () => {
@@ -100,7 +102,7 @@ test('the job of an undone send does not deliver the message when it is sent aga
   await queueMessage(owner, {
     draftId: message.id,
     to: message.to,
-    sendAt: getTimeFromNow(HOUR_MS),
+    sendAt: getTimeFromNow(server, HOUR_MS),
   });
 
   assert.equal(await countDeliveriesAfter(UNDO_WINDOW_MS, message), 0);
@@ -117,6 +119,28 @@ test('parallel sends with one idempotency key give one result and one delivery',
 
   assert.deepEqual(responses[1].body, responses[0].body);
   assert.equal(await countDeliveriesAfter(UNDO_WINDOW_MS, fields), 1);
+});
+
+test('a send that arrives after the undo of its idempotency key is rejected', async () => {
+  const owner = await server.createOwner();
+  const draftId = randomUUID();
+  await undoSend(owner, {id: draftId}, {idempotencyKey: 'key'});
+
+  const response = await postSend(owner, {draftId}, {'Idempotency-Key': 'key'});
+
+  assert.deepEqual(
+    [response.status, response.body.code],
+    [409, 'send_canceled'],
+  );
+});
+
+test('an undo with the idempotency key of a send that has arrived returns its draft', async () => {
+  const owner = await server.createOwner();
+  const {body: message} = await postSend(owner, {}, {'Idempotency-Key': 'key'});
+
+  const response = await undoSend(owner, message, {idempotencyKey: 'key'});
+
+  assert.equal(response.body.state, 'draft');
 });
 
 test('an idempotency key belongs to one mailbox', async () => {
@@ -137,7 +161,9 @@ test('an idempotency key belongs to one mailbox', async () => {
 
 test('a scheduled message moves from Scheduled to Sent at its time', async () => {
   const owner = await server.createOwner();
-  const message = await queueMessage(owner, {sendAt: getTimeFromNow(DAY_MS)});
+  const message = await queueMessage(owner, {
+    sendAt: getTimeFromNow(server, DAY_MS),
+  });
 
   await server.advanceClock(DAY_MS);
 
@@ -150,7 +176,7 @@ test('a scheduled message moves from Scheduled to Sent at its time', async () =>
 
 test('a sendAt in the past gets the usual undo window', async () => {
   const message = await queueMessage(await server.createOwner(), {
-    sendAt: getTimeFromNow(-HOUR_MS),
+    sendAt: getTimeFromNow(server, -HOUR_MS),
   });
 
   assert.equal(
@@ -212,7 +238,7 @@ test('scheduled mail counts toward the limit of the day that it leaves', async (
   const owner = await server.createOwner();
   const fields = {
     to: createAddresses(MAX_RECIPIENT_COUNT),
-    sendAt: getTimeFromNow(5 * DAY_MS),
+    sendAt: getTimeFromNow(server, 5 * DAY_MS),
   };
   await queueMessage(owner, fields);
   await queueMessage(owner, fields);

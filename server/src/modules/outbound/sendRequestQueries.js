@@ -7,9 +7,6 @@ export async function insertSendRequest(db, sendRequest) {
 }
 
 export async function findSendResponse(db, mailboxId, idempotencyKey) {
-  if (!idempotencyKey) {
-    return undefined;
-  }
   const row = await db
     .selectFrom('sendRequests')
     .select('response')

@@ -1,13 +1,12 @@
 import {sql} from 'kysely';
 
-export async function findPixelMailboxId(db, pixelToken) {
+export async function findPixelMessageId(db, pixelToken) {
   const row = await db
     .selectFrom('messageRecipients')
-    .innerJoin('messages', 'messages.id', 'messageRecipients.messageId')
-    .select('mailboxId')
+    .select('messageId')
     .where('pixelToken', '=', pixelToken)
     .executeTakeFirst();
-  return row?.mailboxId;
+  return row?.messageId;
 }
 
 /** Skips a failed recipient, whose copy can only have been opened by its sender, from the bounce. */
@@ -21,15 +20,6 @@ export function incrementRecipientOpenCount(db, pixelToken, now) {
     })
     .where('pixelToken', '=', pixelToken)
     .where('status', '<>', 'failed')
-    .returning(['messageId', 'address', 'openCount'])
+    .returning(['address', 'openCount'])
     .executeTakeFirst();
-}
-
-export function incrementMessageOpenCount(db, messageId) {
-  return db
-    .updateTable('messages')
-    .set({openCount: sql`open_count + 1`})
-    .where('id', '=', messageId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }

@@ -1,5 +1,6 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
+import {prepareQuery} from '../../db/prepareQuery.js';
 
 /** Fills a page for any word that is in more than about 2% of the messages. */
 const NEWEST_MESSAGE_COUNT = 3000;
@@ -14,9 +15,9 @@ function matchText({tsquery}) {
   return tsquery ? sql`search_vector @@ ${tsquery}::tsquery` : sql`true`;
 }
 
-function matchPage({mailboxId, before}) {
-  const isBeforeCursor = before
-    ? sql`(received_at, message_id) < (${before.receivedAt}, ${before.id})`
+function matchPage({mailboxId, beforeTime, beforeId}) {
+  const isBeforeCursor = beforeId
+    ? sql`(received_at, message_id) < (${beforeTime}, ${beforeId})`
     : sql`true`;
   return sql`mailbox_id = ${mailboxId} and ${isBeforeCursor}`;
 }
@@ -34,8 +35,8 @@ function matchFolderAndFlags({folder, isUnreadOnly, isStarredOnly}) {
  * Keeps each candidate that is the newest match of its thread, so that no thread is on two pages.
  * `offset 0` and the scalar subqueries keep the planner from checking more candidates than one page needs.
  */
-async function selectNewestOfEachThread(db, candidates, criteria) {
-  const {rows} = await sql`
+function selectNewestOfEachThread(candidates, criteria) {
+  return sql`
     select message_id
     from (${candidates} order by received_at desc, message_id desc offset 0) as candidates
     where message_id = (
@@ -52,8 +53,7 @@ async function selectNewestOfEachThread(db, candidates, criteria) {
     )
     order by received_at desc, message_id desc
     limit ${criteria.limit}
-  `.execute(db);
-  return rows.map(row => row.messageId);
+  `;
 }
 
 function selectNewestMatches(criteria, messageCount) {
@@ -63,22 +63,28 @@ function selectNewestMatches(criteria, messageCount) {
       select * from message_search
       where ${matchPage(criteria)}
       order by received_at desc, message_id desc
-      limit ${messageCount}
+      limit ${sql.lit(messageCount)}
     ) as newest
     where ${matchText(criteria)}
   `;
 }
 
-export async function hasRecentMatch(db, criteria) {
-  const matches = selectNewestMatches(criteria, SAMPLED_MESSAGE_COUNT);
-  const {rows} = await sql`${matches} limit 1`.execute(db);
-  return rows.length > 0;
-}
-
-export function searchNewestMessages(db, criteria) {
-  const candidates = selectNewestMatches(criteria, NEWEST_MESSAGE_COUNT);
-  return selectNewestOfEachThread(db, candidates, criteria);
-}
+/**
+ * Resolves to no rows unless the sample has a match. The subqueries hide their values from the planner,
+ * which then keeps one plan.
+ */
+export const searchNewestMessages = prepareQuery((db, parameters) => {
+  const criteria = {
+    ...parameters,
+    mailboxId: sql`(select ${parameters.mailboxId}::uuid)`,
+    limit: sql`(select ${parameters.limit}::integer)`,
+  };
+  const candidates = sql`
+    ${selectNewestMatches(criteria, NEWEST_MESSAGE_COUNT)}
+    and exists (${selectNewestMatches(criteria, SAMPLED_MESSAGE_COUNT)})
+  `;
+  return selectNewestOfEachThread(candidates, criteria);
+});
 
 /** Redundant for the result, but lets the planner start from a small folder or from unread mail. */
 function matchNarrowScope({mailboxId, folder, isUnreadOnly, isStarredOnly}) {
@@ -94,7 +100,8 @@ function matchNarrowScope({mailboxId, folder, isUnreadOnly, isStarredOnly}) {
   return sql`message_id in (select id from messages where ${joinConditions(conditions)})`;
 }
 
-export function searchAllMessages(db, criteria) {
+/** Planned for each call, since the best index depends on the mailbox, the words and the folder. */
+export async function searchAllMessages(db, criteria) {
   const candidates = sql`
     with matches as materialized (
       select message_id, received_at from message_search
@@ -102,7 +109,17 @@ export function searchAllMessages(db, criteria) {
     )
     select * from matches
   `;
-  return selectNewestOfEachThread(db, candidates, criteria);
+  return (await selectNewestOfEachThread(candidates, criteria).execute(db))
+    .rows;
+}
+
+/** Results are ordered by this copy of `messages.received_at`, so a change to that column calls this. */
+export async function updateSearchTime(db, messageId, receivedAt) {
+  await db
+    .updateTable('messageSearch')
+    .set({receivedAt})
+    .where('messageId', '=', messageId)
+    .execute();
 }
 
 export async function mergePendingIndexEntries(db) {

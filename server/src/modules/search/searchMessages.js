@@ -1,9 +1,5 @@
 import {parseSearchQuery} from './parseSearchQuery.js';
-import {
-  hasRecentMatch,
-  searchAllMessages,
-  searchNewestMessages,
-} from './queries.js';
+import {searchAllMessages, searchNewestMessages} from './queries.js';
 
 const OPERATORS_BY_FILTER = {
   unread: 'is:unread',
@@ -22,21 +18,27 @@ export async function searchMessages(
   mailboxId,
   {query, folder, filter, before, limit},
 ) {
-  const criteria = {
-    ...parseSearchQuery(`${OPERATORS_BY_FILTER[filter] ?? ''} ${query}`),
-    isStarredOnly: filter === 'starred',
-    mailboxId,
-    folder,
-    before,
-    limit,
-  };
-  if (!criteria.tsquery && !criteria.isUnreadOnly) {
+  const {tsquery, isUnreadOnly} = parseSearchQuery(
+    `${OPERATORS_BY_FILTER[filter] ?? ''} ${query}`,
+  );
+  if (!tsquery && !isUnreadOnly) {
     return [];
   }
-  const messageIds = (await hasRecentMatch(db, criteria))
-    ? await searchNewestMessages(db, criteria)
-    : [];
-  return messageIds.length === limit
-    ? messageIds
-    : searchAllMessages(db, criteria);
+  // A prepared query has a condition for each value that is defined.
+  const criteria = {
+    mailboxId,
+    limit,
+    tsquery: tsquery || undefined,
+    folder: folder ?? undefined,
+    isUnreadOnly: isUnreadOnly || undefined,
+    isStarredOnly: filter === 'starred' || undefined,
+    beforeTime: before?.receivedAt,
+    beforeId: before?.id,
+  };
+  const newestRows = await searchNewestMessages(db, criteria);
+  const rows =
+    newestRows.length === limit
+      ? newestRows
+      : await searchAllMessages(db, criteria);
+  return rows.map(row => row.messageId);
 }

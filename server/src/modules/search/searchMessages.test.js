@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS, HOUR_MS} from '@firmpost/common/units';
 import fc from 'fast-check';
 import {
   listAllPages,
   listSubjects,
+  queueMessage,
   receiveMessage,
   seedMessages,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
+import {getTimeFromNow} from '../../../test/support/time.js';
 
 const server = await startTestServer();
 const owner = await server.createOwner();
@@ -113,4 +116,20 @@ test('any text is a valid search', async () => {
     ),
     {seed: 1, numRuns: 60},
   );
+});
+
+test('scheduled mail is ordered by the time that it was sent', async () => {
+  const user = await server.createOwner();
+  await queueMessage(user, {
+    subject: 'Oak quote',
+    bodyHtml: '',
+    sendAt: getTimeFromNow(server, DAY_MS),
+  });
+  await server.advanceClock(HOUR_MS);
+  await seedMessages(server, user, Array(55).fill({subject: 'Oak'}));
+
+  await server.advanceClock(DAY_MS);
+
+  const [subject] = await listSubjects(user, {q: 'oak'});
+  assert.equal(subject, 'Oak quote');
 });
