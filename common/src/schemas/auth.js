@@ -19,7 +19,7 @@ export const signupCodeField = createCodeField(
   'validation.signupCodeInvalid',
 );
 
-export const signInCodeField = createCodeField(
+const signInCodeField = createCodeField(
   new RegExp(`^[A-Z0-9]{${SIGN_IN_CODE_LENGTH}}$`),
   'validation.signInCodeInvalid',
 );

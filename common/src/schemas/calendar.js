@@ -22,7 +22,7 @@ import {
 } from './fields.js';
 
 export const CALENDAR_MIME_TYPES = ['text/calendar', 'application/ics'];
-export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
+const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
 export const EVENT_SCOPES = ['this', 'following', 'all'];
 export const RSVP_CHOICES = ['accepted', 'tentative', 'declined'];
 export const SHARE_ACCESS_LEVELS = ['view', 'edit'];
@@ -31,7 +31,7 @@ const DATE_PATTERN = /^[12]\d{3}-\d\d-\d\d$/;
 const TIME_PATTERN = /^T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 /** Whether `text` is `YYYY-MM-DD` and that day exists. `Date` alone reads 30 February as March. */
-export function isDate(text) {
+function isDate(text) {
   return (
     DATE_PATTERN.test(text) &&
     Boolean(new Date(text).toJSON()?.startsWith(text))

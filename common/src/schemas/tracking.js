@@ -1,7 +1,7 @@
 import {object, string} from 'yup';
 import {createChoiceField, createTimeField} from './fields.js';
 
-export const NOTIFICATION_KINDS = ['receipt', 'followup', 'booking', 'failure'];
+const NOTIFICATION_KINDS = ['receipt', 'followup', 'booking', 'failure'];
 
 export const notificationListSchema = object({
   kind: createChoiceField(NOTIFICATION_KINDS),

@@ -6,3 +6,12 @@ export function splitAddress(address) {
     domainName: address.slice(separatorIndex + 1),
   };
 }
+
+/** Returns `{address, name}`, where `name` is empty unless the message has one for `address`. */
+export function getParticipant({displayNames}, address) {
+  return {
+    address,
+    // An address from a header can be any text, such as `constructor`.
+    name: Object.hasOwn(displayNames, address) ? displayNames[address] : '',
+  };
+}

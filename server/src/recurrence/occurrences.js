@@ -2,6 +2,7 @@
 // give its recurrence ids: the original starts of its occurrences. An entry of `overrides` replaces
 // the occurrence that has its `recurrenceId`. An occurrence has the event's fields, with its own
 // values, and the event itself as `series`.
+import {pickFields} from '../pickFields.js';
 import {addMilliseconds} from '../time.js';
 import {getRuleEnd, listRuleStarts} from './rules.js';
 import {isSameTime, padRange, toInstant} from './wallTime.js';
@@ -123,9 +124,7 @@ export function getSpan(event) {
 }
 
 export function toOverride(occurrence) {
-  return Object.fromEntries(
-    OVERRIDE_FIELDS.map(field => [field, occurrence[field]]),
-  );
+  return pickFields(occurrence, OVERRIDE_FIELDS);
 }
 
 export function removeOverride(event, recurrenceId) {

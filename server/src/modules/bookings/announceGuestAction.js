@@ -1,5 +1,5 @@
 import {RateLimitError} from '../../errors.js';
-import {cleanLine} from '../../text/cleanText.js';
+import {formatShortTime} from '../../text/formatShortTime.js';
 import {createNotification} from '../notifications/index.js';
 import {mailGuest} from './guestMail.js';
 
@@ -7,13 +7,6 @@ const PUSH_VERBS = {
   booked: 'booked',
   rescheduled: 'moved',
   cancelled: 'canceled',
-};
-const PUSH_TIME_OPTIONS = {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
 };
 
 async function notifyHost(transaction, action, {booking, event}) {
@@ -32,12 +25,7 @@ async function notifyHost(transaction, action, {booking, event}) {
     },
     {
       title: `${guestName} ${PUSH_VERBS[action]} a meeting`,
-      body: cleanLine(
-        start.toLocaleString('en-US', {
-          ...PUSH_TIME_OPTIONS,
-          timeZone: event.timeZone,
-        }),
-      ),
+      body: formatShortTime(start, event.timeZone),
       target,
     },
   );

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {SECOND_MS} from '@firmpost/common/units';
+import {pickFields} from '../../pickFields.js';
 import {describeRecurrence} from '../../recurrence/recurrenceFields.js';
 import {canInvite} from './serializeOccurrence.js';
 
@@ -75,7 +76,7 @@ export function findChanges(occurrence, input) {
     occurrence.attendees.some(({address}) => !addresses.includes(address));
   return {
     fields: {
-      ...Object.fromEntries(changedFields.map(field => [field, input[field]])),
+      ...pickFields(input, changedFields),
       ...((isRescheduled || removesAttendee) && incrementSequence(series)),
     },
     timing,

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {isAnyOf, toExcludedColumns} from '../../db/expressions.js';
+import {pickFields} from '../../pickFields.js';
 import {getSpan} from '../../recurrence/occurrences.js';
 
 const EVENT_COLUMNS =
@@ -10,7 +11,7 @@ const EVENT_COLUMNS =
 function toRow(event) {
   const span = getSpan(event);
   return {
-    ...Object.fromEntries(EVENT_COLUMNS.map(column => [column, event[column]])),
+    ...pickFields(event, EVENT_COLUMNS),
     overrides: JSON.stringify(event.overrides),
     attendees: JSON.stringify(event.attendees),
     span: sql`tstzrange(${span.start}, ${span.end}, '[]')`,

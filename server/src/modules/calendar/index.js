@@ -11,7 +11,7 @@ export {exportCalendar} from './exportCalendar.js';
 export {importEvents} from './importEvents.js';
 export {jobs} from './jobs.js';
 export {listMeetings} from './listMeetings.js';
-export {listBusyTimes, listEvents} from './readEvents.js';
+export {listBusyTimes} from './readEvents.js';
 export {registerRoutes} from './routes.js';
 export {saveRsvp, setAttendeeRsvp} from './rsvp.js';
 export {serializeTiming} from './serializeOccurrence.js';

@@ -1,3 +1,4 @@
+import {pickFields} from '../../pickFields.js';
 import {describeRecurrence} from '../../recurrence/recurrenceFields.js';
 import {formatIsoDate} from '../../recurrence/wallTime.js';
 
@@ -24,10 +25,6 @@ export function serializeTiming({isAllDay, start, end}) {
   return isAllDay
     ? {isAllDay, start: formatIsoDate(start), end: formatIsoDate(end)}
     : {isAllDay, start, end};
-}
-
-function pickFields(occurrence, fields) {
-  return Object.fromEntries(fields.map(field => [field, occurrence[field]]));
 }
 
 /** `view` access gives times and titles only. */

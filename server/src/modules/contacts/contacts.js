@@ -1,4 +1,5 @@
 import {isEmailAddress} from '@firmpost/common/schemas/fields';
+import {getParticipant} from '../../mime/addresses.js';
 import {tokenizeText} from '../../text/tokenizeText.js';
 import {listAccountMailboxes} from '../mailboxes/index.js';
 import {listMatchingContacts, upsertContacts} from './queries.js';
@@ -19,7 +20,7 @@ function toSearchText({address, name}) {
 /** Of several `{address, name, lastSeenAt}` with one address, the last counts. */
 async function recordContacts(db, mailboxId, candidates, sentCount) {
   const contactsByAddress = new Map(
-    candidates.map(each => [each.address, each]),
+    candidates.map(contact => [contact.address, contact]),
   );
   const contacts = [...contactsByAddress.values()].filter(
     ({address}) => isEmailAddress(address) && !NO_REPLY_PATTERN.test(address),
@@ -36,8 +37,8 @@ async function recordContacts(db, mailboxId, candidates, sentCount) {
   }
 }
 
-function toContact({displayNames, receivedAt}, address) {
-  return {address, name: displayNames[address] ?? '', lastSeenAt: receivedAt};
+function toContact(message, address) {
+  return {...getParticipant(message, address), lastSeenAt: message.receivedAt};
 }
 
 /** Remembers the senders of results of `storeMessages` for completion, except of spam and automatic mail. */

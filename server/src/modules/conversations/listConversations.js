@@ -19,23 +19,22 @@ export async function listConversationsAsJson(
   mailboxId,
   {q: query, folder, filter, cursor},
 ) {
-  const range = {
-    filter,
-    before: decodeTimeCursor(cursor, 'receivedAt'),
-    limit: PAGE_SIZE + 1,
-  };
+  const before = decodeTimeCursor(cursor, 'receivedAt');
   const rows = query
     ? await listConversationsByMessage(context.db, {
         mailboxId,
         messageIds: await searchMessages(context, mailboxId, {
-          ...range,
           query,
           folder,
+          filter,
+          before,
+          limit: PAGE_SIZE + 1,
         }),
       })
     : await listFolderConversations(context.db, mailboxId, {
-        ...range,
         folder: folder ?? 'inbox',
+        filter,
+        before,
       });
   const {items, nextCursor} = createTimePage(rows, PAGE_SIZE, 'receivedAt');
   return `{"items":[${items.map(row => row.itemJson).join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;

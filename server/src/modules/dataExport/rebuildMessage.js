@@ -1,4 +1,5 @@
 import MailComposer from 'nodemailer/lib/mail-composer';
+import {getParticipant} from '../../mime/addresses.js';
 import {formatExportedMessageId} from '../../mime/messageIds.js';
 import {toAttachmentPart} from '../../mime/toAttachmentPart.js';
 import {readAttachmentContent} from '../attachments/index.js';
@@ -27,11 +28,8 @@ async function loadAttachmentPart(db, attachment) {
 
 /** Builds MIME from a message's stored fields, with a notice in place of each blocked attachment. */
 export async function rebuildMessage({config, db}, message, attachments) {
-  const {id, displayNames, referenceIds} = message;
-  const toParticipant = address => ({
-    address,
-    name: Object.hasOwn(displayNames, address) ? displayNames[address] : '',
-  });
+  const {id, referenceIds} = message;
+  const toParticipant = address => getParticipant(message, address);
   const parts = [];
   for (const attachment of attachments) {
     parts.push(await loadAttachmentPart(db, attachment));

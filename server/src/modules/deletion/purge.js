@@ -2,7 +2,7 @@ import {runInTransaction} from '../../db/runInTransaction.js';
 import {emitAccountChange, lockAccount} from '../accounts/index.js';
 import {runWithGuestNotices} from '../bookings/index.js';
 import {listAccountMailboxes} from '../mailboxes/index.js';
-import {runWithMailboxLocks} from '../storage/index.js';
+import {lockMailboxes} from '../storage/index.js';
 import {deleteRequestedAccount, deleteRequestedUser} from './queries.js';
 
 /** Resolves to the mailboxes' ids. Without these locks, a cascading delete can deadlock with a job that is changing mail. */
@@ -10,7 +10,7 @@ async function lockAccountMailboxes(transaction, accountId) {
   await lockAccount(transaction.db, accountId);
   const mailboxes = await listAccountMailboxes(transaction.db, accountId);
   const mailboxIds = mailboxes.map(mailbox => mailbox.id);
-  await runWithMailboxLocks(transaction, mailboxIds, () => {});
+  await lockMailboxes(transaction.db, mailboxIds);
   return mailboxIds;
 }
 

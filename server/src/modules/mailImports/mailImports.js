@@ -3,6 +3,7 @@ import {runInTransaction} from '../../db/runInTransaction.js';
 import {ConflictError, NotFoundError} from '../../errors.js';
 import {enqueueJob} from '../../jobs/enqueueJob.js';
 import {emitToMailbox} from '../../liveEvents.js';
+import {pickFields} from '../../pickFields.js';
 import {deleteBlobs} from '../storage/index.js';
 import {
   findMailImport,
@@ -27,7 +28,7 @@ const PUBLIC_FIELDS = [
 
 function serializeMailImport(row) {
   return {
-    ...Object.fromEntries(PUBLIC_FIELDS.map(field => [field, row[field]])),
+    ...pickFields(row, PUBLIC_FIELDS),
     error: row.errorCode && {
       code: row.errorCode,
       message: errorMessages[row.errorCode],

@@ -1,40 +1,36 @@
 import {randomUUID} from 'node:crypto';
 import {runInTransaction} from '../../db/runInTransaction.js';
+import {pickFields} from '../../pickFields.js';
 import {storeAttachments, sumAttachmentSizes} from '../attachments/index.js';
 import {runWithMailboxLock, storeBlobs} from '../storage/index.js';
 import {refreshThreads} from './refreshThreads.js';
 import {listThreadKeys, resolveThreadIds} from './threading.js';
 import {writeMessageRows} from './writeMessage.js';
 
+const HEADER_FIELDS = [
+  'fromAddress',
+  'to',
+  'cc',
+  'bcc',
+  'displayNames',
+  'subject',
+  'internetMessageId',
+];
+
 export function isDuplicateMessageError(error) {
   return error.constraint === 'messages_raw_sha256_key';
 }
 
 function toMessageColumns(
-  {
-    rawSha256,
-    fromAddress,
-    to,
-    cc,
-    bcc,
-    displayNames,
-    subject,
-    date,
-    internetMessageId,
-  },
+  parsedMessage,
   {folder, receivedAt, state = 'received', isRead = false, isStarred = false},
 ) {
+  const {date, rawSha256} = parsedMessage;
   return {
+    ...pickFields(parsedMessage, HEADER_FIELDS),
     id: randomUUID(),
     folder,
     state,
-    fromAddress,
-    to,
-    cc,
-    bcc,
-    displayNames,
-    subject,
-    internetMessageId,
     receivedAt,
     isRead,
     isStarred,

@@ -1,3 +1,5 @@
+import {pickFields} from '../../pickFields.js';
+
 /** The columns of `messages` that every message has as fields in the API. */
 export const SUMMARY_FIELDS = [
   'id',
@@ -29,7 +31,7 @@ export function serializeFollowUp(messageId, {followUpDueAt, followUpStatus}) {
 
 export function serializeSummary(message) {
   return {
-    ...Object.fromEntries(SUMMARY_FIELDS.map(field => [field, message[field]])),
+    ...pickFields(message, SUMMARY_FIELDS),
     followUp: serializeFollowUp(message.id, message),
   };
 }

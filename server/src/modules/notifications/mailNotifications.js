@@ -1,3 +1,4 @@
+import {getParticipant} from '../../mime/addresses.js';
 import {createNotification, sendPush} from './notifications.js';
 
 const NO_SUBJECT = '(no subject)';
@@ -8,8 +9,8 @@ const TITLE_FORMATTERS = {
   failure: contactName => `Not delivered to ${contactName}`,
 };
 
-function getContactName({displayNames}, address) {
-  return Object.hasOwn(displayNames, address) ? displayNames[address] : address;
+function getContactName(message, address) {
+  return getParticipant(message, address).name || address;
 }
 
 /** Tells the sender of `message` about its recipient `address`. `fields` is `{kind, createdAt?}`. */

@@ -1,4 +1,5 @@
 import {createInlineImageMatcher} from '../../html/inlineImages.js';
+import {getParticipant} from '../../mime/addresses.js';
 import {composeSignedMessage} from '../../mime/composeSignedMessage.js';
 import {toAttachmentPart} from '../../mime/toAttachmentPart.js';
 import {
@@ -21,10 +22,7 @@ async function loadAttachmentParts(db, {id, mailboxId, html}) {
 
 /** Builds the signed message. Every attempt has the same Message-ID and Date, and none has a Bcc header. */
 export async function buildMime(context, message, domainName) {
-  const toParticipant = address => ({
-    address,
-    name: message.displayNames[address] ?? '',
-  });
+  const toParticipant = address => getParticipant(message, address);
   const hasVisibleRecipient = message.to.length + message.cc.length > 0;
   return composeSignedMessage(
     {

@@ -5,6 +5,7 @@ import {
   linkifyText,
 } from '../../html/textConversion.js';
 import {removePixels} from '../../html/trackingPixel.js';
+import {getParticipant} from '../../mime/addresses.js';
 import {
   listMessageAttachments,
   sumAttachmentSizes,
@@ -45,13 +46,10 @@ async function toSafeHtml({htmlSanitizer}, {html, text}) {
       );
 }
 
-function formatAddresses({displayNames}, addresses) {
+function formatAddresses(message, addresses) {
   return addresses
-    .map(address =>
-      Object.hasOwn(displayNames, address)
-        ? `${displayNames[address]} <${address}>`
-        : address,
-    )
+    .map(address => getParticipant(message, address))
+    .map(({address, name}) => (name ? `${name} <${address}>` : address))
     .join(', ');
 }
 

@@ -1,19 +1,13 @@
 import {getZoneCity} from '@firmpost/common/timeZones';
 import {ConflictError, InvalidInputError} from '../../errors.js';
+import {getParticipant} from '../../mime/addresses.js';
 import {signId, verifySignedId} from '../../secrets.js';
-import {cleanLine} from '../../text/cleanText.js';
+import {formatShortTime} from '../../text/formatShortTime.js';
 import {renderView} from '../../views.js';
 import {getHost, getPageUrl} from '../bookingPages/index.js';
 import {findMessage} from '../messages/index.js';
 
 const TOKEN_PURPOSE = 'proposal';
-const LABEL_OPTIONS = {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-};
 
 /** Resolves to the HTML of a draft's proposed times: buttons that lead to the sender's booking page. */
 export async function renderProposal(
@@ -49,12 +43,7 @@ export async function renderProposal(
     city: getZoneCity(page.timezone),
     buttons: starts.map(start => ({
       url: `${url}&start=${start}`,
-      label: cleanLine(
-        new Date(start).toLocaleString('en-US', {
-          ...LABEL_OPTIONS,
-          timeZone: page.timezone,
-        }),
-      ),
+      label: formatShortTime(new Date(start), page.timezone),
     })),
   });
 }
@@ -69,9 +58,8 @@ export async function findProposalMessage({config, db}, mailboxId, token = '') {
 export async function listInvitees(context, mailboxId, token) {
   const message = await findProposalMessage(context, mailboxId, token);
   return message
-    ? [...message.to, ...message.cc].map(address => ({
-        address,
-        name: message.displayNames[address] ?? '',
-      }))
+    ? [...message.to, ...message.cc].map(address =>
+        getParticipant(message, address),
+      )
     : [];
 }

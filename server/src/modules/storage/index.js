@@ -6,7 +6,11 @@ export {
   storeBlobs,
   writeBlobChunks,
 } from './blobStore.js';
-export {runWithMailboxLock, runWithMailboxLocks} from './mailboxLock.js';
+export {
+  lockMailboxes,
+  runWithMailboxLock,
+  runWithMailboxLocks,
+} from './mailboxLock.js';
 export {
   createMailStore,
   deleteMailStore,

@@ -7,12 +7,17 @@ const lockMailbox = prepareQuery(
     sql`select from pg_advisory_xact_lock(hashtextextended(${mailboxId}, 0))`,
 );
 
-/** Like `runWithMailboxLock` for several mailboxes. A fixed order keeps two callers from deadlocking. */
+/** Locks until the transaction `db` ends. A fixed order keeps two callers from deadlocking. */
+export async function lockMailboxes(db, mailboxIds) {
+  for (const mailboxId of mailboxIds.toSorted()) {
+    await lockMailbox(db, {mailboxId});
+  }
+}
+
+/** Like `runWithMailboxLock` for several mailboxes. */
 export function runWithMailboxLocks(context, mailboxIds, operation) {
   return runInTransaction(context, async transaction => {
-    for (const mailboxId of mailboxIds.toSorted()) {
-      await lockMailbox(transaction.db, {mailboxId});
-    }
+    await lockMailboxes(transaction.db, mailboxIds);
     return operation(transaction);
   });
 }

@@ -11,7 +11,7 @@ import {transferAddresses} from '../mailboxes/index.js';
 import {releaseMail} from '../messages/index.js';
 
 import {deleteOutOfOffice} from '../outOfOffice/index.js';
-import {runWithMailboxLocks} from '../storage/index.js';
+import {lockMailboxes} from '../storage/index.js';
 import {transferTemplates} from '../templates/index.js';
 import {getTeammate} from './queries.js';
 import {assertNotCaller, assertOtherAdminExists} from './roles.js';
@@ -82,11 +82,11 @@ function runRemoval(context, caller, mailboxId, options) {
       mailboxId,
       options,
     );
-    await runWithMailboxLocks(
-      transaction,
+    await lockMailboxes(
+      transaction.db,
       target ? [teammate.id, target.id] : [teammate.id],
-      () => deleteTeammate(transaction, teammate, target),
     );
+    await deleteTeammate(transaction, teammate, target);
     emitAccountChange(transaction, accountId);
     emitToAccount(transaction, accountId, {topic: 'calendar'});
   });

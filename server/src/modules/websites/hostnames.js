@@ -1,7 +1,7 @@
 import {findVerifiedDomain, listRecords} from '../domains/index.js';
 
 /** The host name that serves a domain's site, or null until its CNAME record points here. */
-export function getSiteHostname(config, domain) {
+function getSiteHostname(config, domain) {
   if (domain.source === 'free') {
     return domain.name;
   }
