@@ -41,6 +41,7 @@ function getParsedMessage(message) {
 /** Acts as the mail system outside Firmpost. Each method waits for the jobs that are due. */
 export function createExternalMail({
   apiUrl,
+  clock,
   sink,
   spamScanner,
   deliverInbound,
@@ -64,6 +65,7 @@ export function createExternalMail({
       mailOptions.messageId ?? `<${randomUUID()}@external.example>`;
     const mime = new MailComposer({
       from: DEFAULT_SENDER,
+      date: clock.getCurrentTime(),
       ...mailOptions,
       messageId,
       disableFileAccess: true,

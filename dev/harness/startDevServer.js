@@ -90,6 +90,7 @@ export async function startDevServer(settings, dependencies = {}) {
     sink,
     externalMail: createExternalMail({
       apiUrl,
+      clock: context.clock,
       sink,
       spamScanner: context.spamScanner,
       ...inboundRoute,

@@ -4,12 +4,12 @@ import {Piscina} from 'piscina';
 export const SANITIZER_VERSION = 1;
 
 /** Ten times what a large newsletter takes. Deeply nested markup can take minutes. */
-const DEFAULT_TIMEOUT_MS = 4000;
+const TIMEOUT_MS = 4000;
 const MAX_THREAD_COUNT = 2;
 const MAX_THREAD_HEAP_MEGABYTES = 384;
 
 /** Runs `sanitizeHtml` in worker threads, which start on first use. */
-export function createHtmlSanitizer(logger, timeoutMs = DEFAULT_TIMEOUT_MS) {
+export function createHtmlSanitizer(logger) {
   const pool = new Piscina({
     filename: new URL('sanitizerWorker.js', import.meta.url).href,
     minThreads: 0,
@@ -27,7 +27,7 @@ export function createHtmlSanitizer(logger, timeoutMs = DEFAULT_TIMEOUT_MS) {
     /** Resolves to `null` when `html` exhausts the time or memory limit. */
     async sanitizeHtml(html, options) {
       try {
-        return await pool.run({html, options, timeoutMs});
+        return await pool.run({html, options, timeoutMs: TIMEOUT_MS});
       } catch (error) {
         logger.warn(
           {errorName: error.name, code: error.code},

@@ -116,7 +116,7 @@ for (const [description, html, expectedText] of [
 }
 
 test('the worker pool gives up on deeply nested markup, and keeps working', async t => {
-  const sanitizer = createHtmlSanitizer(createLogger('silent'), 1000);
+  const sanitizer = createHtmlSanitizer(createLogger('silent'));
   t.after(() => sanitizer.stop());
 
   const nested = await sanitizer.sanitizeHtml('<div>'.repeat(50_000));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {findFreePort} from '../../test/support/daemons.js';
 import {receiveMessage, sendMessage} from '../../test/support/mail.js';
-import {findFreePort} from '../../test/support/services.js';
 import {startTestServer} from '../../test/support/testServer.js';
 
 const metricsPort = await findFreePort();

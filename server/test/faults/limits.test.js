@@ -9,14 +9,18 @@ import {
 } from '@firmpost/common/limits/mail';
 import {GIBIBYTE, MEBIBYTE, MINUTE_MS} from '@firmpost/common/units';
 import sharp from 'sharp';
+import {REQUIRED_RECORD_KINDS} from '../../../dev/harness/connectedDomains.js';
 import {createTemporaryDatabase} from '../../../dev/harness/databases.js';
-import {postIcs} from '../support/calendar.js';
+import {createIcs} from '../../../dev/samples/invitations.js';
+import {importIcs, postIcs} from '../support/calendar.js';
 import {createHttpClient} from '../support/httpClient.js';
 import {
   fillMailbox,
   postAttachment,
   postSend,
+  postSignaturePhoto,
   readNewestMessage,
+  uploadAttachment,
 } from '../support/mail.js';
 import {createProductionServer} from '../support/productionServer.js';
 import {startClamd, startRspamd} from '../support/services.js';
@@ -35,6 +39,7 @@ const server = await createProductionServer({
   relayPort: (await startRecordingServer()).port,
   rspamdPort: (await startRspamd()).port,
   clamdPort: (await startClamd()).port,
+  settings: {TRUSTED_PROXIES: '127.0.0.1'},
 });
 const publicClient = createHttpClient(server.apiUrl);
 await server.startProcess();
@@ -44,8 +49,8 @@ after(async () => {
   await database.drop();
 });
 
-async function createOwner() {
-  const owner = await setupServer.createOwner();
+async function createOwner(options) {
+  const owner = await setupServer.createOwner(options);
   return {
     ...owner,
     client: createHttpClient(server.apiUrl, () => owner.session.accessToken),
@@ -60,20 +65,18 @@ function submitRaw({address}, headerAndBody) {
   });
 }
 
-function postPhoto({client}, content) {
-  const form = new FormData();
-  form.set('file', new Blob([content]), 'photo.png');
-  return client.post('/signatures/photos', form);
-}
-
 const createRecipients = length => Array.from({length}, createExternalAddress);
 
 /** Makes `allowedCount` requests, and resolves to the response to one more. */
 async function exceedRate(allowedCount, sendRequest) {
   for (let index = 0; index < allowedCount; index++) {
-    await sendRequest();
+    await sendRequest(index);
   }
-  return sendRequest();
+  return sendRequest(allowedCount);
+}
+
+function postFromIp(ip, path, body) {
+  return publicClient.post(path, body, {'X-Forwarded-For': ip});
 }
 
 describe('with a 512 MB heap', {timeout: 3 * MINUTE_MS}, () => {
@@ -130,6 +133,17 @@ describe('with a 512 MB heap', {timeout: 3 * MINUTE_MS}, () => {
         }),
     ],
     [
+      'a send with attachments over 25 MB in total',
+      413,
+      async owner => {
+        const largest = await uploadAttachment(owner, {
+          content: Buffer.alloc(MAX_ATTACHMENT_TOTAL_BYTES),
+        });
+        const extra = await uploadAttachment(owner);
+        return postSend(owner, {attachmentIds: [largest.id, extra.id]});
+      },
+    ],
+    [
       'a 101st recipient',
       400,
       owner => postSend(owner, {to: createRecipients(MAX_RECIPIENT_COUNT + 1)}),
@@ -143,15 +157,27 @@ describe('with a 512 MB heap', {timeout: 3 * MINUTE_MS}, () => {
         ),
     ],
     [
+      'a 1,001st recipient in a day on a connected domain',
+      429,
+      async () => {
+        const owner = await createOwner({
+          publishedKinds: REQUIRED_RECORD_KINDS,
+        });
+        return exceedRate(10, () =>
+          postSend(owner, {to: createRecipients(MAX_RECIPIENT_COUNT)}),
+        );
+      },
+    ],
+    [
       'a photo over 20 MiB',
       413,
-      owner => postPhoto(owner, Buffer.alloc(20 * MEBIBYTE + 1)),
+      owner => postSignaturePhoto(owner, Buffer.alloc(20 * MEBIBYTE + 1)),
     ],
     [
       'a photo over 100 megapixels',
       413,
       async owner =>
-        postPhoto(
+        postSignaturePhoto(
           owner,
           await sharp({
             create: {
@@ -177,6 +203,27 @@ describe('with a 512 MB heap', {timeout: 3 * MINUTE_MS}, () => {
         ),
     ],
     [
+      'a 101st failed sign-in from any IP',
+      429,
+      ({email}) =>
+        exceedRate(100, index =>
+          postFromIp(`192.0.2.${index}`, '/auth/login', {
+            email,
+            password: 'a wrong password',
+          }),
+        ),
+    ],
+    [
+      'a 21st magic link in an hour from one IP',
+      429,
+      () =>
+        exceedRate(20, () =>
+          postFromIp('198.51.100.1', '/auth/magic', {
+            email: createExternalAddress(),
+          }),
+        ),
+    ],
+    [
       'a 6th magic link in an hour',
       429,
       ({email}) =>
@@ -192,6 +239,22 @@ describe('with a 512 MB heap', {timeout: 3 * MINUTE_MS}, () => {
       400,
       ({client}) =>
         client.get('/events', {from: '2027-01-01', to: '2028-03-01'}),
+    ],
+    [
+      'an event query with over 10,000 occurrences',
+      413,
+      async owner => {
+        const series = Array.from({length: 30}, (_, index) => [
+          `UID:${index}`,
+          'DTSTART:20270101T090000Z',
+          'RRULE:FREQ=DAILY',
+        ]);
+        await importIcs(setupServer, owner, createIcs(series));
+        return owner.client.get('/events', {
+          from: '2027-01-01',
+          to: '2028-01-01',
+        });
+      },
     ],
     [
       'a calendar file over 20 MiB',

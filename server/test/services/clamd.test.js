@@ -6,7 +6,8 @@ import {MEBIBYTE} from '@firmpost/common/units';
 import {EICAR} from '../../../dev/fakes/server/virusScanner.js';
 import {createClamdScanner} from '../../src/adapters/clamd.js';
 import {receiveMessage, uploadAttachment} from '../support/mail.js';
-import {CLAMD_STREAM_LIMIT_MEBIBYTES, startClamd} from '../support/services.js';
+import {CLAMD_STREAM_LIMIT_MEBIBYTES} from '../support/scanners.js';
+import {startClamd} from '../support/services.js';
 import {startTestServer} from '../support/testServer.js';
 
 const clamd = await startClamd();

@@ -4,7 +4,7 @@ import {after, test} from 'node:test';
 import {MINUTE_MS} from '@firmpost/common/units';
 import {createTemporaryDatabase} from '../../../dev/harness/databases.js';
 import {connectImap} from '../../src/modules/mailImports/imapConnection.js';
-import {runAsRoot} from '../support/daemons.js';
+import {findFreePort, runAsRoot} from '../support/daemons.js';
 import {startFaultyProxy} from '../support/faultyProxy.js';
 import {
   getFolderCounts,
@@ -12,7 +12,7 @@ import {
   listSubjects,
 } from '../support/mail.js';
 import {createRawMessage, getNewestImport} from '../support/portability.js';
-import {findFreePort, startDovecot} from '../support/services.js';
+import {startDovecot} from '../support/services.js';
 import {
   createUniqueName,
   startServerOnDatabase,

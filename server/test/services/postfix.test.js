@@ -4,8 +4,9 @@ import {randomBytes} from 'node:crypto';
 import {MAX_ATTACHMENT_TOTAL_BYTES} from '@firmpost/common/limits/mail';
 import {dkimVerify} from 'mailauth';
 import {createSmtpRelay} from '../../src/adapters/smtpRelay.js';
+import {findFreePort} from '../support/daemons.js';
 import {sendMessage, uploadAttachment} from '../support/mail.js';
-import {findFreePort, startPostfix} from '../support/services.js';
+import {startPostfix} from '../support/services.js';
 import {
   createExternalAddress,
   startTestServer,

@@ -1,16 +1,8 @@
-import assert from 'node:assert/strict';
 import {DAY_MS} from '@firmpost/common/units';
+import {createFileForm, getSuccessBody} from './httpClient.js';
 import {readNewestMessage} from './mail.js';
 
-export const JANUARY = {from: '2027-01-01', to: '2027-02-01'};
-
-function expectSuccess({status, body}) {
-  assert.ok(
-    status < 300,
-    `Expected success, received ${status}: ${JSON.stringify(body)}`,
-  );
-  return body;
-}
+const JANUARY = {from: '2027-01-01', to: '2027-02-01'};
 
 /** The ISO time of `hour` UTC, `dayCount` days from the server's today. */
 export function getFutureTime({context}, dayCount, hour = 10) {
@@ -41,7 +33,7 @@ export function postEvent({client}, fields) {
 }
 
 export async function createEvent(user, fields) {
-  return expectSuccess(await postEvent(user, fields));
+  return getSuccessBody(await postEvent(user, fields));
 }
 
 export function putEvent({client}, occurrence, changes) {
@@ -49,7 +41,7 @@ export function putEvent({client}, occurrence, changes) {
 }
 
 export async function updateEvent(user, occurrence, changes) {
-  return expectSuccess(await putEvent(user, occurrence, changes));
+  return getSuccessBody(await putEvent(user, occurrence, changes));
 }
 
 export function deleteEvent({client}, {id, recurrenceId}, scope = 'all') {
@@ -59,7 +51,7 @@ export function deleteEvent({client}, {id, recurrenceId}, scope = 'all') {
 }
 
 export async function listEvents({client}, range = JANUARY) {
-  return expectSuccess(await client.get('/events', range)).items;
+  return getSuccessBody(await client.get('/events', range)).items;
 }
 
 /** The value of `field` in each occurrence. */
@@ -68,7 +60,7 @@ export async function listEventValues(user, field, range) {
 }
 
 export async function getCalendarId({client}) {
-  return expectSuccess(await client.get('/calendars')).items[0].id;
+  return getSuccessBody(await client.get('/calendars')).items[0].id;
 }
 
 export async function shareCalendar(owner, {mailboxId}, access) {
@@ -79,20 +71,21 @@ export async function shareCalendar(owner, {mailboxId}, access) {
 }
 
 export function postIcs({client}, content, timeZone = 'UTC') {
-  const form = new FormData();
-  form.set('file', new Blob([content]), 'calendar.ics');
-  return client.post(`/imports/ics?timeZone=${timeZone}`, form);
+  return client.post(
+    `/imports/ics?timeZone=${timeZone}`,
+    createFileForm('calendar.ics', content),
+  );
 }
 
 /** Resolves to the finished import. */
 export async function importIcs(server, user, content, timeZone) {
-  const {id} = expectSuccess(await postIcs(user, content, timeZone));
+  const {id} = getSuccessBody(await postIcs(user, content, timeZone));
   await server.waitForJobs();
-  return expectSuccess(await user.client.get(`/imports/${id}`));
+  return getSuccessBody(await user.client.get(`/imports/${id}`));
 }
 
 export async function exportIcs(user) {
-  return expectSuccess(
+  return getSuccessBody(
     await user.client.get(`/calendars/${await getCalendarId(user)}/export`),
   ).toString();
 }

@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import {FOLDERS, ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {SUMMARY_FIELDS} from '../../src/modules/messages/summary.js';
+import {pickFields} from '../../src/pickFields.js';
 import {getFolderCounts, listAllPages} from './mail.js';
 
 const TOTAL_FIELDS = ['messageCount', 'unreadCount', 'attachmentCount'];
-
-function pickFields(record, fields) {
-  return Object.fromEntries(fields.map(field => [field, record[field]]));
-}
 
 function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);

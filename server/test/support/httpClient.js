@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 async function readBody(response) {
   const bytes = Buffer.from(await response.arrayBuffer());
   const isJson = response.headers
@@ -39,4 +41,20 @@ export function createHttpClient(baseUrl, getAccessToken = () => undefined) {
     patch: (path, body) => sendRequest('PATCH', path, body),
     delete: (path, body) => sendRequest('DELETE', path, body),
   };
+}
+
+/** Returns the body of a response, and fails the test unless its status is a success. */
+export function getSuccessBody({status, body}) {
+  assert.ok(
+    status < 300,
+    `Request failed with ${status}: ${JSON.stringify(body)}`,
+  );
+  return body;
+}
+
+/** A multipart body with `content` in the field `file`. */
+export function createFileForm(fileName, content, type) {
+  const form = new FormData();
+  form.set('file', new Blob([content], {type}), fileName);
+  return form;
 }

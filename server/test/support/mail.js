@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {
   MAX_MAILBOX_STORAGE_BYTES,
@@ -9,15 +8,8 @@ import {parseMessage} from '../../src/mime/parseMessage.js';
 import {storeMessages} from '../../src/modules/messages/index.js';
 import {addStorageUsage} from '../../src/modules/storage/index.js';
 import {addMilliseconds} from '../../src/time.js';
+import {createFileForm, getSuccessBody} from './httpClient.js';
 import {createExternalAddress} from './testServer.js';
-
-function getSuccessBody({status, body}) {
-  assert.ok(
-    status < 300,
-    `Request failed with ${status}: ${JSON.stringify(body)}`,
-  );
-  return body;
-}
 
 export async function listConversations({client}, query = {folder: 'inbox'}) {
   return getSuccessBody(await client.get('/messages', query)).items;
@@ -53,9 +45,11 @@ export function postAttachment(
   {client},
   {name = 'Quote.pdf', type = 'application/pdf', content = '%PDF-1.4'} = {},
 ) {
-  const form = new FormData();
-  form.set('file', new Blob([content], {type}), name);
-  return client.post('/attachments', form);
+  return client.post('/attachments', createFileForm(name, content, type));
+}
+
+export function postSignaturePhoto({client}, content) {
+  return client.post('/signatures/photos', createFileForm('photo', content));
 }
 
 export async function uploadAttachment(user, file) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {buffer} from 'node:stream/consumers';
 import yauzl from 'yauzl';
+import {createFileForm} from './httpClient.js';
 
 /** A message with CRLF line ends. `headers` add to the defaults or replace them, and null omits one. */
 export function createRawMessage(headers = {}, body = 'Hello') {
@@ -25,9 +26,7 @@ export function createMbox(...rawMessages) {
 }
 
 export function postMbox({client}, content, name = 'Inbox.mbox') {
-  const form = new FormData();
-  form.set('file', new Blob([content]), name);
-  return client.post('/imports/mbox', form);
+  return client.post('/imports/mbox', createFileForm(name, content));
 }
 
 export async function getNewestImport({client}) {

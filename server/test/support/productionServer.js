@@ -5,7 +5,7 @@ import {after} from 'node:test';
 import dns2 from 'dns2';
 import {getDevSettings} from '../../../dev/harness/settings.js';
 import {waitUntil} from '../../../dev/harness/waitUntil.js';
-import {findFreePort} from './services.js';
+import {findFreePort} from './daemons.js';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 const NXDOMAIN_CODE = 3;

@@ -8,9 +8,6 @@ import {
 } from './daemons.js';
 import {startClamdDaemon, startRspamdDaemon} from './scanners.js';
 
-export {findFreePort} from './daemons.js';
-export {CLAMD_STREAM_LIMIT_MEBIBYTES} from './scanners.js';
-
 async function removeAfterTests(startingDaemon) {
   const daemon = await startingDaemon;
   after(daemon.removeDaemon);

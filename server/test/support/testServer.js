@@ -1,6 +1,7 @@
 import {after} from 'node:test';
 import {ACCESS_TOKEN_LIFETIME_MS} from '@firmpost/common/limits/accounts';
 import {io} from 'socket.io-client';
+import {TEST_START_TIME} from '../../../dev/client/testTime.cjs';
 import {createTemporaryDatabase} from '../../../dev/harness/databases.js';
 import {
   addSession,
@@ -78,10 +79,23 @@ export async function startServerOnDatabase(
   };
 }
 
-/** Starts a server on a database of its own, for the tests of one file. Call it at the top level. */
+/** Starts another server on the database and clock of `server`, until the test `t` ends. */
+export async function startSecondServer(t, {context: {config, clock}}) {
+  const server = await startServerOnDatabase(config.databaseUrl, {
+    dependencies: {clock},
+  });
+  t.after(server.stop);
+  return server;
+}
+
+/**
+ * Starts a server on a database of its own, for the tests of one file. Call it at the top level. Its clock
+ * starts at a fixed time, so a test takes times from `context.clock` and never from the system's.
+ */
 export async function startTestServer(options) {
   const database = await createTemporaryDatabase();
   const server = await startServerOnDatabase(database.url, options);
+  server.context.clock.setCurrentTime(new Date(TEST_START_TIME));
   after(async () => {
     await server.stop();
     await database.drop();

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MAX_ALIAS_COUNT} from '@firmpost/common/limits/writing';
-import {DAY_MS} from '@firmpost/common/units';
 import {addActiveDomain} from '../../../test/support/domains.js';
-import {receiveMessage, sendMessage} from '../../../test/support/mail.js';
+import {receiveMessage} from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -104,34 +103,4 @@ test("a move to a new domain updates a signature's link to the mailbox", async (
   assert.deepEqual((await listItems(owner, '/signatures'))[0].links, [
     `mailto:maya@${name}`,
   ]);
-});
-
-test("a removed teammate's aliases, templates, receipts and follow-ups are transferred, but no signature", async () => {
-  const owner = await server.createOwner();
-  const teammate = await server.createTeammate(owner);
-  await postAlias(teammate);
-  await teammate.client.post('/templates', {name: 'Deposit'});
-  await teammate.client.post('/signatures', {name: 'Tom'});
-  const {external} = await sendMessage(server, teammate, {
-    trackReceipt: true,
-    followUpDays: 1,
-    bodyHtml: '',
-  });
-  await server.externalMail.loadPixel(external);
-
-  await owner.client.delete(
-    `/mailboxes/${teammate.mailboxId}?transferToMailboxId=${owner.mailboxId}`,
-  );
-  await server.advanceClock(DAY_MS);
-
-  assert.equal(
-    (await listItems(owner, '/aliases'))[0].deliversTo,
-    owner.address,
-  );
-  assert.equal((await listItems(owner, '/templates')).at(-1).name, 'Deposit');
-  assert.deepEqual(
-    (await listItems(owner, '/notifications')).map(({kind}) => kind),
-    ['followup', 'receipt'],
-  );
-  assert.deepEqual(await listItems(owner, '/signatures'), []);
 });

@@ -111,7 +111,7 @@ test('POST /auth/magic/verify accepts a code once, even from two parallel reques
   );
 });
 
-test('the mailed link leads to the app and leaves the code usable', async () => {
+test('the mailed link leads to the app', async () => {
   const owner = await server.createOwner();
   const {code, text} = await requestCodeMail('/auth/magic', owner);
 
@@ -121,15 +121,19 @@ test('the mailed link leads to the app and leaves the code usable', async () => 
     await page.text(),
     new RegExp(`href="firmpost://sign-in\\?email=.+code=${code}"`),
   );
-  assert.equal(
-    (
-      await publicClient.post('/auth/magic/verify', {
-        email: owner.address,
-        code,
-      })
-    ).status,
-    200,
-  );
+});
+
+test('loading the mailed link leaves its code usable', async () => {
+  const owner = await server.createOwner();
+  const {code, text} = await requestCodeMail('/auth/magic', owner);
+  await fetch(text.match(/http\S+/)[0]);
+
+  const response = await publicClient.post('/auth/magic/verify', {
+    email: owner.address,
+    code,
+  });
+
+  assert.equal(response.status, 200);
 });
 
 test('GET /links/sign-in does not repeat a malformed code', async () => {

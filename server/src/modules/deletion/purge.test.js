@@ -62,6 +62,8 @@ test('every table in the catalog cascades from accounts', async () => {
 });
 
 test('purging the demo company, which uses every feature, leaves every table empty', async () => {
+  // The seed dates its records by the system's clock.
+  server.context.clock.setCurrentTime(new Date());
   await seedDatabase(server, () => {});
   const login = LOGINS.find(({role}) => role === 'admin');
   const {body: session} = await server.publicClient.post('/auth/login', login);

@@ -55,7 +55,16 @@ test('PUT /drafts/:id replaces the draft, in search too', async () => {
   assert.deepEqual(await listSubjects(owner, {q: 'walnut'}), []);
 });
 
-test('a sent draft leaves Drafts, and its file arrives with the same bytes', async () => {
+test('a sent draft leaves Drafts', async () => {
+  const owner = await server.createOwner();
+  const {id: draftId} = await saveDraft(owner, {});
+
+  await sendMessage(server, owner, {draftId, bodyHtml: ''});
+
+  assert.deepEqual(await getFolderCounts(owner), {sent: [1, 0]});
+});
+
+test('the file of a sent draft arrives with the same bytes', async () => {
   const owner = await server.createOwner();
   const content = Buffer.from('a,b\nbare line feed\r\0\xff', 'latin1');
   const attachment = await uploadAttachment(owner, {
@@ -80,7 +89,6 @@ test('a sent draft leaves Drafts, and its file arrives with the same bytes', asy
     [external.attachments[0].filename, external.attachments[0].content],
     ['Maße.csv', content],
   );
-  assert.deepEqual(await getFolderCounts(owner), {sent: [1, 0]});
 });
 
 test('PUT /drafts/:id returns 409 for a save that arrives after the send', async () => {

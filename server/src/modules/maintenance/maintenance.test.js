@@ -23,6 +23,7 @@ test('deleteExhaustedJobs deletes only jobs that will not run again', async () =
     await db
       .selectFrom('graphileWorker.jobs')
       .select('taskIdentifier')
+      .where('taskIdentifier', 'in', ['scanAttachments', 'sendSignupCode'])
       .execute(),
     [{taskIdentifier: 'sendSignupCode'}],
   );

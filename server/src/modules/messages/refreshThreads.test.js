@@ -3,20 +3,11 @@ import fc from 'fast-check';
 import {assertMailboxConsistent} from '../../../test/support/consistency.js';
 import {receiveMessage} from '../../../test/support/mail.js';
 import {
-  startServerOnDatabase,
+  startSecondServer,
   startTestServer,
-  waitUntil,
 } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
-
-async function startSecondServer(t) {
-  const secondServer = await startServerOnDatabase(
-    server.context.config.databaseUrl,
-  );
-  t.after(() => secondServer.stop());
-  return secondServer;
-}
 
 const OPERATIONS = {
   receive: ({externalMail, address, message, flag}) =>
@@ -55,7 +46,7 @@ const stepArbitrary = fc.record({
 });
 
 test('summaries and counters match the rows after concurrent changes on two servers', async t => {
-  const servers = [server, await startSecondServer(t)];
+  const servers = [server, await startSecondServer(t, server)];
 
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, {minLength: 30, maxLength: 30}),
@@ -85,14 +76,4 @@ test('summaries and counters match the rows after concurrent changes on two serv
     },
   );
   await fc.assert(property, {seed: 1, numRuns: 5});
-});
-
-test('a change on one server reaches a socket on another', async t => {
-  const secondServer = await startSecondServer(t);
-  const owner = await server.createOwner();
-  const {changes} = await secondServer.connectSocket(owner.session.accessToken);
-
-  await receiveMessage(server, owner);
-
-  await waitUntil(() => changes.some(change => change.topic === 'mail'));
 });

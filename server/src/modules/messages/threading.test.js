@@ -83,7 +83,10 @@ async function storeBatch({mailboxId}, messages) {
     const raw = `Subject: ${name}\r\nMessage-ID: ${toMessageId(name)}\r\nReferences: ${referenceNames.map(toMessageId).join(' ')}\r\n\r\nHello`;
     entries.push({
       parsedMessage: await parseMessage(Buffer.from(raw)),
-      attributes: {folder: 'inbox', receivedAt: new Date()},
+      attributes: {
+        folder: 'inbox',
+        receivedAt: server.context.clock.getCurrentTime(),
+      },
     });
   }
   await storeMessages(server.context, mailboxId, entries);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import sharp from 'sharp';
 import {
+  postSignaturePhoto,
   readMessage,
   receiveMessage,
   saveDraft,
@@ -19,14 +20,8 @@ const CAMERA_PHOTO = await sharp({
   .jpeg()
   .toBuffer();
 
-function postPhoto({client}, content) {
-  const form = new FormData();
-  form.set('file', new Blob([content]), 'photo.jpg');
-  return client.post('/signatures/photos', form);
-}
-
 async function createSignature(owner, fields) {
-  const {body: photo} = await postPhoto(owner, CAMERA_PHOTO);
+  const {body: photo} = await postSignaturePhoto(owner, CAMERA_PHOTO);
   return (
     await owner.client.post('/signatures', {
       name: 'Maya Lind',
@@ -38,7 +33,10 @@ async function createSignature(owner, fields) {
 }
 
 test('a photo is cropped square and loses its metadata', async () => {
-  const {body} = await postPhoto(await server.createOwner(), CAMERA_PHOTO);
+  const {body} = await postSignaturePhoto(
+    await server.createOwner(),
+    CAMERA_PHOTO,
+  );
 
   const {width, height, exif} = await sharp(
     Buffer.from(body.url.split(',')[1], 'base64'),
@@ -53,7 +51,7 @@ for (const content of [
 ]) {
   test(`POST /signatures/photos rejects "${content.slice(0, 12)}"`, async () => {
     assert.equal(
-      (await postPhoto(await server.createOwner(), content)).body.code,
+      (await postSignaturePhoto(await server.createOwner(), content)).body.code,
       'image_invalid',
     );
   });
@@ -65,7 +63,7 @@ test('POST /signatures/photos rejects a header that declares over 100 megapixels
   content.fill(0x7f, dimensionsOffset, dimensionsOffset + 4);
 
   assert.equal(
-    (await postPhoto(await server.createOwner(), content)).status,
+    (await postSignaturePhoto(await server.createOwner(), content)).status,
     413,
   );
 });

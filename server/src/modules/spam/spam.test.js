@@ -73,13 +73,21 @@ test('DATA answers 451 while the spam scanner is down', async t => {
   );
 });
 
-test('POST /threads/not-spam moves the message to Inbox and allows its sender', async () => {
+test('POST /threads/not-spam moves the message to Inbox', async () => {
   const owner = await server.createOwner();
   const message = await receiveMessage(server, owner, {spamScore: 6});
 
   await owner.client.post('/threads/not-spam', {threadIds: [message.threadId]});
 
   assert.equal((await readMessage(owner, message.id)).folder, 'inbox');
+});
+
+test('POST /threads/not-spam allows the sender', async () => {
+  const owner = await server.createOwner();
+  const {threadId} = await receiveMessage(server, owner, {spamScore: 6});
+
+  await owner.client.post('/threads/not-spam', {threadIds: [threadId]});
+
   assert.equal(
     (await receiveMessage(server, owner, {spamScore: 9})).folder,
     'inbox',

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DAY_MS} from '@firmpost/common/units';
 import {
   countRows,
   readNewestMessage,
   receiveMessage,
+  sendMessage,
 } from '../../../test/support/mail.js';
 import {startTestServer} from '../../../test/support/testServer.js';
 
@@ -17,6 +19,61 @@ async function createTeam() {
 function deleteMailbox({client}, {mailboxId}, query) {
   return client.delete(`/mailboxes/${mailboxId}?${new URLSearchParams(query)}`);
 }
+
+/** Calls `addRecord(teammate)`, transfers that mailbox, and resolves to the target's list at `path`. */
+async function listAfterTransfer(path, addRecord, elapsedMs = 0) {
+  const {owner, teammate} = await createTeam();
+  await addRecord(teammate);
+  await deleteMailbox(owner, teammate, {transferToMailboxId: owner.mailboxId});
+  await server.advanceClock(elapsedMs);
+  return (await owner.client.get(path)).body.items;
+}
+
+test('a transfer gives the target the aliases', async () => {
+  const [{localPart}] = await listAfterTransfer('/aliases', ({client}) =>
+    client.post('/aliases', {localPart: 'hello'}),
+  );
+
+  assert.equal(localPart, 'hello');
+});
+
+test('a transfer gives the target the templates', async () => {
+  const templates = await listAfterTransfer('/templates', ({client}) =>
+    client.post('/templates', {name: 'Deposit'}),
+  );
+
+  assert.equal(templates.at(-1).name, 'Deposit');
+});
+
+test('a transfer gives the target no signature', async () => {
+  const signatures = await listAfterTransfer('/signatures', ({client}) =>
+    client.post('/signatures', {name: 'Tom'}),
+  );
+
+  assert.deepEqual(signatures, []);
+});
+
+test('a transfer gives the target the read receipts', async () => {
+  const [{kind}] = await listAfterTransfer('/notifications', async teammate => {
+    const {external} = await sendMessage(server, teammate, {
+      trackReceipt: true,
+      bodyHtml: '',
+    });
+    await server.externalMail.loadPixel(external);
+  });
+
+  assert.equal(kind, 'receipt');
+});
+
+test('after a transfer, a follow-up reminds the target', async () => {
+  const [{kind}] = await listAfterTransfer(
+    '/notifications',
+    teammate => sendMessage(server, teammate, {followUpDays: 1, bodyHtml: ''}),
+    DAY_MS,
+  );
+
+  assert.equal(kind, 'followup');
+});
 
 test('a transfer gives the target the stored mail with its attachments', async () => {
   const {owner, teammate} = await createTeam();

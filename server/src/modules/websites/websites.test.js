@@ -4,6 +4,7 @@ import {test} from 'node:test';
 import sharp from 'sharp';
 import {publishRecords} from '../../../../dev/harness/connectedDomains.js';
 import {addActiveDomain} from '../../../test/support/domains.js';
+import {createFileForm} from '../../../test/support/httpClient.js';
 import {
   createUniqueName,
   startTestServer,
@@ -47,9 +48,8 @@ async function uploadLogo({client}) {
     .withExif({IFD0: {Copyright: 'Private'}})
     .jpeg()
     .toBuffer();
-  const form = new FormData();
-  form.append('file', new Blob([image]), 'logo.jpg');
-  return (await client.post('/website/logo', form)).body;
+  return (await client.post('/website/logo', createFileForm('logo.jpg', image)))
+    .body;
 }
 
 test('a saved site is not public until it is published', async () => {
