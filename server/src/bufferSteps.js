@@ -1,14 +1,14 @@
-// Copying or hashing a 50 MiB message at once would stall every other request for tens of milliseconds.
+// Receiving, copying or hashing a 50 MiB message at once would stall every other request for tens of milliseconds.
 import {setImmediate} from 'node:timers/promises';
-import {MEBIBYTE} from '@firmpost/common/units';
+import {KIBIBYTE} from '@firmpost/common/units';
 
-/** Takes about a millisecond to copy into new memory. */
-const COPY_STEP_BYTES = MEBIBYTE;
+/** Takes under a millisecond to receive or to copy into new memory. */
+const COPY_STEP_BYTES = 128 * KIBIBYTE;
 
-/** Yields slices of the buffers, and lets the event loop run after every `stepBytes`. */
-export async function* iterateInSteps(buffers, stepBytes) {
+/** Yields slices of a stream or an array of buffers, and lets the event loop run after every `stepBytes`. */
+export async function* iterateInSteps(buffers, stepBytes = COPY_STEP_BYTES) {
   let stepByteCount = 0;
-  for (const buffer of buffers) {
+  for await (const buffer of buffers) {
     for (let offset = 0; offset < buffer.length; offset += stepBytes) {
       if (stepByteCount >= stepBytes) {
         await setImmediate();
@@ -27,7 +27,7 @@ export async function concatInSteps(buffers) {
     buffers.reduce((byteCount, buffer) => byteCount + buffer.length, 0),
   );
   let offset = 0;
-  for await (const slice of iterateInSteps(buffers, COPY_STEP_BYTES)) {
+  for await (const slice of iterateInSteps(buffers)) {
     offset += slice.copy(result, offset);
   }
   return result;

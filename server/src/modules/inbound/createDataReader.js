@@ -1,6 +1,6 @@
 import {MAX_INBOUND_MESSAGE_BYTES} from '@firmpost/common/limits/mail';
 import {MEBIBYTE} from '@firmpost/common/units';
-import {concatInSteps} from '../../bufferSteps.js';
+import {concatInSteps, iterateInSteps} from '../../bufferSteps.js';
 import {SmtpError} from './SmtpError.js';
 
 /** Parsing and storing a message takes about three times its size again. */
@@ -30,7 +30,7 @@ export function createDataReader(
     }
 
     try {
-      for await (const chunk of stream) {
+      for await (const chunk of iterateInSteps(stream)) {
         chunks.push(chunk);
         byteCount += chunk.length;
         totalByteCount += chunk.length;
