@@ -10,7 +10,8 @@ async function* encodeInstream(chunks) {
   for await (const chunk of chunks) {
     const lengthPrefix = Buffer.alloc(4);
     lengthPrefix.writeUInt32BE(chunk.length);
-    yield Buffer.concat([lengthPrefix, chunk]);
+    yield lengthPrefix;
+    yield chunk;
   }
   yield Buffer.alloc(4);
 }
