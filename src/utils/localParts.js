@@ -1,8 +1,10 @@
+import {removeTitle} from '@firmpost/common/initials';
+
 const SHARED_LOCAL_PARTS = ['hello', 'info'];
 
 /** Returns `first` and `first.last` for `displayName`, without accents. Empty for a name with no Latin letters. */
 export function getPersonalLocalParts(displayName) {
-  const words = displayName
+  const words = removeTitle(displayName)
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z0-9\s-]/g, '')
