@@ -80,6 +80,14 @@ test('acceptance check 1: an alternative to a taken name becomes the active doma
   });
 });
 
+test('the business name is offered as the free domain', async () => {
+  await renderAppAsOwner({stage: 'account', businessName: 'Vale Ceramics'});
+
+  expect(
+    await screen.findByText('valeceramics.firmpost.example is available'),
+  ).toBeOnTheScreen();
+});
+
 test('a name that is taken after its check leads to alternatives', async () => {
   const domainLabel = createUniqueName('harbor');
   await renderAppAsOwner({stage: 'account'});

@@ -1,3 +1,5 @@
+import {MAX_DOMAIN_LABEL_LENGTH} from '@firmpost/common/limits/accounts';
+
 /** One line on how far the setup of `domain` has come. */
 export function summarizeDomain(t, domain) {
   if (domain.source === 'free') {
@@ -39,4 +41,13 @@ export function formatRecordsMessage(t, domain) {
       .filter(record => record.kind === 'dmarc')
       .map(formatRecord),
   ].join('\n\n');
+}
+
+/** Returns the Latin letters and digits of `businessName`, without accents. */
+export function suggestDomainLabel(businessName) {
+  return businessName
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '')
+    .slice(0, MAX_DOMAIN_LABEL_LENGTH);
 }

@@ -1,12 +1,14 @@
 import {freeDomainSchema} from '@firmpost/common/schemas/domains';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useProfile} from '../../hooks/useAccount';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {
   useFreeDomainAvailability,
   useReserveFreeDomain,
 } from '../../hooks/useDomains';
 import {useForm} from '../../hooks/useForm';
+import {suggestDomainLabel} from '../../utils/domainText';
 
 const CHECK_DELAY_MS = 300;
 
@@ -16,10 +18,11 @@ const CHECK_DELAY_MS = 300;
  */
 export function useFreeDomainForm({onReserved} = {}) {
   const {t} = useTranslation();
+  const {account} = useProfile().data;
   const reserveDomain = useReserveFreeDomain();
   const [alternative, selectAlternative] = useState(null);
   const form = useForm({
-    initialValues: {name: ''},
+    initialValues: {name: suggestDomainLabel(account.name)},
     schema: freeDomainSchema,
     onSubmit: reserveSelectedName,
   });
