@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {pressControl} from './support/actions';
 import {
   createEvent,
@@ -88,4 +89,23 @@ test('the card asks before an unauthenticated cancellation applies', async () =>
 
   await screen.findByText('Calendar updated');
   await expectServerEvents(owner, []);
+});
+
+test('a toast clears the RSVP buttons of an event', async () => {
+  const {owner} = await receiveInvitation();
+  await openMessage(owner);
+  await pressControl('Maybe');
+  await pressControl('Open in calendar');
+  await screen.findByText('Going?');
+
+  fireEvent(screen.getByTestId('screen-footer'), 'layout', {
+    nativeEvent: {layout: {height: 300}},
+  });
+
+  await waitFor(() => {
+    const {marginBottom} = StyleSheet.flatten(
+      screen.getByTestId('toast').props.style,
+    );
+    expect(marginBottom).toBeGreaterThan(0);
+  });
 });

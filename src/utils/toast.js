@@ -7,23 +7,48 @@ const DURATION_WITH_ACTION_MS = 6000;
 
 const listeners = new Set();
 let isToastVisible = false;
+let currentFooter = null;
 
-function setToastVisible(isVisible) {
-  isToastVisible = isVisible;
+function notifyListeners() {
   listeners.forEach(listener => listener());
 }
 
-function subscribeToVisibility(listener) {
+function setToastVisible(isVisible) {
+  isToastVisible = isVisible;
+  notifyListeners();
+}
+
+function subscribeToChanges(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
 export function useIsToastVisible() {
-  return useSyncExternalStore(subscribeToVisibility, () => isToastVisible);
+  return useSyncExternalStore(subscribeToChanges, () => isToastVisible);
+}
+
+/** Keeps toasts above `footer`, which is `{height}`. Returns the function that unregisters it. */
+export function registerFooter(footer) {
+  currentFooter = footer;
+  notifyListeners();
+  return () => {
+    // The next screen can register its footer before this one unmounts.
+    if (currentFooter === footer) {
+      currentFooter = null;
+      notifyListeners();
+    }
+  };
+}
+
+export function useFooterHeight() {
+  return useSyncExternalStore(
+    subscribeToChanges,
+    () => currentFooter?.height ?? 0,
+  );
 }
 
 /**
- * Shows `message` above the tab bar, replacing the current toast. `action` is
+ * Shows `message` above the tab bar or footer, replacing the current toast. `action` is
  * `{label, onPress}`. With `countdownMs`, it stays that long and shows the seconds left.
  */
 export function showToast(message, {icon, action, countdownMs} = {}) {

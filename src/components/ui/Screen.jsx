@@ -1,13 +1,11 @@
 import {useState} from 'react';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {useBottomInset} from '../../hooks/useBottomInset';
-import {getColor, getSpacing} from '../../theme';
+import {getColor} from '../../theme';
 import OfflineBanner from './OfflineBanner';
+import ScreenFooter from './ScreenFooter';
 import Stack from './Stack';
 
 const SCROLL_CONTENT_STYLE = {flexGrow: 1};
@@ -71,15 +69,9 @@ export default function Screen({
         </KeyboardAwareScrollView>
       )}
       {footer && (
-        <KeyboardStickyView offset={{opened: insets.bottom}}>
-          <Footer
-            $bottomInset={insets.bottom}
-            onLayout={event =>
-              setFooterHeight(event.nativeEvent.layout.height)
-            }>
-            {footer}
-          </Footer>
-        </KeyboardStickyView>
+        <ScreenFooter height={footerHeight} onChangeHeight={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
       )}
       {isHeaderScrollable && <StatusBarBackground $height={insets.top} />}
       {overlay}
@@ -90,15 +82,6 @@ export default function Screen({
 const Container = styled.View`
   flex: 1;
   background-color: ${({theme, $background}) => theme.colors[$background]};
-`;
-
-const Footer = styled.View`
-  gap: ${getSpacing('sm')};
-  padding: ${getSpacing('md')} ${getSpacing('lg')};
-  padding-bottom: ${({theme, $bottomInset}) => $bottomInset + theme.spacing.sm}px;
-  border-top-width: 1px;
-  border-top-color: ${getColor('border')};
-  background-color: ${getColor('surface')};
 `;
 
 const StatusBarBackground = styled.View`

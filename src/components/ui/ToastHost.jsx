@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import styled, {useTheme} from 'styled-components/native';
 import {useTabBarEdges} from '../../hooks/useBottomInset';
 import {getColor, getRadius, getSize, getSpacing} from '../../theme';
-import {hideToast, useIsToastVisible} from '../../utils/toast';
+import {hideToast, useFooterHeight, useIsToastVisible} from '../../utils/toast';
 import Countdown from './Countdown';
 import Icon from './Icon';
 import Stack from './Stack';
@@ -22,7 +22,7 @@ export default function ToastHost() {
   const tabBarEdges = useTabBarEdges();
   const duration = useReducedMotion() ? 0 : theme.motionDurationMs;
 
-  // The library follows the keyboard only on iOS. Above it, the tab bar's height clears a form's footer.
+  // The library follows the keyboard only on iOS.
   return (
     <KeyboardStickyView
       offset={{opened: tabBarEdges.bottom}}
@@ -43,6 +43,8 @@ export default function ToastHost() {
 function ToastMessage({message, icon, action, countdownMs, shownAt}) {
   const theme = useTheme();
   const isVisible = useIsToastVisible();
+  // The library reads `bottomOffset` once for each toast, and the screen can change under it.
+  const marginBottom = Math.max(useFooterHeight() - useTabBarEdges().top, 0);
 
   function handleAction() {
     hideToast();
@@ -52,10 +54,11 @@ function ToastMessage({message, icon, action, countdownMs, shownAt}) {
   // The library keeps a hidden toast mounted off screen.
   return (
     <Container
+      testID="toast"
       horizontal
       gap="md"
       aria-hidden={!isVisible}
-      style={theme.shadows.floating}>
+      style={[theme.shadows.floating, {marginBottom}]}>
       {isVisible && countdownMs > 0 && (
         <Countdown key={shownAt} startedAt={shownAt} durationMs={countdownMs} />
       )}
