@@ -101,6 +101,12 @@ const sharedTokens = {
     caption: {fontSize: 13, lineHeight: 18, fontWeight: '400'},
     tag: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
     tab: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
+    micro: {
+      fontSize: 10,
+      lineHeight: 12,
+      fontWeight: '500',
+      letterSpacing: -0.2,
+    },
   },
   fontWeights: {regular: '400', medium: '500', semibold: '600', bold: '700'},
   spacing: {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32},
