@@ -2,7 +2,6 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {WebView} from 'react-native-webview';
 import {connectivity} from './connectivity';
 import DateTimePicker from './DateTimePicker';
 import {device} from './device';
@@ -14,6 +13,7 @@ import {keychain} from './keychain';
 import {createPushService} from './push';
 import RichTextEditor from './RichTextEditor';
 import {share} from './share';
+import WebView from './WebView';
 
 /** Every device service that the app uses. Components read it with `usePlatform()`. */
 export const platform = {
