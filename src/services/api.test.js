@@ -104,6 +104,6 @@ test('an error page from a proxy rejects with a readable message', async () => {
   const {client} = await createClient({apiUrl});
 
   await expect(client.get('/me')).rejects.toThrow(
-    'Something went wrong on our side. Try again.',
+    'Something went wrong on our side.',
   );
 });

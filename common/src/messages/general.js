@@ -13,5 +13,5 @@ export const errors = {
   forbidden: 'Only an admin can do that.',
   not_found: 'We couldn’t find that. It may have been deleted.',
   body_too_large: 'That’s more than the 2 MB that can be saved at once.',
-  internal_error: 'Something went wrong on our side. Try again.',
+  internal_error: 'Something went wrong on our side.',
 };
