@@ -1,19 +1,26 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../context/PlatformContext';
-import {showToast, useIsToastVisible} from '../utils/toast';
+import {showToast} from '../utils/toast';
 import IconButton from './ui/IconButton';
 
-/** Shows a check mark for as long as its toast lasts, since a sheet covers the toast. */
+const CHECK_MARK_DURATION_MS = 2000;
+
+/** Confirms a copy with a check mark too, since a sheet covers the toast. */
 export default function CopyButton({label, text}) {
   const {t} = useTranslation();
   const {clipboard} = usePlatform();
-  const isToastVisible = useIsToastVisible();
   const [isCopied, setIsCopied] = useState(false);
 
-  if (isCopied && !isToastVisible) {
-    setIsCopied(false);
-  }
+  useEffect(() => {
+    if (isCopied) {
+      const timer = setTimeout(
+        () => setIsCopied(false),
+        CHECK_MARK_DURATION_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isCopied]);
 
   function handleCopy() {
     clipboard.setString(text);
