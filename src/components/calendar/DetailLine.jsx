@@ -1,7 +1,7 @@
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
-import {useOpenUrl} from '../../hooks/useOpenUrl';
 
 const URL_PATTERN = /(https?:\/\/[^\s<>"]{0,2000}[^\s<>"'.,;:!?)\]])/;
 

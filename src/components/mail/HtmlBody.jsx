@@ -52,7 +52,6 @@ export default function HtmlBody({
           accessibilityLabel={t('mail.message.body')}
           source={source}
           injectedJavaScript={FIT_CONTENT_SCRIPT}
-
           bounces={false}
           nestedScrollEnabled={height === MAX_HEIGHT}
           onMessage={handleMessage}

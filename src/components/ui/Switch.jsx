@@ -8,7 +8,6 @@ export default function Switch({label, ...switchProps}) {
       aria-label={label}
       ios_backgroundColor={colors.borderStrong}
       thumbColor={colors.onSolid}
-
       trackColor={{false: colors.borderStrong, true: colors.switchOn}}
       {...switchProps}
     />

@@ -9,8 +9,8 @@ import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
 import Stack from '../../components/ui/Stack';
 import Text from '../../components/ui/Text';
-import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useForm} from '../../hooks/useForm';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 
 export default function AuthenticatorStep({setup: {secret, uri}, onSubmit}) {
   const {t} = useTranslation();

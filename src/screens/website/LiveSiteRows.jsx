@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/ui/Row';
 import RowGroup from '../../components/ui/RowGroup';
-import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {usePlatform} from '../../context/PlatformContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useUnpublishWebsite} from '../../hooks/useWebsite';
 import {showErrorToast, showToast} from '../../utils/toast';
 
