@@ -54,7 +54,9 @@ export async function captureScene(
 ) {
   const page = await context.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const problems = collectConsoleProblems(page);
+  const consoleProblems = collectConsoleProblems(page);
+  const failures = [];
+  let areErrorsAllowed = false;
   const captureStep = stepName =>
     saveScreenshots(page, `${area}-${stepName}`, viewports);
 
@@ -64,13 +66,18 @@ export async function captureScene(
       page,
       app: createAppDriver(page, preview),
       captureStep,
+      allowErrors: () => {
+        areErrorsAllowed = true;
+      },
       capturePage: pageName =>
         savePageScreenshots(page, `${area}-${pageName}`, viewports),
     });
   } catch (error) {
-    problems.push(error.message);
+    failures.push(error.message);
   }
   await captureStep(name);
   await page.close();
-  return [...new Set(problems)];
+  return areErrorsAllowed
+    ? failures
+    : [...failures, ...new Set(consoleProblems)];
 }

@@ -6,7 +6,8 @@
  * A scene runs once, at the first size, and each capture resizes the page for the others.
  * Scroll offsets and the position of a toast carry over, so pass one --size to judge those.
  * A scenes file exports `scenes`, async functions by name. Each leaves the app in the state to
- * capture, and receives `{app, page, server, signInDemoUser, captureStep}`.
+ * capture, and receives `{app, page, server, signInDemoUser, captureStep}`. A scene that makes the
+ * app fail on purpose calls `allowErrors()`, so that its console output is not reported.
  */
 import {readdirSync, readFileSync} from 'node:fs';
 import {availableParallelism} from 'node:os';

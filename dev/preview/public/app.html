@@ -22,7 +22,7 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
         font-family: 'Segoe UI', sans-serif;
       }
       body {

@@ -29,6 +29,16 @@ export const scenes = {
     await context.page.getByRole('alert').first().waitFor();
   },
 
+  async renameDomain(context) {
+    const {app, server} = context;
+    const owner = await server.createOwner({publishedKinds: []});
+    await openBusinessTab(context, owner);
+    await app.pressControl('Domain');
+    await app.pressControl(owner.domain.name);
+    await app.pressControl('Correct the domain');
+    await app.getField('Your domain').waitFor();
+  },
+
   async member({app, signInDemoUser}) {
     await app.openApp(await signInDemoUser('member'));
     await app.pressControl('Business', 'tab');

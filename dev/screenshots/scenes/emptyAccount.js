@@ -1,5 +1,10 @@
 import {enableBookingPage} from '../../samples/booking.js';
-import {openBusinessTab, openFolder, waitForModal} from '../sceneActions.js';
+import {
+  openBusinessTab,
+  openConversation,
+  openFolder,
+  waitForModal,
+} from '../sceneActions.js';
 
 const EMPTY_TITLES = {
   Sent: 'Nothing sent yet',
@@ -58,6 +63,22 @@ export const scenes = {
     await app.pressControl('Booking page');
     await app.pressControl('Upcoming bookings');
     await app.waitForText('Nothing booked yet');
+  },
+
+  async contact({app, page, server}) {
+    const owner = await server.createOwner();
+    await server.sendInboundMessage({
+      to: owner.address,
+      from: {name: 'Dr. Noor Haddad', address: 'noor@haddadbooks.example'},
+      subject: 'Opening offer',
+      text: 'Ten percent off this week.',
+      spamScore: 6,
+    });
+    await app.openApp(owner);
+    await openFolder({app}, 'Spam');
+    await openConversation({page}, 'Opening offer');
+    await app.pressControl(/^View contact/);
+    await app.waitForText('Nothing here yet');
   },
 
   async inactiveDomain({app, server}) {

@@ -58,9 +58,25 @@ export const scenes = {
     await app.waitForText('Search mail');
   },
 
+  async crash({app, page, signInDemoUser, allowErrors}) {
+    allowErrors();
+    await page.route(LIST_URL_PATTERN, async route => {
+      const response = await route.fetch();
+      const body = (await response.text()).replaceAll(
+        '"displayNames"',
+        '"otherField"',
+      );
+      await route.fulfill({response, body});
+    });
+    await app.openApp(await signInDemoUser());
+    await app.waitForText('Your mail is safe');
+  },
+
   async error({app, page, signInDemoUser}) {
     await page.route(LIST_URL_PATTERN, route => route.fulfill({status: 500}));
     await app.openApp(await signInDemoUser());
+    // The prefetch retries Inbox, behind a skeleton, before it moves on to Sent.
+    await page.waitForRequest(/folder=sent/);
     await app.waitForText('Couldn’t load your mail');
   },
 };

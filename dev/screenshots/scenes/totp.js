@@ -19,10 +19,17 @@ export const scenes = {
     await captureStep('recoveryCodes');
     await app.pressControl('I’ve saved them');
     await captureStep('on');
+    await app.pressControl('Get new recovery codes');
+    await app.fillField('Your password', owner.password);
+    await captureStep('replacePassword');
+    await app.pressControl('Get new codes');
+    await app.waitForText('Each works once');
+    await captureStep('replacedCodes');
+    await app.pressControl('I’ve saved them');
     await app.pressControl('Turn off');
   },
 
-  async signIn({app, server}) {
+  async signIn({app, server, captureStep}) {
     const user = await server.postConsole(
       '/api/totp/enable',
       await server.createOwner(),
@@ -34,5 +41,8 @@ export const scenes = {
     await app.fillField('Code', '482113');
     await app.pressControl('Sign in');
     await app.waitForText('That code is wrong');
+    await captureStep('wrongCode');
+    await app.pressControl('Use a recovery code');
+    await app.fillField('Recovery code', user.recoveryCodes[0]);
   },
 };
