@@ -27,6 +27,8 @@ export async function reassignThreads(
   targetMailboxId,
   {oldThreadIds, newThreadIds},
 ) {
+  // The subquery hides that statistics show the target as empty, for which each lookup would scan it.
+  const isInTarget = sql`mailbox_id = (select ${targetMailboxId}::uuid)`;
   const isInOldThread = sql`mailbox_id = ${storeId} and thread_id = any(${oldThreadIds})`;
   const newThreadId = sql`(${newThreadIds}::uuid[])[array_position(${oldThreadIds}::uuid[], thread_id)]`;
   const {rows} = await sql`
@@ -42,7 +44,7 @@ export async function reassignThreads(
       thread_id = ${newThreadId},
       raw_sha256 = nullif(raw_sha256, (
         select raw_sha256 from messages as duplicate
-        where duplicate.mailbox_id = ${targetMailboxId} and duplicate.raw_sha256 = messages.raw_sha256
+        where ${isInTarget} and duplicate.raw_sha256 = messages.raw_sha256
       ))
     where ${isInOldThread}
     returning id
