@@ -2,15 +2,6 @@ import {sql} from 'kysely';
 import {toExcludedColumns} from '../../db/expressions.js';
 import {prepareQuery} from '../../db/prepareQuery.js';
 import {NotFoundError} from '../../errors.js';
-import {SUMMARY_FIELDS} from './summary.js';
-
-const RETURNED_COLUMNS = [
-  ...SUMMARY_FIELDS,
-  'mailboxId',
-  'internetMessageId',
-  'followUpDueAt',
-  'followUpStatus',
-];
 
 function upsertByMessageId(db, tableName, rows) {
   return db
@@ -54,7 +45,7 @@ const executeMessageUpsert = prepareQuery(
           .doUpdateSet(toExcludedColumns(messages[0]))
           .whereRef('messages.mailboxId', '=', 'excluded.mailboxId'),
       )
-      .returning(RETURNED_COLUMNS),
+      .returning('id'),
 );
 
 /**
@@ -64,7 +55,7 @@ const executeMessageUpsert = prepareQuery(
 export async function upsertMessageRows(db, mailboxId, entries) {
   const rows = await executeMessageUpsert(
     db,
-    entries.map(({message}) => ({...message, mailboxId})),
+    entries.map(entry => entry.message),
     entries.map(({message, content}) => ({...content, messageId: message.id})),
     entries.map(({message, lexemes}) => ({
       messageId: message.id,
@@ -80,11 +71,10 @@ export async function upsertMessageRows(db, mailboxId, entries) {
       ),
     },
   );
-  return entries.map(({message}) => {
-    const row = rows.find(({id}) => id === message.id);
-    if (!row) {
-      throw new NotFoundError('Message', message.id);
-    }
-    return row;
-  });
+  if (rows.length < entries.length) {
+    throw new NotFoundError(
+      'Message',
+      entries.map(({message}) => message.id).join(', '),
+    );
+  }
 }
