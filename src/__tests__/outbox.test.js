@@ -115,6 +115,37 @@ test('a discarded message is never sent', async () => {
   await expectServerSubjects(owner, 'sent', ['Kept']);
 });
 
+test('a discarded message is not sent when its request reaches the server late', async () => {
+  const proxy = await startProxy();
+  const {owner, platform} = await renderInbox([], proxy);
+  const heldRequest = proxy.setFault('holdRequest', /messages\/send/);
+  const recipient = await queueMessage({Subject: 'Discarded'});
+  const {headers} = await heldRequest;
+  setAirplaneMode(platform, true);
+  proxy.clearFault();
+  proxy.dropConnections();
+  await pressControl('Not sent yet: Discarded');
+  await pressControl('Discard');
+  await pressControl('Discard message');
+  await waitForEmptyOutbox();
+  // Commands run in order, so the cancellation has arrived once this message has.
+  await queueMessage({Subject: 'Kept'});
+  setAirplaneMode(platform, false);
+  await expectServerSubjects(owner, 'sent', ['Kept']);
+
+  const response = await fetch(`${server.apiUrl}/messages/send`, {
+    method: 'POST',
+    headers: {
+      authorization: headers.authorization,
+      'content-type': headers['content-type'],
+      'idempotency-key': headers['idempotency-key'],
+    },
+    body: JSON.stringify({to: [recipient], subject: 'Discarded'}),
+  });
+
+  expect(await response.json()).toMatchObject({code: 'send_canceled'});
+});
+
 test('a rejected message stays with its reason, and the next one goes out', async () => {
   const {owner, platform} = await renderOffline();
   await queueMessage({Subject: 'Rejected'}, () => attachPdf(platform));

@@ -28,8 +28,11 @@ export function useOutboxActions() {
   const {saveDraft, discardDraft} = useDraftActions();
 
   return useMemo(() => {
-    const cancelSend = draft =>
-      queue.enqueueCommand('cancelSend', {messageId: draft.id});
+    const cancelSend = ({id, payload}) =>
+      queue.enqueueCommand('cancelSend', {
+        messageId: payload.draft.id,
+        idempotencyKey: id,
+      });
     return {
       retrySend(command) {
         command.payload.draft.attachments
@@ -37,15 +40,16 @@ export function useOutboxActions() {
           .forEach(uploader.startUpload);
         queue.retryCommand(command);
       },
-      async editSend({payload: {draft}, rejection}) {
-        await Promise.all([cancelSend(draft), saveDraft(draft)]);
+      async editSend(command) {
+        const {draft} = command.payload;
+        await Promise.all([cancelSend(command), saveDraft(draft)]);
         navigation.navigate('Compose', {
           draft,
-          failureMessage: rejection?.message,
+          failureMessage: command.rejection?.message,
         });
       },
-      discardSend: ({payload: {draft}}) =>
-        Promise.all([cancelSend(draft), discardDraft(draft)]),
+      discardSend: command =>
+        Promise.all([cancelSend(command), discardDraft(command.payload.draft)]),
     };
   }, [navigation, store, queue, uploader, saveDraft, discardDraft]);
 }

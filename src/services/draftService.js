@@ -21,8 +21,11 @@ export async function sendMessage(client, body, idempotencyKey) {
   return data;
 }
 
-export async function undoSend(client, messageId) {
-  const {data} = await client.post(`/messages/${messageId}/undo`);
+/** With `idempotencyKey`, the server also rejects a send with that key that arrives later. */
+export async function undoSend(client, messageId, idempotencyKey) {
+  const {data} = await client.post(`/messages/${messageId}/undo`, {
+    idempotencyKey,
+  });
   return data;
 }
 

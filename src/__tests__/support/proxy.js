@@ -37,7 +37,7 @@ const FAULTS = {
       FAULTS.dropRequest(request, response, onDone);
     });
   },
-  holdRequest: (request, response, onDone) => onDone(),
+  holdRequest: (request, response, onDone) => onDone(request),
   holdResponse(request, response, onDone) {
     forwardRequest(request, upstreamResponse =>
       upstreamResponse.resume().on('end', onDone),
@@ -94,7 +94,7 @@ export async function startProxy() {
 
   const proxy = {
     apiUrl: `http://127.0.0.1:${httpServer.address().port}`,
-    /** Applies the fault `name` to requests whose "METHOD /path" matches, and resolves after the first. */
+    /** Applies the fault `name` to requests whose "METHOD /path" matches, and resolves after the first. `holdRequest` resolves to that request. */
     setFault: (name, pattern = /./) =>
       new Promise(resolve => {
         activeFault = {name, pattern, onDone: resolve};

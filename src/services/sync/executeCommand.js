@@ -79,10 +79,10 @@ const HANDLERS = {
     );
   },
 
-  /** Follows a send that was taken out of the outbox, in case the server had received it. */
-  cancelSend: ({client}, {messageId}) =>
+  /** Follows a send that was taken out of the outbox, in case the server has received it or still will. */
+  cancelSend: ({client}, {messageId, idempotencyKey}) =>
     draftService
-      .undoSend(client, messageId)
+      .undoSend(client, messageId, idempotencyKey)
       .catch(ignoreErrorCodes(['not_found'])),
 };
 
