@@ -42,11 +42,12 @@ function countLines(height, lineHeight) {
 /** In a week's column, the title fills whole lines and is cut with no ellipsis, which would take two letters. */
 function NarrowContent({item, colorStyle, fontScale, height}) {
   const lineHeight = useTheme().typography.micro.lineHeight * fontScale;
-  const maxHeight = countLines(height - NARROW_INSET, lineHeight) * lineHeight;
+  const lineCount = countLines(height - NARROW_INSET, lineHeight);
+  const justifyContent = lineCount === 1 ? 'center' : 'flex-start';
 
   return (
-    <NarrowBlock style={colorStyle}>
-      <TitleClip style={{maxHeight}}>
+    <NarrowBlock style={[colorStyle, {justifyContent}]}>
+      <TitleClip style={{maxHeight: lineCount * lineHeight}}>
         <Text
           variant="micro"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
