@@ -4,7 +4,7 @@ import {isAnyOf} from '../../db/expressions.js';
 import {prepareQuery} from '../../db/prepareQuery.js';
 
 /** A reader or writer holds one chunk in memory. A shorter chunk is the last, so never increase it. */
-const CHUNK_BYTES = 256 * KIBIBYTE;
+const CHUNK_BYTES = 512 * KIBIBYTE;
 
 async function* splitIntoChunks(buffers) {
   let pendingBuffers = [];
