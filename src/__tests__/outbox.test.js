@@ -101,13 +101,17 @@ test('a queued message can be edited', async () => {
   ]);
 });
 
-test('a discarded message is never sent', async () => {
-  const {owner, platform} = await renderOffline();
-  await queueMessage({Subject: 'Discarded'});
-  await pressControl('Not sent yet: Discarded');
+async function discardQueuedMessage(subject) {
+  await pressControl(`Not sent yet: ${subject}`);
   await pressControl('Discard');
   await pressControl('Discard message');
   await waitForEmptyOutbox();
+}
+
+test('a discarded message is never sent', async () => {
+  const {owner, platform} = await renderOffline();
+  await queueMessage({Subject: 'Discarded'});
+  await discardQueuedMessage('Discarded');
   await queueMessage({Subject: 'Kept'});
 
   setAirplaneMode(platform, false);
@@ -124,10 +128,7 @@ test('a discarded message is not sent when its request reaches the server late',
   setAirplaneMode(platform, true);
   proxy.clearFault();
   proxy.dropConnections();
-  await pressControl('Not sent yet: Discarded');
-  await pressControl('Discard');
-  await pressControl('Discard message');
-  await waitForEmptyOutbox();
+  await discardQueuedMessage('Discarded');
   // Commands run in order, so the cancellation has arrived once this message has.
   await queueMessage({Subject: 'Kept'});
   setAirplaneMode(platform, false);

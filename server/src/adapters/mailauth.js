@@ -1,5 +1,4 @@
 import {Readable} from 'node:stream';
-
 import {KIBIBYTE} from '@firmpost/common/units';
 import {authenticate} from 'mailauth';
 import {getDomain} from 'tldts';

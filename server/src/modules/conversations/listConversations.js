@@ -4,7 +4,6 @@ import {
   createTimePage,
   decodeTimeCursor,
 } from '../../pagination.js';
-
 import {searchMessages} from '../search/index.js';
 import {
   listConversationsByMessage,

@@ -31,7 +31,6 @@ function preparePageQuery(filterCondition) {
       )
       .orderBy('receivedAt', 'desc')
       .orderBy('newestMessageId', 'desc')
-
       .limit(sql`(select ${ROW_LIMIT})`),
   );
 }

@@ -1,7 +1,5 @@
 import {sql} from 'kysely';
-
 import {isAnyOf} from '../../db/expressions.js';
-
 import {isVisibleFromFolder} from '../messages/index.js';
 
 export async function listFolderThreadIds(db, mailboxId, folder, limit) {

@@ -15,6 +15,5 @@ export {registerRoutes} from './routes.js';
 export {runWithMessageLock} from './runWithMessageLock.js';
 export {isDuplicateMessageError, storeMessages} from './storeMessages.js';
 export {serializeFollowUp, serializeSummary} from './summary.js';
-
 export {releaseMail} from './transferMail.js';
 export {writeMessage} from './writeMessage.js';

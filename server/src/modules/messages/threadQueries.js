@@ -1,6 +1,5 @@
 import {ISOLATED_FOLDERS} from '@firmpost/common/folders';
 import {sql} from 'kysely';
-
 import {prepareQuery} from '../../db/prepareQuery.js';
 import {buildUsageUpdate} from '../storage/index.js';
 import {LIST_ITEM_JSON} from './listItemJson.js';

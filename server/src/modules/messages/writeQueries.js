@@ -19,7 +19,7 @@ function toSearchRow({lexemeText, ...columns}) {
   };
 }
 
-function insertThreadReferences({mailboxId, internetMessageIds, threadIds}) {
+function buildReferenceInsert({mailboxId, internetMessageIds, threadIds}) {
   return sql`(
     insert into thread_references (mailbox_id, internet_message_id, thread_id)
     select ${mailboxId}, * from unnest(${internetMessageIds}::text[], ${threadIds}::uuid[])
@@ -36,7 +36,7 @@ const executeMessageUpsert = prepareQuery(
       .with('searchRows', query =>
         upsertByMessageId(query, 'messageSearch', searchTexts.map(toSearchRow)),
       )
-      .with('referenceRows', () => insertThreadReferences(references))
+      .with('referenceRows', () => buildReferenceInsert(references))
       .insertInto('messages')
       .values(messages)
       .onConflict(conflict =>

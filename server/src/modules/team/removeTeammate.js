@@ -9,7 +9,6 @@ import {transferEvents} from '../calendar/index.js';
 import {copyContacts} from '../contacts/index.js';
 import {transferAddresses} from '../mailboxes/index.js';
 import {releaseMail} from '../messages/index.js';
-
 import {deleteOutOfOffice} from '../outOfOffice/index.js';
 import {lockMailboxes} from '../storage/index.js';
 import {transferTemplates} from '../templates/index.js';
